@@ -1,0 +1,63 @@
+import { createBinary, createNegation, createNumber, type Expression } from './expressionTree';
+
+export const ZERO = createNumber(0);
+export const ONE = createNumber(1);
+export const TWO = createNumber(2);
+
+function hasValue(expression: Expression, value: number): boolean {
+  return expression.kind === 'number' && expression.value === value;
+}
+
+export function buildNegation(operand: Expression): Expression {
+  if (operand.kind === 'number') {
+    return createNumber(0 - operand.value);
+  }
+  return operand.kind === 'negate' ? operand.operand : createNegation(operand);
+}
+
+export function buildSum(left: Expression, right: Expression): Expression {
+  if (hasValue(left, 0)) {
+    return right;
+  }
+  if (right.kind === 'negate') {
+    return createBinary('-', left, right.operand);
+  }
+  return hasValue(right, 0) ? left : createBinary('+', left, right);
+}
+
+export function buildDifference(left: Expression, right: Expression): Expression {
+  if (left.kind === 'number' && right.kind === 'number') {
+    return createNumber(left.value - right.value);
+  }
+  if (hasValue(left, 0)) {
+    return buildNegation(right);
+  }
+  return hasValue(right, 0) ? left : createBinary('-', left, right);
+}
+
+export function buildProduct(left: Expression, right: Expression): Expression {
+  if (hasValue(left, 0) || hasValue(right, 0)) {
+    return ZERO;
+  }
+  if (right.kind === 'negate') {
+    return buildNegation(buildProduct(left, right.operand));
+  }
+  if (hasValue(left, -1)) {
+    return buildNegation(right);
+  }
+  if (hasValue(left, 1)) {
+    return right;
+  }
+  return hasValue(right, 1) ? left : createBinary('*', left, right);
+}
+
+export function buildQuotient(numerator: Expression, denominator: Expression): Expression {
+  return hasValue(numerator, 0) ? ZERO : createBinary('/', numerator, denominator);
+}
+
+export function buildPower(base: Expression, exponent: Expression): Expression {
+  if (hasValue(exponent, 0)) {
+    return ONE;
+  }
+  return hasValue(exponent, 1) ? base : createBinary('^', base, exponent);
+}
