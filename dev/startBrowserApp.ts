@@ -1,0 +1,11 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import { registerRootComponent } from 'expo';
+
+async function startBrowserApp(): Promise<void> {
+  // Skia's modules read the CanvasKit global at import time, so the app is imported afterwards.
+  await LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` });
+  const { BrowserApp } = await import('./BrowserApp');
+  registerRootComponent(BrowserApp);
+}
+
+void startBrowserApp();

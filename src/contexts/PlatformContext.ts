@@ -1,0 +1,28 @@
+import { createContext, useContext } from 'react';
+import type { View } from 'react-native';
+
+import type { KeyValueStorage } from '@/services/storage';
+
+export interface WheelZoom {
+  /** The pointer position within the view, in pixels. */
+  x: number;
+  y: number;
+  factor: number;
+}
+
+/** Everything that differs between entry points. */
+export interface AppPlatform {
+  storage: KeyValueStorage;
+  /** Present only where there is a mouse wheel. Returns a function that unsubscribes. */
+  subscribeToWheel?: (view: View, listener: (zoom: WheelZoom) => void) => () => void;
+}
+
+export const PlatformContext = createContext<AppPlatform | null>(null);
+
+export function usePlatform(): AppPlatform {
+  const platform = useContext(PlatformContext);
+  if (platform === null) {
+    throw new Error('usePlatform was called outside PlatformContext');
+  }
+  return platform;
+}

@@ -1,0 +1,16 @@
+// Each weight has its own entry point; the package root would bundle every weight.
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
+import { Poppins_500Medium } from '@expo-google-fonts/poppins/500Medium';
+import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
+import { Poppins_700Bold } from '@expo-google-fonts/poppins/700Bold';
+
+import { FONT_FAMILIES } from './tokens';
+
+export const FONT_ASSETS: Record<string, number> = {
+  [FONT_FAMILIES.regular]: Poppins_400Regular,
+  [FONT_FAMILIES.medium]: Poppins_500Medium,
+  [FONT_FAMILIES.semibold]: Poppins_600SemiBold,
+  [FONT_FAMILIES.bold]: Poppins_700Bold,
+  [FONT_FAMILIES.math]: Inter_500Medium,
+};

@@ -1,0 +1,27 @@
+const { FONT_FAMILIES, PALETTES, RADII, READING_WIDTH } = require('./src/theme/tokens.ts');
+
+function mapValues(record, transform) {
+  return Object.fromEntries(
+    Object.entries(record).map(([key, value]) => [key, transform(value, key)]),
+  );
+}
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: ['./src/**/*.tsx'],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  // Each weight is a separate font family, so font-bold selects a family.
+  corePlugins: { fontWeight: false },
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      ...mapValues(PALETTES.dark, (_color, token) => `var(--color-${token})`),
+    },
+    fontFamily: mapValues(FONT_FAMILIES, (family) => [family, FONT_FAMILIES.math, 'sans-serif']),
+    extend: {
+      borderRadius: mapValues(RADII, (radius) => `${radius}px`),
+      maxWidth: { reading: `${READING_WIDTH}px` },
+    },
+  },
+};
