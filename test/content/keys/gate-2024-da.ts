@@ -1,0 +1,329 @@
+import { jStat } from 'jstat';
+import { add, det, distance, dot, inv, mean, multiply, pinv, sum, transpose } from 'mathjs';
+import { EVD, SVD } from 'ml-matrix';
+
+import { isClose, judgeChoices, matchChoices } from '../../support/choices';
+import {
+  isDifferentiableAt,
+  isStrictLocalMaximum,
+  isStrictLocalMinimum,
+} from '../../support/differentialCalculus';
+import { listEvenlySpaced, listIntegers, listTuples, sumBy } from '../../support/enumeration';
+import {
+  differentiate,
+  findMaximum,
+  findMinimum,
+  findRoot,
+  integrate,
+} from '../../support/numerics';
+
+function areArraysClose(actual, expected) {
+  return isClose(distance(actual.flat(), expected.flat()), 0);
+}
+
+function getBernoulliProbability(bit, successProbability) {
+  return bit === 1 ? successProbability : 1 - successProbability;
+}
+
+/** Tests the sample `members` for closure under addition and scalar multiplication. */
+function isSubspace({ members, isMember }) {
+  const sums = listTuples(members, 2).map(([first, second]) => add(first, second));
+  const multiples = [-2, 0, 0.5].flatMap((scalar) =>
+    members.map((member) => multiply(scalar, member)),
+  );
+  return members.length > 0 && [...sums, ...multiples].every(isMember);
+}
+
+/** Samples the combinations of independent `vectors` whose weights pass `isAllowedWeight`. */
+function sampleCombinationSet(vectors, isAllowedWeight) {
+  const basis = transpose(vectors);
+  const pseudoInverse = pinv(basis);
+  function isMember(point) {
+    const weights = multiply(pseudoInverse, point);
+    return areArraysClose(multiply(basis, weights), point) && weights.every(isAllowedWeight);
+  }
+  const sampleWeights = listTuples([-1, 0, 4].filter(isAllowedWeight), vectors.length);
+  return { members: sampleWeights.map((weights) => multiply(basis, weights)), isMember };
+}
+
+function sampleSolutionSet(isMember) {
+  return { members: listTuples(listIntegers(-10, 10), 3).filter(isMember), isMember };
+}
+
+/** Returns 0, 1 or Infinity. */
+function countSolutions(matrix, rightSide) {
+  const augmentedRows = matrix.map((row, index) => [...row, rightSide[index]]);
+  const { rank } = new SVD(matrix, { autoTranspose: true });
+  if (new SVD(augmentedRows, { autoTranspose: true }).rank > rank) {
+    return 0;
+  }
+  return rank === matrix[0].length ? 1 : Infinity;
+}
+
+/** Searches 0/1 matrices for one whose systems attain every count in `expectedCounts`. */
+function canAttainSolutionCounts(rowCount, columnCount, expectedCounts) {
+  const rightSides = listTuples([0, 1], rowCount);
+  const matrices = listTuples(listTuples([0, 1], columnCount), rowCount);
+  return matrices.some((matrix) =>
+    expectedCounts.every((count) =>
+      rightSides.some((rightSide) => countSolutions(matrix, rightSide) === count),
+    ),
+  );
+}
+
+export const checks = {
+  'gate-2024-da-q11': () => {
+    const counts = listIntegers(0, 60);
+    const isFirstTrue = [0.5, 3, 8].every((rate) => {
+      const getMoment = (order) =>
+        sumBy(counts, (count) => count ** order * jStat.poisson.pdf(count, rate));
+      return isClose(getMoment(2) - getMoment(1) ** 2, getMoment(1));
+    });
+    const getNormalDensity = (x) => Math.exp(-(x ** 2) / 2) / Math.sqrt(2 * Math.PI);
+    const getNormalMoment = (order) => integrate((x) => x ** order * getNormalDensity(x), -10, 10);
+    const isSecondTrue = isClose(getNormalMoment(1), 0) && isClose(getNormalMoment(2), 1);
+    return {
+      A: isFirstTrue && isSecondTrue,
+      B: isFirstTrue && !isSecondTrue,
+      C: !isFirstTrue && isSecondTrue,
+      D: !isFirstTrue && !isSecondTrue,
+    };
+  },
+
+  'gate-2024-da-q12': (question) => {
+    const outcomes = listTuples(['H', 'T'], 3);
+    const countFace = (tosses, face) => tosses.filter((toss) => toss === face).length;
+    const intersection = outcomes.filter(
+      (tosses) => countFace(tosses, 'H') >= 2 && countFace(tosses, 'T') >= 2,
+    );
+    return matchChoices(question, intersection.length / outcomes.length);
+  },
+
+  'gate-2024-da-q13': () => {
+    const { realEigenvalues, imaginaryEigenvalues } = new EVD([
+      [2, -1],
+      [3, 1],
+    ]);
+    const areReal = imaginaryEigenvalues.every((imaginaryPart) => imaginaryPart === 0);
+    const smaller = Math.min(...realEigenvalues);
+    const larger = Math.max(...realEigenvalues);
+    return {
+      A: areReal && smaller >= 0,
+      B: !areReal && isClose(smaller, larger) && isClose(sum(imaginaryEigenvalues), 0),
+      C: areReal && isClose(smaller, 0) && larger > 0,
+      D: areReal && smaller < 0 && larger >= 0,
+    };
+  },
+
+  'gate-2024-da-q15': () => {
+    // Each sample has f'(0) = 0 and f''(0) > 0.
+    const samples = [(x) => x ** 2, (x) => x ** 2 - x ** 3, (x) => Math.exp(x) - x];
+    return {
+      A: samples.every((f) => isStrictLocalMinimum(f, 0)),
+      B: samples.every((f) => isClose(findMinimum(f, -5, 5).value, f(0))),
+      C: samples.every((f) => isStrictLocalMaximum(f, 0)),
+      D: samples.every((f) => isClose(findMaximum(f, -5, 5).value, f(0))),
+    };
+  },
+
+  'gate-2024-da-q22': () => {
+    const betweenScatter = [
+      [9, 3],
+      [3, 1],
+    ];
+    const withinScatter = [
+      [2, 1],
+      [1, 3],
+    ];
+    const getUnitVector = (angle) => [Math.cos(angle), Math.sin(angle)];
+    const computeRatio = (vector) =>
+      multiply(vector, betweenScatter, vector) / multiply(vector, withinScatter, vector);
+    const maximum = findMaximum((angle) => computeRatio(getUnitVector(angle)), 0, Math.PI);
+    const u = getUnitVector(maximum.x);
+    const lambda = maximum.value;
+    return {
+      A: areArraysClose(multiply(inv(withinScatter), betweenScatter, u), multiply(lambda, u)),
+      B: areArraysClose(multiply(withinScatter, u), multiply(lambda, betweenScatter, u)),
+      C: areArraysClose(multiply(betweenScatter, withinScatter, u), multiply(lambda, u)),
+      D: isClose(dot(u, u), lambda ** 2),
+    };
+  },
+
+  'gate-2024-da-q24': () => {
+    // Arbitrary conditional probabilities in the given factorization.
+    const outcomes = listTuples([0, 1], 5).map(([U, V, W, X, Y]) => ({
+      values: { U, V, W, X, Y },
+      probability:
+        getBernoulliProbability(U, 0.3) *
+        getBernoulliProbability(V, 0.6) *
+        getBernoulliProbability(W, 0.1 + 0.5 * U + 0.3 * V) *
+        getBernoulliProbability(X, 0.2 + 0.7 * W) *
+        getBernoulliProbability(Y, 0.8 - 0.4 * W),
+    }));
+    function areIndependentGivenW(firstName, secondName) {
+      return [0, 1].every((w) => {
+        const givenOutcomes = outcomes.filter(({ values }) => values.W === w);
+        const givenProbability = sumBy(givenOutcomes, ({ probability }) => probability);
+        function getProbabilityOfOnes(...names) {
+          const event = givenOutcomes.filter(({ values }) =>
+            names.every((name) => values[name] === 1),
+          );
+          return sumBy(event, ({ probability }) => probability) / givenProbability;
+        }
+        const product = getProbabilityOfOnes(firstName) * getProbabilityOfOnes(secondName);
+        return isClose(getProbabilityOfOnes(firstName, secondName), product);
+      });
+    }
+    return {
+      A: !areIndependentGivenW('Y', 'V'),
+      B: !areIndependentGivenW('X', 'U'),
+      C: !areIndependentGivenW('U', 'V'),
+      D: !areIndependentGivenW('Y', 'X'),
+    };
+  },
+
+  'gate-2024-da-q27': (question) =>
+    matchChoices(question, jStat.zscore(106000, 96000, 21000), { tolerance: 5e-4 }),
+
+  'gate-2024-da-q33': () => {
+    const f = (x) => 1 / (1 + Math.exp(-x));
+    const point = findRoot((x) => f(x) - 0.4, -10, 10);
+    return differentiate(f, point);
+  },
+
+  'gate-2024-da-q34': () => {
+    const sampleWithMean40 = listEvenlySpaced(10, 70, 50);
+    return mean([...sampleWithMean40, 142]);
+  },
+
+  'gate-2024-da-q35': () => {
+    const matrix = [
+      [1, 2, 3],
+      [3, 1, 3],
+      [4, 3, 6],
+    ];
+    return det(add(multiply(matrix, matrix), multiply(12, matrix)));
+  },
+
+  'gate-2024-da-q36': (question) => {
+    // Entry i is the probability that the process is still running with a streak of i even throws.
+    let streakProbabilities = [1, 0];
+    let expectedThrowCount = 0;
+    for (const throwCount of listIntegers(1, 300)) {
+      const stopProbability = streakProbabilities[1] / 2;
+      expectedThrowCount += throwCount * stopProbability;
+      streakProbabilities = [sum(streakProbabilities) / 2, streakProbabilities[0] / 2];
+    }
+    return matchChoices(question, expectedThrowCount);
+  },
+
+  'gate-2024-da-q37': (question) =>
+    judgeChoices(question, ([a, b, c]) => {
+      const f = (x) => (Math.abs(x) > 2 ? Math.abs(x) : a * x ** 2 + b * x + c);
+      return isDifferentiableAt(f, -2) && isDifferentiableAt(f, 2);
+    }),
+
+  'gate-2024-da-q47': () => {
+    const isRealSquare = (weight) => weight > 0 || isClose(weight, 0);
+    const vectorsOfA = [
+      [1, 1, 0],
+      [1, 0, 0],
+    ];
+    const vectorsOfB = [
+      [1, 2, 0],
+      [1, 0, 1],
+    ];
+    const isMemberOfC = (x) => dot([5, 0, 2], x) === 0 && dot([4, -2, 3], x) === 0;
+    const isMemberOfD = (x) => dot([5, 0, 2], x) + 4 === 0;
+    return {
+      A: isSubspace(sampleCombinationSet(vectorsOfA, Number.isFinite)),
+      B: isSubspace(sampleCombinationSet(vectorsOfB, isRealSquare)),
+      C: isSubspace(sampleSolutionSet(isMemberOfC)),
+      D: isSubspace(sampleSolutionSet(isMemberOfD)),
+    };
+  },
+
+  'gate-2024-da-q48': () => ({
+    A: canAttainSolutionCounts(3, 3, [1, Infinity]),
+    B: canAttainSolutionCounts(3, 3, [0, Infinity]),
+    C: canAttainSolutionCounts(2, 3, [1, Infinity]),
+    D: canAttainSolutionCounts(3, 2, [1, 0]),
+  }),
+
+  'gate-2024-da-q49': () => {
+    const createProjection = (...basisVectors) => multiply(pinv(basisVectors), basisVectors);
+    const computeNullity = (matrix) =>
+      new SVD(matrix).diagonal.filter((value) => isClose(value, 0)).length;
+    const lineProjection = createProjection([1, 2, 3]);
+    const planeProjection = createProjection([1, 2, 3], [0, 1, -1]);
+    const projections = [lineProjection, planeProjection];
+    return {
+      A: computeNullity(lineProjection) === 1,
+      B: computeNullity(planeProjection) === 1,
+      C: projections.every((matrix) => areArraysClose(multiply(matrix, matrix), matrix)),
+      D: projections.every((matrix) => areArraysClose(multiply(matrix, matrix, matrix), matrix)),
+    };
+  },
+
+  'gate-2024-da-q50': () => {
+    const f = (x) => x ** 4 / 4 - (2 * x ** 3) / 3 - (3 * x ** 2) / 2 + 1;
+    return {
+      A: isStrictLocalMaximum(f, 0),
+      B: isStrictLocalMinimum(f, 3),
+      C: isStrictLocalMaximum(f, -1),
+      D: isStrictLocalMinimum(f, 0),
+    };
+  },
+
+  'gate-2024-da-q56': () =>
+    integrate((x) => jStat.uniform.pdf(x, 1, 3) * jStat.uniform.cdf(x, 2, 4), 1, 3),
+
+  'gate-2024-da-q57': () => {
+    function computeResidual(rate) {
+      const getMoment = (order) =>
+        integrate((x) => x ** order * jStat.exponential.pdf(x, rate), 0, 40 / rate);
+      const variance = getMoment(2) - getMoment(1) ** 2;
+      return 5 * getMoment(1) - variance;
+    }
+    return findRoot(computeResidual, 0.01, 10);
+  },
+
+  'gate-2024-da-q58': () => {
+    // Two independent uniform digits: the first decides T, and the second decides S given T.
+    const outcomes = listTuples(listIntegers(0, 9), 2).map(([firstDigit, secondDigit]) => {
+      const isInT = firstDigit >= 6;
+      return { isInT, isInS: secondDigit < (isInT ? 3 : 6) };
+    });
+    const outcomesInS = outcomes.filter(({ isInS }) => isInS);
+    return outcomesInS.filter(({ isInT }) => isInT).length / outcomesInS.length;
+  },
+
+  'gate-2024-da-q60': () => {
+    const x = 1e-4;
+    return Math.log((x ** 2 + 1) * Math.cos(x)) / x ** 2;
+  },
+
+  'gate-2024-da-q61': () => {
+    const rowVector = [[1, 2, 3, 4, 5]];
+    return sum(new SVD(multiply(transpose(rowVector), rowVector)).diagonal);
+  },
+
+  'gate-2024-da-q64': () => {
+    // Every table entry is 0, 0.5 or 1, so two equally likely quantiles per variable sample it exactly.
+    const samples = listTuples([0.25, 0.75], 4).map((quantiles) => {
+      const u = quantiles[0] < 0.5;
+      const v = quantiles[1] < 0.5;
+      const w = quantiles[2] < (u ? 1 : 0);
+      const z = quantiles[3] < (v === w ? 0.5 : 0);
+      return [u, v, w, z];
+    });
+    return samples.filter((sample) => sample.every(Boolean)).length / samples.length;
+  },
+
+  'gate-2024-da-q65': () => {
+    const outcomes = listTuples(['H', 'T'], 2);
+    const xValues = outcomes.map((tosses) => Number(!tosses.includes('T')));
+    const yValues = outcomes.map((tosses) => Number(tosses.includes('H')));
+    return dot(jStat.deviation(xValues), jStat.deviation(yValues)) / outcomes.length;
+  },
+};
