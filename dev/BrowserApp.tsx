@@ -6,7 +6,7 @@ import { deviceStorage } from '@/services/deviceStorage';
 
 import { subscribeToWheel } from './subscribeToWheel';
 
-const platform: AppPlatform = { storage: deviceStorage, subscribeToWheel };
+const platform: AppPlatform = { storage: deviceStorage, getNow: Date.now, subscribeToWheel };
 
 export function BrowserApp(): ReactNode {
   return <App platform={platform} />;

@@ -13,6 +13,8 @@ export interface WheelZoom {
 /** Everything that differs between entry points. */
 export interface AppPlatform {
   storage: KeyValueStorage;
+  /** Returns the wall-clock time in milliseconds since the Unix epoch. */
+  getNow: () => number;
   /** Present only where there is a mouse wheel. Returns a function that unsubscribes. */
   subscribeToWheel?: (view: View, listener: (zoom: WheelZoom) => void) => () => void;
 }

@@ -1,0 +1,12 @@
+import { useEffect } from 'react';
+
+import { useRecordStore } from '@/contexts/RecordsContext';
+import type { LastOpened } from '@/study/records/recordSchemas';
+
+/** Sets the item that Home's Continue card opens. Going back through a screen does not count. */
+export function useRecordLastOpened(kind: LastOpened['kind'], id: string): void {
+  const store = useRecordStore();
+  useEffect(() => {
+    store.updateSettings({ lastOpened: { kind, id } });
+  }, [store, kind, id]);
+}
