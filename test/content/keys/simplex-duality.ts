@@ -3,12 +3,7 @@ import { dot, inv, multiply, transpose } from 'mathjs';
 import { listBasicFeasibleSolutions } from '../../support/basicSolutions';
 import { judgeChoiceTexts, satisfiesEquations } from '../../support/choiceEquations';
 import { isClose, judgeChoices, matchChoices } from '../../support/choices';
-import {
-  listCombinations,
-  listEvenlySpaced,
-  listIntegers,
-  listTuples,
-} from '../../support/enumeration';
+import { listEvenlySpaced, listIntegers, listTuples } from '../../support/enumeration';
 import {
   isFeasiblePoint,
   listCorners,
