@@ -1,0 +1,19 @@
+import { compile, complex, divide, multiply, pow } from 'mathjs';
+
+import { integrateOverCircle } from './numerics';
+
+/** Compiles a mathjs `expression` in the variable z to a function. */
+export function compileComplexFunction(expression) {
+  const compiledExpression = compile(expression);
+  return (z) => compiledExpression.evaluate({ z });
+}
+
+/** Sums the residues of `f` inside a circle, by numerical integration round it. */
+export function sumResidues(f, center, radius, nodeCount) {
+  return divide(integrateOverCircle(f, center, radius, nodeCount), complex(0, 2 * Math.PI));
+}
+
+/** Returns the coefficient of z^`exponent` in the Laurent series of `f` valid at |z| = `radius`. */
+export function computeLaurentCoefficient(f, exponent, radius, nodeCount) {
+  return sumResidues((z) => multiply(f(z), pow(z, -exponent - 1)), 0, radius, nodeCount);
+}
