@@ -2,11 +2,17 @@ import type { ReactNode } from 'react';
 
 import { App } from '@/app/App';
 import type { AppPlatform } from '@/contexts/PlatformContext';
-import { deviceStorage } from '@/services/deviceStorage';
 
+import { BrowserWebFrame } from './BrowserWebFrame';
+import { selectStorage } from './selectStorage';
 import { subscribeToWheel } from './subscribeToWheel';
 
-const platform: AppPlatform = { storage: deviceStorage, getNow: Date.now, subscribeToWheel };
+const platform: AppPlatform = {
+  storage: selectStorage(new URLSearchParams(window.location.search)),
+  getNow: Date.now,
+  WebFrame: BrowserWebFrame,
+  subscribeToWheel,
+};
 
 export function BrowserApp(): ReactNode {
   return <App platform={platform} />;

@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, type ComponentType, type Ref } from 'react';
 import type { View } from 'react-native';
 
 import type { KeyValueStorage } from '@/services/storage';
@@ -10,11 +10,25 @@ export interface WheelZoom {
   factor: number;
 }
 
+export interface WebFrameHandle {
+  postMessage: (message: string) => void;
+}
+
+export interface WebFrameProps {
+  ref: Ref<WebFrameHandle>;
+  /** The frame's name for screen readers. */
+  title: string;
+  html: string;
+  onMessage: (message: string) => void;
+}
+
 /** Everything that differs between entry points. */
 export interface AppPlatform {
   storage: KeyValueStorage;
   /** Returns the wall-clock time in milliseconds since the Unix epoch. */
   getNow: () => number;
+  /** Shows a self-contained HTML page and exchanges messages with it. */
+  WebFrame: ComponentType<WebFrameProps>;
   /** Present only where there is a mouse wheel. Returns a function that unsubscribes. */
   subscribeToWheel?: (view: View, listener: (zoom: WheelZoom) => void) => () => void;
 }

@@ -2,7 +2,7 @@ import { parseNumber } from '@/math/expression/parseExpression';
 import { formatCompact } from '@/math/formatNumber';
 import { catchInputError, type InputResult } from '@/math/InputError';
 
-import type { NumericQuestion, Question } from './content/questionSchema';
+import type { ChoiceQuestion, NumericQuestion, Question } from './content/questionSchema';
 import { formatList } from './formatText';
 
 const DEFAULT_TOLERANCE_RATIO = 0.01;
@@ -59,6 +59,23 @@ export function gradeInput(question: Question, input: string): InputResult<Grade
     const response = serializeChoiceKeys(parseChoiceKeys(input));
     return { response, isCorrect: response === serializeChoiceKeys(question.answerKeys) };
   });
+}
+
+/** "missed" is a right option that a multi-select answer left out. */
+export type ChoiceVerdict = 'correct' | 'wrong' | 'missed';
+
+/** Null for a wrong option that was not chosen. */
+export function getChoiceVerdict(
+  question: ChoiceQuestion,
+  response: string,
+  key: string,
+): ChoiceVerdict | null {
+  const isChosen = parseChoiceKeys(response).includes(key);
+  if (!question.answerKeys.includes(key)) {
+    return isChosen ? 'wrong' : null;
+  }
+  const isMissed = question.type === 'multi' && response !== '' && !isChosen;
+  return isMissed ? 'missed' : 'correct';
 }
 
 export function formatResponse(question: Question, response: string): string {

@@ -2,6 +2,7 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { millisecondsToSeconds } from 'date-fns/millisecondsToSeconds';
 
+import { listQuestionsByIds } from '../content/catalogQueries';
 import type { Catalog } from '../content/createCatalog';
 import type { Question } from '../content/questionSchema';
 import type { Grade } from '../grading';
@@ -76,9 +77,8 @@ export function isOnLastQuestion(session: Session): boolean {
   return session.currentIndex === session.questionIds.length - 1;
 }
 
-/** Leaves out questions that a content update has removed. */
 export function listSessionQuestions(catalog: Catalog, session: Session): Question[] {
-  return session.questionIds.flatMap((questionId) => catalog.questionById.get(questionId) ?? []);
+  return listQuestionsByIds(catalog, session.questionIds);
 }
 
 export function getRemainingSeconds(deadlineAt: number, now: number): number {
@@ -87,6 +87,10 @@ export function getRemainingSeconds(deadlineAt: number, now: number): number {
 
 export function isPastDeadline(session: Session, now: number): boolean {
   return session.deadlineAt !== undefined && now >= session.deadlineAt;
+}
+
+export function hasTimedOut(session: Session): boolean {
+  return session.endedAt !== undefined && isPastDeadline(session, session.endedAt);
 }
 
 export function completeSession(session: Session, now: number): Session {

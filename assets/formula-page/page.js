@@ -1,0 +1,56 @@
+// Runs inside the formula page. The messages are typed in src/components/formula/pageMessages.ts.
+const contentElement = document.getElementById('content');
+let renderedHtml = null;
+
+function sendMessage(message) {
+  const json = JSON.stringify(message);
+  if (window.ReactNativeWebView) {
+    window.ReactNativeWebView.postMessage(json);
+  } else {
+    window.parent.postMessage(json, '*');
+  }
+}
+
+function measureHeight() {
+  return Math.ceil(contentElement.getBoundingClientRect().height);
+}
+
+async function reportHeight() {
+  // Measuring forces a layout, which starts the font loads that fonts.ready then waits for.
+  measureHeight();
+  await document.fonts.ready;
+  const height = measureHeight();
+  // A covered screen measures 0. Reporting that would lose its scroll position.
+  if (height > 0) {
+    sendMessage({ type: 'height', height });
+  }
+}
+
+function handleMessage(event) {
+  const { html, selectedKeys, palette, fontScale } = JSON.parse(event.data);
+  const rootStyle = document.documentElement.style;
+  for (const [token, color] of Object.entries(palette)) {
+    rootStyle.setProperty(`--${token}`, color);
+  }
+  rootStyle.setProperty('--font-scale', fontScale);
+  // Keeping the elements for a change of selection keeps the screen reader's focus.
+  if (html !== renderedHtml) {
+    renderedHtml = html;
+    contentElement.innerHTML = html;
+    reportHeight();
+  }
+  for (const input of contentElement.querySelectorAll('input')) {
+    input.checked = selectedKeys.includes(input.value);
+  }
+}
+
+// Android delivers messages on document, without bubbling; iOS and iframes deliver them on window.
+document.addEventListener('message', handleMessage);
+window.addEventListener('message', handleMessage);
+
+contentElement.addEventListener('change', (event) => {
+  sendMessage({ type: 'choice', key: event.target.value });
+});
+
+new ResizeObserver(reportHeight).observe(contentElement);
+sendMessage({ type: 'ready' });
