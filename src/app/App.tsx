@@ -31,8 +31,7 @@ function ThemedApp(): ReactNode {
   return (
     <ThemeProvider preference={theme}>
       <ErrorBoundary onError={() => setHasCrashed(true)}>
-        {/* Resuming after a crash could reopen the screen that caused it. */}
-        {isReady && <RootNavigator resumesSession={!hasCrashed} />}
+        {isReady && <RootNavigator isRecoveringFromCrash={hasCrashed} />}
       </ErrorBoundary>
     </ThemeProvider>
   );

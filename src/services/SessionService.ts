@@ -1,6 +1,6 @@
 import type { Catalog } from '@/study/content/createCatalog';
 import type { Grade } from '@/study/grading';
-import type { Attempt, Session } from '@/study/records/recordSchemas';
+import type { Session } from '@/study/records/recordSchemas';
 import { closeSession, expireSession, reconcileSession } from '@/study/sessions/lifecycle';
 import { goToQuestion, handInPaper, saveDraft } from '@/study/sessions/paper';
 import { advancePractice, answerQuestion } from '@/study/sessions/practice';
@@ -24,6 +24,14 @@ interface SessionDependencies {
 
 /** The session and question that the learner saw when they acted. */
 type SessionPosition = Pick<Session, 'id' | 'currentIndex'>;
+
+/** One opening of a question outside any session. */
+export interface QuestionVisit {
+  questionId: string;
+  openedAt: number;
+  /** The id of the question's latest answer at `openedAt`. */
+  previousAnswerId?: string;
+}
 
 type SessionRule = (context: SessionContext, session: Session) => SessionUpdate;
 
@@ -58,6 +66,8 @@ export class SessionService {
   }
 
   resumeSession(sessionId: string): void {
+    // Touching first would hide an idle session from the 24-hour rule.
+    this.reconcileSessions();
     const session = this.store.getRecords().history.getSession(sessionId);
     if (session) {
       this.applyAtPosition(session, touchSession);
@@ -85,13 +95,14 @@ export class SessionService {
     this.applyAtPosition(position, handInPaper);
   }
 
-  /** Records an answer given outside any session. */
-  submitStandaloneAnswer(questionId: string, grade: Grade, openedAt: number): Attempt {
+  /** Records an answer given outside any session, at most once for each `visit`. */
+  submitStandaloneAnswer(visit: QuestionVisit, grade: Grade): void {
+    const { questionId, openedAt, previousAnswerId } = visit;
     const context = this.createContext();
-    const timeSpentMs = context.now - openedAt;
-    const attempt = createAttempt(context, { questionId, grade, timeSpentMs });
-    this.store.updateHistory([attempt]);
-    return attempt;
+    if (context.history.getLatestAnswer(questionId)?.id === previousAnswerId) {
+      const timeSpentMs = context.now - openedAt;
+      this.store.updateHistory([createAttempt(context, { questionId, grade, timeSpentMs })]);
+    }
   }
 
   /** Ignores an out-of-date `position`, such as that of the second tap of a double tap. */

@@ -11,7 +11,9 @@ const VARIANT_CLASSES = {
   label: 'font-medium text-[15px] leading-[22px]',
   body: 'font-regular text-[15px] leading-[22px]',
   math: 'font-math text-[15px] leading-[22px]',
+  mathLabel: 'font-math text-[14px] leading-[20px]',
   captionStrong: 'font-semibold text-[13px] leading-[19px]',
+  captionLabel: 'font-medium text-[13px] leading-[19px]',
   caption: 'font-regular text-[13px] leading-[19px]',
   captionMath: 'font-math text-[13px] leading-[19px]',
 };
