@@ -2,6 +2,8 @@ import loadHighs from 'highs';
 
 import { sumBy } from './enumeration';
 
+const PRIMAL_SIMPLEX = 4;
+
 const highsPromise = loadHighs();
 
 function formatLinearSum(coefficients) {
@@ -38,8 +40,11 @@ export async function solveWithHighs(
     'End',
   ];
   const highs = await highsPromise;
-  // Presolve cannot distinguish an infeasible program from an unbounded one.
-  const solution = highs.solve(lines.join('\n'), { presolve: 'off' });
+  // Presolve and the dual simplex do not always distinguish infeasible from unbounded.
+  const solution = highs.solve(lines.join('\n'), {
+    presolve: 'off',
+    simplex_strategy: PRIMAL_SIMPLEX,
+  });
   return {
     status: solution.Status,
     value: solution.ObjectiveValue,

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+
+const NARROW_WIDTH = 360;
 
 interface ScreenHeaderProps {
   title: string;
@@ -14,10 +16,16 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, children }: ScreenHeaderProps): ReactNode {
   const navigation = useAppNavigation();
+  const isCrowded = useWindowDimensions().width < NARROW_WIDTH && children !== undefined;
   return (
     <View className="min-h-14 flex-row items-center gap-1 pl-1 pr-3">
       <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
-      <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.3} className="flex-1">
+      <AppText
+        role="heading"
+        variant={isCrowded ? 'strong' : 'heading'}
+        maxFontSizeMultiplier={1.3}
+        className="flex-1"
+      >
         {title}
       </AppText>
       {children}

@@ -61,3 +61,8 @@ export function buildPower(base: Expression, exponent: Expression): Expression {
   }
   return hasValue(exponent, 1) ? base : createBinary('^', base, exponent);
 }
+
+/** Makes `expression` undefined wherever `domainSource` is, by adding 0·domainSource. */
+export function restrictToDomain(expression: Expression, domainSource: Expression): Expression {
+  return createBinary('+', expression, createBinary('*', ZERO, domainSource));
+}

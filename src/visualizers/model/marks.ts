@@ -54,6 +54,8 @@ export interface ArrowsMark extends Stroked {
   coordinates: Coordinates;
 }
 
+export const DEFAULT_POINT_RADIUS = 4;
+
 export interface PointsMark extends Colored {
   kind: 'points';
   coordinates: Coordinates;
@@ -61,6 +63,8 @@ export interface PointsMark extends Colored {
   radius?: number;
   /** Draws a ring filled with the page colour. */
   open?: boolean;
+  /** Keeps labels and ticks off these points. */
+  repelsLabels?: boolean;
 }
 
 /** Four numbers per rectangle: two opposite corners. For bars and table cells. */
@@ -108,9 +112,23 @@ export interface TextMark extends Point, Colored {
   hasBackdrop?: boolean;
 }
 
+/** A row of colour-keyed names along the top of the panel. It also serves as a panel's title. */
+export interface LegendMark {
+  kind: 'legend';
+  entries: { text: string; color: ColorRole }[];
+}
+
 /** Shapes are drawn in list order; text and labels are drawn above all shapes. */
 export type Mark =
-  AxesMark | CurveMark | RegionMark | ArrowsMark | PointsMark | RectsMark | LabelMark | TextMark;
+  | AxesMark
+  | CurveMark
+  | RegionMark
+  | ArrowsMark
+  | PointsMark
+  | RectsMark
+  | LabelMark
+  | TextMark
+  | LegendMark;
 
 export interface Handle extends Point {
   /** Unique within a panel, and stable during a drag. */

@@ -36,6 +36,6 @@ export interface Readout {
   /** Label and value rows for the details tab. */
   details?: ReadoutFigure[];
   tables?: ReadoutTable[];
-  /** One sentence per step. Two or more bring up the step player. */
+  /** One sentence per step, for the step player. */
   steps?: ReadoutValue[];
 }

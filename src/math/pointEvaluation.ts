@@ -1,0 +1,37 @@
+import type { RealFunction } from './expression/evaluateExpression';
+
+const POLE_MAGNITUDE = 1e14;
+
+/** Returns NaN where `f` is undefined, including a pole that rounding misses, as in tan(π/2). */
+export function evaluateValueAt(f: RealFunction, x: number): number {
+  'worklet';
+  const value = f(x);
+  const magnitude = Math.abs(value);
+  const isRoundedPole =
+    magnitude > POLE_MAGNITUDE && Math.abs(f(x * (1 + 1e-10))) < magnitude / 100;
+  return Number.isFinite(value) && !isRoundedPole ? value : NaN;
+}
+
+/**
+ * Returns f′(x), or NaN if it does not exist. Where the formula `derivative` is undefined but has
+ * a two-sided limit, as for x·|x| at 0, that limit is the derivative.
+ */
+export function evaluateSlopeAt(f: RealFunction, derivative: RealFunction, x: number): number {
+  'worklet';
+  if (Number.isNaN(evaluateValueAt(f, x))) {
+    return NaN;
+  }
+  const offset = Math.max(1e-100, Math.abs(x) * 1e-15);
+  const leftSlope = derivative(x - offset);
+  const rightSlope = derivative(x + offset);
+  const sidesAgree = Math.abs(rightSlope - leftSlope) <= 1e-5 * Math.max(1, Math.abs(leftSlope));
+  if (!sidesAgree) {
+    return NaN;
+  }
+  const slope = derivative(x);
+  if (Number.isFinite(slope)) {
+    return slope;
+  }
+  const isVerticalTangent = Math.abs(rightSlope - derivative(x + 4 * offset)) > 1e-5;
+  return isVerticalTangent ? NaN : (leftSlope + rightSlope) / 2;
+}

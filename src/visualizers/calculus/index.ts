@@ -1,0 +1,4 @@
+import type { Visualizer } from '../model/visualizer';
+import { functionPlot } from './functionPlot';
+
+export const calculusVisualizers: Visualizer[] = [functionPlot];

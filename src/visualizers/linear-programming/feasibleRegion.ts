@@ -1,0 +1,199 @@
+import { formatPoint } from '@/math/formatNumber';
+import type { Vector2 } from '@/math/optimize/halfPlanes';
+import type { LinearProgram } from '@/math/optimize/linearProgram';
+import {
+  computeDotProduct,
+  liesOnLine,
+  solvePlanarProgram,
+  type PlanarSolution,
+} from '@/math/optimize/solvePlanarProgram';
+import { sumValues } from '@/math/scalars';
+
+import type { Control } from '../model/controls';
+import type { Handle, Mark } from '../model/marks';
+import type { Readout, ReadoutMessage, ReadoutTable } from '../model/readout';
+import type { State } from '../model/state';
+import type { View } from '../model/view';
+import type { HandleMove, Problem, Visualizer } from '../model/visualizer';
+import { formatCoefficient, formatConstraint } from './formatProgram';
+import {
+  buildDialMarks,
+  getObjectiveHandle,
+  OBJECTIVE_HANDLE_ID,
+  turnObjective,
+} from './objectiveDial';
+import { createProgramSchema } from './programSchema';
+import { listLimitSliders, listObjectiveSliders } from './programSliders';
+import { buildProgramTable } from './programTable';
+import {
+  buildRegionMarks,
+  clipRegionToView,
+  fitRegion,
+  listConstraintHandles,
+  moveConstraint,
+  traceFeasibleSegment,
+  traceLevelLine,
+} from './regionScene';
+import { STATUS_MESSAGES } from './statusMessages';
+
+type RegionProblem = Problem<LinearProgram, null>;
+
+const DEFAULT_PROGRAM: LinearProgram = {
+  sense: 'max',
+  objective: [3, 5],
+  constraints: [
+    { coefficients: [1, 0], relation: '<=', limit: 4 },
+    { coefficients: [0, 2], relation: '<=', limit: 12 },
+    { coefficients: [3, 2], relation: '<=', limit: 18 },
+  ],
+};
+
+function listControls({ state }: RegionProblem): Control<LinearProgram>[] {
+  return [
+    buildProgramTable(state),
+    ...listObjectiveSliders(state.data),
+    ...listLimitSliders(state.data),
+  ];
+}
+
+function buildOptimumMarks(program: LinearProgram, optimum: Vector2, view: View): Mark[] {
+  'worklet';
+  const { objective } = program;
+  const optimalSegment = traceFeasibleSegment(
+    program,
+    objective,
+    computeDotProduct(objective, optimum),
+    view,
+  );
+  return [
+    {
+      kind: 'curve',
+      pieces: traceLevelLine(objective, optimum, view),
+      color: 'yellow',
+      dashed: true,
+    },
+    { kind: 'curve', pieces: optimalSegment, color: 'yellow', width: 5 },
+    { kind: 'points', coordinates: optimum, color: 'ink', radius: 6 },
+    {
+      kind: 'label',
+      text: formatPoint(optimum[0], optimum[1]),
+      x: optimum[0],
+      y: optimum[1],
+      color: 'ink',
+      side: 'aboveRight',
+    },
+  ];
+}
+
+function buildMarks({ state }: RegionProblem, view: View): Mark[] {
+  'worklet';
+  const program = state.data;
+  const { corners, optimum } = solvePlanarProgram(program);
+  const marks = buildRegionMarks(program, view);
+  if (optimum) {
+    marks.push(...buildOptimumMarks(program, optimum, view));
+  }
+  marks.push({ kind: 'points', coordinates: corners.flat(), color: 'ink', radius: 3.5 });
+  const polygon = clipRegionToView(program, view);
+  if (polygon.length > 2 && program.constraints.every(({ relation }) => relation !== '=')) {
+    const x = sumValues(polygon.map((vertex) => vertex[0])) / polygon.length;
+    const y = sumValues(polygon.map((vertex) => vertex[1])) / polygon.length;
+    marks.push({ kind: 'label', text: 'feasible', x, y, color: 'accent', side: 'center' });
+  }
+  return marks.concat(buildDialMarks(program, view));
+}
+
+function listHandles({ state }: RegionProblem, view: View): Handle[] {
+  'worklet';
+  return [...listConstraintHandles(state.data, view), getObjectiveHandle(state.data, view)];
+}
+
+function moveHandle({ state }: RegionProblem, move: HandleMove, view: View): State<LinearProgram> {
+  'worklet';
+  return move.handleId === OBJECTIVE_HANDLE_ID
+    ? turnObjective(state, move, view)
+    : moveConstraint(state, move, view);
+}
+
+function getMessage(
+  program: LinearProgram,
+  { status, optimum }: PlanarSolution,
+): ReadoutMessage | undefined {
+  if (status !== 'unique' || !optimum) {
+    return STATUS_MESSAGES[status];
+  }
+  const bindingConstraints = program.constraints.filter(({ coefficients, limit }) =>
+    liesOnLine(optimum, coefficients, limit),
+  );
+  const bindingAxes = optimum.filter(
+    (coordinate, axis) => coordinate === 0 && !program.free?.[axis],
+  );
+  const lineCount = bindingConstraints.length + bindingAxes.length;
+  return lineCount > 2
+    ? {
+        tone: 'info',
+        title: 'Degenerate corner',
+        detail: `${lineCount} lines meet at the optimum.`,
+      }
+    : undefined;
+}
+
+function listTables(
+  { objective, constraints }: LinearProgram,
+  { corners, optimum }: PlanarSolution,
+): ReadoutTable[] {
+  const cornerTable: ReadoutTable = {
+    title: 'Corners',
+    columnLabels: ['x', 'y', 'z'],
+    rows: corners.map((corner) => [...corner, computeDotProduct(objective, corner)]),
+  };
+  if (!optimum) {
+    return [cornerTable];
+  }
+  const bestValue = computeDotProduct(objective, optimum);
+  const highlightedRows = corners.flatMap((corner, index) =>
+    liesOnLine(corner, objective, bestValue) ? [index] : [],
+  );
+  const slackRows = constraints.map((constraint) => {
+    const { coefficients, limit } = constraint;
+    const slack = Math.abs(limit - computeDotProduct(coefficients, optimum));
+    return [
+      formatConstraint(constraint, formatCoefficient),
+      liesOnLine(optimum, coefficients, limit) ? 'binding' : slack,
+    ];
+  });
+  return [
+    { ...cornerTable, highlightedRows },
+    { title: 'At the optimum', columnLabels: ['Constraint', 'Slack'], rows: slackRows },
+  ];
+}
+
+function getReadout({ state }: RegionProblem): Readout {
+  const program = state.data;
+  const solution = solvePlanarProgram(program);
+  const { optimum } = solution;
+  return {
+    figures: [
+      {
+        label: program.sense === 'max' ? 'Maximum z' : 'Minimum z',
+        value: optimum ? computeDotProduct(program.objective, optimum) : 'none',
+        color: 'yellow',
+      },
+      { label: 'x', value: optimum?.[0] ?? '–' },
+      { label: 'y', value: optimum?.[1] ?? '–' },
+    ],
+    message: getMessage(program, solution),
+    tables: listTables(program, solution),
+  };
+}
+
+export const feasibleRegion: Visualizer<LinearProgram, null> = {
+  id: 'feasible-region',
+  hint: 'Drag a line to change its limit, or turn the dial to change the objective.',
+  detailsLabel: 'Corners',
+  data: { schema: createProgramSchema(2), defaults: DEFAULT_PROGRAM },
+  prepare: () => null,
+  listControls,
+  getReadout,
+  panels: [{ fitView: ({ state }) => fitRegion(state.data), buildMarks, listHandles, moveHandle }],
+};

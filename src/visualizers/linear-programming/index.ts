@@ -1,0 +1,4 @@
+import type { Visualizer } from '../model/visualizer';
+import { feasibleRegion } from './feasibleRegion';
+
+export const linearProgrammingVisualizers: Visualizer[] = [feasibleRegion];

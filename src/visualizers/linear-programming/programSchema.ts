@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import { RELATIONS, type LinearProgram } from '@/math/optimize/linearProgram';
+
+export const MAX_CONSTRAINTS = 6;
+
+const constraintSchema = z.strictObject({
+  coefficients: z.array(z.number()),
+  relation: z.enum(RELATIONS),
+  limit: z.number(),
+});
+
+export function createProgramSchema(maxVariables: number): z.ZodType<LinearProgram> {
+  return z
+    .strictObject({
+      sense: z.enum(['max', 'min']),
+      objective: z
+        .array(z.number())
+        .min(2, 'Use at least 2 variables')
+        .max(maxVariables, `Use at most ${maxVariables} variables`),
+      constraints: z
+        .array(constraintSchema)
+        .min(1, 'Keep at least one constraint')
+        .max(MAX_CONSTRAINTS, `Use at most ${MAX_CONSTRAINTS} constraints`),
+      free: z.array(z.boolean()).optional(),
+    })
+    .refine(
+      ({ objective, constraints }) =>
+        constraints.every(({ coefficients }) => coefficients.length === objective.length),
+      'Each constraint needs one coefficient per variable',
+    );
+}

@@ -1,0 +1,97 @@
+import { RELATIONS, type Constraint, type LinearProgram } from '@/math/optimize/linearProgram';
+
+import type { TableCell, TableControl, TableRow } from '../model/controls';
+import { setAtPath, setData, type State } from '../model/state';
+import { getSeriesColor } from '../parts/seriesColors';
+import { formatObjective, listVariableNames, RELATION_SYMBOLS } from './formatProgram';
+
+type ProgramState = State<LinearProgram>;
+type ProgramCell = TableCell<LinearProgram>;
+
+const NEW_CONSTRAINT_LIMIT = 7;
+
+function buildObjectiveRow(state: ProgramState, names: string[]): TableRow<LinearProgram> {
+  const { sense } = state.data;
+  const coefficientCells = names.map((name, index): ProgramCell => ({
+    kind: 'number',
+    label: `Objective, coefficient of ${name}`,
+    path: ['data', 'objective', index],
+  }));
+  const senseCell: ProgramCell = {
+    kind: 'button',
+    label: 'Goal',
+    text: sense,
+    apply: () => setData(state, { sense: sense === 'max' ? 'min' : 'max' }),
+  };
+  return { label: 'z', color: 'yellow', cells: [...coefficientCells, senseCell] };
+}
+
+function buildConstraintRow(
+  state: ProgramState,
+  names: string[],
+  rowIndex: number,
+): TableRow<LinearProgram> {
+  const { constraints } = state.data;
+  const { relation } = constraints[rowIndex];
+  const rowName = `Constraint ${rowIndex + 1}`;
+  const path = ['data', 'constraints', rowIndex];
+  const nextRelation = RELATIONS[(RELATIONS.indexOf(relation) + 1) % RELATIONS.length];
+  return {
+    label: String(rowIndex + 1),
+    color: getSeriesColor(rowIndex),
+    cells: [
+      ...names.map((name, index): ProgramCell => ({
+        kind: 'number',
+        label: `${rowName}, coefficient of ${name}`,
+        path: [...path, 'coefficients', index],
+      })),
+      {
+        kind: 'button',
+        label: `${rowName}, relation`,
+        text: RELATION_SYMBOLS[relation],
+        apply: () => setAtPath(state, [...path, 'relation'], nextRelation),
+      },
+      { kind: 'number', label: `${rowName}, limit`, path: [...path, 'limit'] },
+    ],
+    remove: {
+      label: `Remove constraint ${rowIndex + 1}`,
+      apply: () =>
+        setData(state, { constraints: constraints.filter((_, index) => index !== rowIndex) }),
+    },
+  };
+}
+
+function buildSignRow(state: ProgramState, names: string[]): TableRow<LinearProgram> {
+  const free = names.map((_, index) => state.data.free?.[index] ?? false);
+  const cells = names.map((name, index): ProgramCell => ({
+    kind: 'button',
+    label: `Sign of ${name}`,
+    text: free[index] ? 'free' : '≥ 0',
+    apply: () => setData(state, { free: setAtPath(free, [index], !free[index]) }),
+  }));
+  return { cells };
+}
+
+function addConstraint(state: ProgramState): ProgramState {
+  const coefficients = state.data.objective.map(() => 1);
+  const constraint: Constraint = { coefficients, relation: '<=', limit: NEW_CONSTRAINT_LIMIT };
+  return setData(state, { constraints: [...state.data.constraints, constraint] });
+}
+
+/** Builds the editor for a linear program with any number of variables. */
+export function buildProgramTable(state: ProgramState): TableControl<LinearProgram> {
+  const { objective, constraints } = state.data;
+  const names = listVariableNames(objective.length);
+  return {
+    kind: 'table',
+    label: formatObjective(state.data),
+    collapsedNote: constraints.length === 1 ? '1 constraint' : `${constraints.length} constraints`,
+    columnLabels: [...names, '', 'Limit'],
+    rows: [
+      buildObjectiveRow(state, names),
+      ...constraints.map((_, index) => buildConstraintRow(state, names, index)),
+      buildSignRow(state, names),
+    ],
+    actions: [{ label: 'Add constraint', apply: () => addConstraint(state) }],
+  };
+}

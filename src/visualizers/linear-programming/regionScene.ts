@@ -1,0 +1,174 @@
+import { formatCompact } from '@/math/formatNumber';
+import {
+  clipBoundary,
+  clipPolygon,
+  createHalfPlane,
+  getEdgePoint,
+  listHalfPlanes,
+  type Edge,
+  type Vector2,
+} from '@/math/optimize/halfPlanes';
+import type { LinearProgram } from '@/math/optimize/linearProgram';
+import { computeDotProduct, solvePlanarProgram } from '@/math/optimize/solvePlanarProgram';
+import { interpolate } from '@/math/scalars';
+
+import type { Coordinates, Handle, Mark } from '../model/marks';
+import { setAtPath, type State } from '../model/state';
+import type { View, ViewFit } from '../model/view';
+import type { HandleMove } from '../model/visualizer';
+import { fitBounds } from '../parts/fitting';
+import { getSeriesColor } from '../parts/seriesColors';
+import { listFrameHalfPlanes, traceEdge } from '../parts/shapes';
+import { snapValue } from '../parts/snapping';
+import { formatConstraint } from './formatProgram';
+
+/** Positions for a handle along the visible part of its line, in order of preference. */
+const HANDLE_FRACTIONS = [0.86, 0.2, 0.74, 0.32, 0.62, 0.44];
+const HANDLE_CLEARANCE_PX = 26;
+/** The square at the top right that the objective's dial occupies. */
+const RESERVED_CORNER_PX = 102;
+/** An intercept this many times farther out than every corner would shrink the region too much. */
+const MAX_INTERCEPT_RATIO = 2.5;
+
+/** Fits the origin, the corners and the nearby intercepts of a two-variable program. */
+export function fitRegion(program: LinearProgram): ViewFit {
+  const { corners } = solvePlanarProgram(program);
+  const [xs, ys] = [0, 1].map((axis) => {
+    const cornerValues = corners.map((corner) => corner[axis]);
+    const reach = MAX_INTERCEPT_RATIO * Math.max(0, ...cornerValues.map(Math.abs)) || Infinity;
+    const intercepts = program.constraints.map(
+      ({ coefficients, limit }) => limit / coefficients[axis],
+    );
+    const paddedCorners = cornerValues.map((value) => value * 1.3);
+    return [0, ...paddedCorners, ...intercepts.filter((intercept) => Math.abs(intercept) <= reach)];
+  });
+  return fitBounds(xs, ys);
+}
+
+function clipLineToView(coefficients: number[], limit: number, view: View): Edge | null {
+  'worklet';
+  return clipBoundary(
+    createHalfPlane(coefficients[0], coefficients[1], limit),
+    listFrameHalfPlanes(view),
+  );
+}
+
+/** Returns the visible part of the objective's level line through `point`. */
+export function traceLevelLine(objective: number[], point: Vector2, view: View): Coordinates[] {
+  'worklet';
+  return traceEdge(clipLineToView(objective, computeDotProduct(objective, point), view));
+}
+
+function isClearForHandle(point: Vector2, occupiedPoints: Vector2[], view: View): boolean {
+  'worklet';
+  const rightGap = (view.xMax - point[0]) * view.xScale;
+  const topGap = (view.yMax - point[1]) * view.yScale;
+  const axisPoints: Vector2[] = [
+    [0, point[1]],
+    [point[0], 0],
+  ];
+  const gaps = [...occupiedPoints, ...axisPoints].map((other) =>
+    Math.hypot((other[0] - point[0]) * view.xScale, (other[1] - point[1]) * view.yScale),
+  );
+  return Math.max(rightGap, topGap) > RESERVED_CORNER_PX && Math.min(...gaps) > HANDLE_CLEARANCE_PX;
+}
+
+/** Each handle's id is the index of its constraint. Handles avoid corners, axes and each other. */
+export function listConstraintHandles(program: LinearProgram, view: View): Handle[] {
+  'worklet';
+  const occupiedPoints = solvePlanarProgram(program).corners;
+  return program.constraints.flatMap(({ coefficients, limit }, index): Handle[] => {
+    const edge = clipLineToView(coefficients, limit, view);
+    if (!edge) {
+      return [];
+    }
+    const candidates = HANDLE_FRACTIONS.map((fraction) =>
+      getEdgePoint(edge, interpolate(edge.tMin, edge.tMax, fraction)),
+    );
+    const clearPoint = candidates.find((candidate) =>
+      isClearForHandle(candidate, occupiedPoints, view),
+    );
+    const point = clearPoint ?? candidates[index];
+    occupiedPoints.push(point);
+    return [
+      {
+        id: String(index),
+        label: `Constraint ${index + 1}`,
+        x: point[0],
+        y: point[1],
+        color: getSeriesColor(index),
+      },
+    ];
+  });
+}
+
+/** Slides a constraint's line, without turning it, until it passes through the dragged point. */
+export function moveConstraint<Data extends LinearProgram>(
+  state: State<Data>,
+  move: HandleMove,
+  view: View,
+): State<Data> {
+  'worklet';
+  const index = Number(move.handleId);
+  const { coefficients } = state.data.constraints[index];
+  const limitPerPixel = Math.hypot(coefficients[0] / view.xScale, coefficients[1] / view.yScale);
+  const limit = snapValue(computeDotProduct(coefficients, [move.x, move.y]), 1 / limitPerPixel);
+  return setAtPath(state, ['data', 'constraints', index, 'limit'], limit);
+}
+
+export function clipRegionToView(
+  program: LinearProgram,
+  { xMin, xMax, yMin, yMax }: View,
+): Vector2[] {
+  'worklet';
+  const frame: Vector2[] = [
+    [xMin, yMin],
+    [xMax, yMin],
+    [xMax, yMax],
+    [xMin, yMax],
+  ];
+  return listHalfPlanes(program).reduce(
+    (polygon, halfPlane) => clipPolygon(polygon, halfPlane),
+    frame,
+  );
+}
+
+/** Returns the feasible, visible part of the line coefficients · (x, y) = limit. */
+export function traceFeasibleSegment(
+  program: LinearProgram,
+  coefficients: number[],
+  limit: number,
+  view: View,
+): Coordinates[] {
+  'worklet';
+  const line = createHalfPlane(coefficients[0], coefficients[1], limit);
+  return traceEdge(clipBoundary(line, [...listHalfPlanes(program), ...listFrameHalfPlanes(view)]));
+}
+
+/** Draws the axes, the shaded region and each constraint's labelled line. */
+export function buildRegionMarks(program: LinearProgram, view: View): Mark[] {
+  'worklet';
+  const marks: Mark[] = [
+    { kind: 'axes' },
+    { kind: 'region', pieces: [clipRegionToView(program, view).flat()], color: 'accent' },
+  ];
+  program.constraints.forEach(({ coefficients, relation, limit }, index) => {
+    if (relation === '=') {
+      // An equality leaves a region with no area, so it is shaded as a band.
+      const pieces = traceFeasibleSegment(program, coefficients, limit, view);
+      marks.push({ kind: 'curve', pieces, color: 'accent', width: 12, opacity: 0.35 });
+    }
+    marks.push({
+      kind: 'curve',
+      pieces: traceEdge(clipLineToView(coefficients, limit, view)),
+      color: getSeriesColor(index),
+    });
+  });
+  listConstraintHandles(program, view).forEach(({ id, x, y }) => {
+    const text = formatConstraint(program.constraints[Number(id)], (value) =>
+      formatCompact(value, 4),
+    );
+    marks.push({ kind: 'label', text, x, y, color: getSeriesColor(Number(id)), side: 'right' });
+  });
+  return marks;
+}

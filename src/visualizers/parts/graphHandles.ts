@@ -1,0 +1,25 @@
+import { clamp } from '@/math/scalars';
+
+import { setValues, type State } from '../model/state';
+import type { View } from '../model/view';
+import type { HandleMove } from '../model/visualizer';
+import { snapValue } from './snapping';
+
+const FRAME_MARGIN_PX = 14;
+
+/** Returns a y for a handle that rides on a graph: in view, and on the axis where `y` is undefined. */
+export function getReachableY(y: number, view: View): number {
+  'worklet';
+  const margin = FRAME_MARGIN_PX / view.yScale;
+  return clamp(Number.isFinite(y) ? y : 0, view.yMin + margin, view.yMax - margin);
+}
+
+/** A `moveHandle` for handles whose id is the key of the value that holds their x. */
+export function moveAlongXAxis<Data>(
+  { state }: { state: State<Data> },
+  move: HandleMove,
+  view: View,
+): State<Data> {
+  'worklet';
+  return setValues(state, { [move.handleId]: snapValue(move.x, view.xScale) });
+}

@@ -1,0 +1,19 @@
+import { clamp, getRoundStep, roundToStep } from '@/math/scalars';
+
+import { MAX_MAGNITUDE } from '../model/loadProblem';
+import type { Point } from '../model/marks';
+import type { View } from '../model/view';
+
+const MIN_SNAP_PX = 1;
+
+/** Rounds a dragged value to a round step of one to three pixels. `scale` is pixels per unit. */
+export function snapValue(value: number, scale: number): number {
+  'worklet';
+  const snapped = roundToStep(value, getRoundStep(MIN_SNAP_PX / scale));
+  return clamp(snapped, -MAX_MAGNITUDE, MAX_MAGNITUDE);
+}
+
+export function snapPoint(point: Point, view: View): Point {
+  'worklet';
+  return { x: snapValue(point.x, view.xScale), y: snapValue(point.y, view.yScale) };
+}

@@ -1,0 +1,3 @@
+import type { Visualizer } from '../model/visualizer';
+
+export const transformsVisualizers: Visualizer[] = [];
