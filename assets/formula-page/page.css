@@ -31,7 +31,9 @@ th {
   position: relative;
   font-size: 1.12em;
 }
+/* An inline formula wraps only if it is wider than a whole line, and never before its punctuation. */
 .no-break {
+  display: inline-block;
   white-space: nowrap;
 }
 .no-break > .katex {

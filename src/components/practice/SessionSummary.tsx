@@ -63,7 +63,10 @@ export function SessionSummary({ session, results }: SessionSummaryProps): React
             text="Time ran out. The answers you gave count."
           />
         )}
-        <Card title={`${labels.score} by topic`} subtitle={formatSessionTitle(catalog, session)}>
+        <Card
+          title={`${labels.score} by topic`}
+          subtitle={isPaper ? formatSessionTitle(catalog, session) : undefined}
+        >
           {results.topicResults.map(({ topic, ...score }) => (
             <BarRow
               key={topic.id}

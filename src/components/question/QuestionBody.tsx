@@ -35,7 +35,7 @@ export function QuestionBody({
   return (
     <ScrollView
       ref={scrollViewRef}
-      testID={`question-${question.id}`}
+      testID={`question:${question.id}`}
       keyboardShouldPersistTaps="always"
       contentContainerClassName="gap-2 py-3"
     >

@@ -11,7 +11,7 @@ interface FooterProps {
 
 export function Footer({ caption, children }: FooterProps): ReactNode {
   return (
-    <View className="gap-2 px-4 pb-3 pt-2">
+    <View className="gap-2 border-t border-fill px-4 py-2.5">
       {caption !== undefined && (
         <AppText aria-live="polite" variant="caption" color="quiet" className="text-center">
           {caption}
