@@ -22,6 +22,7 @@ export interface PanelPicture {
 /** Fits are padded, so a new fit may overhang by this share before anything is cut off. */
 const FIT_OVERHANG = 0.15;
 const MIN_FIT_SHARE = 0.25;
+const FULL_FRAME: Frame = { left: 0, top: 0, width: 1, height: 1 };
 
 export function createScene(panels: AnyPanel[], problem: AnyProblem): Scene {
   return {
@@ -49,9 +50,10 @@ export function chooseFit(current: ViewFit | null, next: ViewFit | null): ViewFi
 
 /** Keeps only the worklets of `panel`, so that it can be copied to the UI thread. */
 export function selectWorklets(panel: AnyPanel): AnyPanel {
-  const { frame, refitsLive, fitView, buildMarks, listHandles, moveHandle } = panel;
+  const { frame, getFrame, refitsLive, fitView, buildMarks, listHandles, moveHandle } = panel;
   return {
     frame,
+    getFrame,
     refitsLive,
     fitView: refitsLive ? fitView : undefined,
     buildMarks,
@@ -60,9 +62,9 @@ export function selectWorklets(panel: AnyPanel): AnyPanel {
   };
 }
 
-function getPanelFrame(panel: AnyPanel, size: Size): Frame {
+function getPanelFrame(panel: AnyPanel, problem: AnyProblem, size: Size): Frame {
   'worklet';
-  const { left, top, width, height } = panel.frame ?? { left: 0, top: 0, width: 1, height: 1 };
+  const { left, top, width, height } = panel.getFrame?.(problem) ?? panel.frame ?? FULL_FRAME;
   return {
     left: left * size.width,
     top: top * size.height,
@@ -79,7 +81,7 @@ export function listViews(panels: AnyPanel[], scene: Scene, size: Size): View[] 
     const fit = panel.refitsLive && !holdsView ? panel.fitView?.(scene) : scene.fits[index];
     return createView(
       scene.zoomedBounds[index] ?? fit ?? null,
-      getPanelFrame(panel, size),
+      getPanelFrame(panel, scene, size),
       scene.isDragging,
     );
   });

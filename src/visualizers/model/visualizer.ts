@@ -28,6 +28,8 @@ export interface CanvasTap extends Point {
 export interface Panel<Data, Prepared> {
   /** Fractions of the canvas. The default is all of it. */
   frame?: Frame;
+  /** A worklet that replaces `frame` where the panel's share depends on the problem's size. */
+  getFrame?(problem: Problem<Data, Prepared>): Frame;
   /** World bounds for a plot that pans and zooms. Omit it, or return null, for a diagram. */
   fitView?(problem: Problem<Data, Prepared>): ViewFit | null;
   /** Refits on every frame instead of after a drag ends. `fitView` must then be a worklet. */
