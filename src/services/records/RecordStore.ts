@@ -9,7 +9,13 @@ import type { Attempt, Session, Settings } from '@/study/records/recordSchemas';
 import type { KeyValueStorage } from '../storage';
 import { readRecords } from './readRecords';
 import { RecordWriter } from './RecordWriter';
-import { getChunkEntry, listEntries, SMALL_TYPES, type StorageEntry } from './storedFormat';
+import {
+  getChunkEntry,
+  listEntries,
+  RESET_SCOPES,
+  SMALL_TYPES,
+  type StorageEntry,
+} from './storedFormat';
 
 /** Nothing is written while the status is "loading" or "unreadable". */
 export type StorageStatus = 'loading' | 'unreadable' | 'ready' | 'writeFailed';
@@ -94,7 +100,8 @@ export class RecordStore {
 
   /** Deletes the unreadable data, then saves the records made since launch. */
   resetLocalData(): void {
-    this.writer.scheduleReset('all');
+    // A marker left by an interrupted reset would delete the new records at the next launch.
+    RESET_SCOPES.forEach((scope) => this.writer.scheduleReset(scope));
     this.status = 'ready';
     this.commitChanges({}, listEntries(this.records));
   }

@@ -17,7 +17,7 @@ export const RECORD_TYPES: RecordType[] = ['attempts', 'sessions', ...SMALL_TYPE
 /** The part of the records that one storage key holds. */
 export type StorageEntry = { type: ChunkedType; chunkIndex: number } | { type: SmallType };
 
-export const RESET_SCOPES = ['progress', 'presets', 'all'] as const;
+export const RESET_SCOPES = ['all', 'progress', 'presets'] as const;
 
 export type ResetScope = (typeof RESET_SCOPES)[number];
 
