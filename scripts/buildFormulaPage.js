@@ -5,6 +5,8 @@ const path = require('node:path');
 const SOURCE_DIRECTORY = path.join(__dirname, '../assets/formula-page');
 const OUTPUT_PATH = path.join(__dirname, '../assets/generated/formulaPage.json');
 
+const STYLESHEET_NAMES = ['page.css', 'figure.css', 'question.css', 'solution.css'];
+
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; style-src 'unsafe-inline'; font-src data:; script-src 'unsafe-inline'";
 
@@ -46,7 +48,7 @@ const html = `<!doctype html>
 <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>Slopewise</title>
-<style>${buildKatexCss()}${buildPoppinsCss()}${readSource('page.css')}</style>
+<style>${buildKatexCss()}${buildPoppinsCss()}${STYLESHEET_NAMES.map(readSource).join('')}</style>
 </head>
 <body><div id="content"></div><script>${readSource('page.js')}</script></body>
 </html>`;

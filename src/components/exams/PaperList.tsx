@@ -50,10 +50,12 @@ function PaperRow({ paper, isInProgress, lastSitting }: PaperRowProps): ReactNod
       </AppText>
     </View>
   );
+  // A no-break space keeps the set's number off a line of its own.
+  const setSuffix = formatSetSuffix(paper).replace('set ', 'set\u00a0');
   const scoreBadge = lastSitting && <ScoreBadge session={lastSitting} />;
   return (
     <ListRow
-      title={BRANCH_NAMES[paper.branch] + formatSetSuffix(paper)}
+      title={BRANCH_NAMES[paper.branch] + setSuffix}
       subtitle={caveat === null ? size : `${size}\n${caveat}`}
       leading={branchMark}
       trailing={isInProgress ? <Badge label="Open" color="accent" /> : scoreBadge}

@@ -21,14 +21,13 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactNode {
         role="searchbox"
         aria-label={LABEL}
         placeholder={LABEL}
-        placeholderTextColor={palette.quiet}
         cursorColor={palette.accent}
         value={query}
         onChangeText={onChange}
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
-        className="min-h-12 min-w-0 flex-1 font-regular text-[15px] text-ink outline-none"
+        className="min-h-12 min-w-0 flex-1 font-regular text-[15px] text-ink outline-none placeholder:text-quiet"
       />
       {query !== '' && (
         <IconButton icon="close" color="quiet" label="Clear search" onPress={() => onChange('')} />

@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { catalog } from '@/services/catalog';
 import { listTopicsOfQuestions } from '@/study/content/catalogQueries';
 import type { Question } from '@/study/content/questionSchema';
-import { formatCount, formatList } from '@/study/formatText';
+import { formatCount, joinDetails } from '@/study/formatText';
 
 const MAX_NAMED_TOPIC_COUNT = 4;
 
@@ -17,7 +17,7 @@ export function ChosenSetCard({ questions }: { questions: Question[] }): ReactNo
   }
   return (
     <Card title={`Your set of ${formatCount(questions.length, 'question')}`}>
-      <AppText color="quiet">{formatList(names)}</AppText>
+      <AppText color="quiet">{joinDetails(...names)}</AppText>
     </Card>
   );
 }

@@ -24,7 +24,7 @@ export function VisualizerRow({
   const navigation = useAppNavigation();
   const params = state ? { visualizerId, state: JSON.stringify(state) } : { visualizerId };
   const thumbnail = (
-    <View className="-ml-1 overflow-hidden rounded-xl bg-page">
+    <View className="-ml-1">
       <VisualizerThumbnail visualizerId={visualizerId} state={state} size={THUMBNAIL_SIZE} />
     </View>
   );
