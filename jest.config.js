@@ -24,4 +24,30 @@ const logicProject = {
   },
 };
 
-module.exports = { projects: [logicProject] };
+// These packages publish JSX, Flow or ES modules, so Jest has to transform them.
+const UNCOMPILED_PACKAGE_PREFIXES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@shopify/react-native-skia',
+  'nativewind',
+  'standard-navigation',
+];
+
+function createNativeProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/**/*.test.tsx'],
+    // Skia's mock draws with CanvasKit, which this environment loads.
+    testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpNativeModules.js'],
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGE_PREFIXES.join('|')})`],
+    moduleNameMapper,
+  };
+}
+
+module.exports = {
+  projects: [logicProject, createNativeProject('ios'), createNativeProject('android')],
+};

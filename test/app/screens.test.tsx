@@ -1,0 +1,102 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { App } from '@/app/App';
+
+import { createSampleValues } from '../../dev/sampleHistory';
+import { MemoryStorage } from '../support/MemoryStorage';
+import { createTestPlatform, sendPageEvent } from '../support/nativePlatform';
+
+const TWO_QUESTION_SETUP = 'setup?questionIds=linear-programming-06,linear-programming-09';
+
+// The first render compiles React Native's lazily required modules.
+jest.setTimeout(120_000);
+jest.useFakeTimers();
+
+async function advanceTime(milliseconds) {
+  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+async function launchApp(path, platformOverrides) {
+  jest
+    .spyOn(Linking, 'getInitialURL')
+    .mockResolvedValue(path === '' ? null : `slopewise://${path}`);
+  render(<App platform={createTestPlatform(platformOverrides)} />);
+  await advanceTime(500);
+  await advanceTime(500);
+}
+
+async function pressText(text) {
+  fireEvent.press(screen.getAllByText(text).at(-1));
+  await advanceTime(500);
+}
+
+test.each([
+  ['', 'Subjects'],
+  ['practice', 'Last session'],
+  ['exams', 'Exam Bank'],
+  ['progress', 'Attempts by subject'],
+  ['settings', 'Reset progress'],
+  ['subject/calculus', 'Limits'],
+  ['topic/linear-programming', 'Practice this topic'],
+  ['visualizer/feasible-region', 'Feasible region'],
+  ['setup?topicId=limits', 'Limits'],
+  ['question/gate-2025-cs1-q64', 'GATE 2025 CS, set 1, Q64 · restated'],
+  ['solution/linear-programming-01', 'Steps'],
+  ['paper/gate-2025-cs1', 'Start paper'],
+  ['review', 'Review List'],
+  ['about', 'Independence'],
+  ['topic/removed', 'This topic is not here'],
+  ['session/removed', 'This session is not here'],
+])('the link "%s" opens a screen that shows "%s"', async (path, expectedText) => {
+  await launchApp(path, { storage: new MemoryStorage(createSampleValues(60, Date.now())) });
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('the Papers segment lists papers by year', async () => {
+  await launchApp('exams');
+  await pressText('Papers');
+  expect(screen.getByText('GATE 2025')).toBeOnTheScreen();
+});
+
+test('a practice session runs through to its summary', async () => {
+  await launchApp(TWO_QUESTION_SETUP);
+  await pressText('Start');
+  sendPageEvent({ type: 'choice', key: 'B' });
+  await pressText('Submit');
+  await pressText('Next');
+  await pressText('Skip');
+  expect(screen.getByLabelText('Score: 1 / 2')).toBeOnTheScreen();
+});
+
+test('a paper runs through to its review', async () => {
+  await launchApp('paper/gate-2025-cs1');
+  await pressText('Start paper');
+  sendPageEvent({ type: 'choice', key: 'D' });
+  await pressText('Hand in');
+  await pressText('Hand in');
+  expect(screen.getByLabelText('Marks: 1 / 18')).toBeOnTheScreen();
+});
+
+test.each([
+  ['', 'Question 1 of 2'],
+  ['about', 'Independence'],
+])('with an active session, a launch at "%s" shows "%s"', async (path, expectedText) => {
+  const storage = new MemoryStorage();
+  await launchApp(TWO_QUESTION_SETUP, { storage });
+  await pressText('Start');
+  screen.unmount();
+  await launchApp(path, { storage });
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('"Start again" returns to Home after a screen fails to render', async () => {
+  const consoleSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const WebFrame = () => {
+    throw new Error('WebFrame failed to render');
+  };
+  await launchApp('topic/limits', { WebFrame });
+  await pressText('Start again');
+  expect(screen.getByText('Subjects')).toBeOnTheScreen();
+  consoleSpy.mockRestore();
+});
