@@ -17,7 +17,8 @@ export function listTicks(
   const minStep = options?.ticks === 'integer' ? 1 : 0;
   const step = Math.max(minStep, getRoundStep(MIN_TICK_SPACING_PX / scale));
   const ticks: number[] = [];
-  for (let multiple = Math.ceil(min / step); multiple * step <= max; multiple += 1) {
+  const start = Math.max(min, options?.minTick ?? min);
+  for (let multiple = Math.ceil(start / step); multiple * step <= max; multiple += 1) {
     ticks.push(roundToStep(multiple * step, step));
   }
   return ticks;

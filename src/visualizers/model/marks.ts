@@ -25,6 +25,8 @@ export interface AxisOptions {
   label?: string;
   /** "integer" never subdivides 1; "none" hides the ticks and their grid lines. */
   ticks?: 'auto' | 'integer' | 'none';
+  /** Omits the ticks below this value, such as negative times. */
+  minTick?: number;
 }
 
 /** A grid, both axes and round ticks. */
