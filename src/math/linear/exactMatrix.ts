@@ -1,5 +1,6 @@
 import Fraction from 'fraction.js';
 
+import { toNumber } from '../bigQuotient';
 import { toFraction } from '../exactFraction';
 import { listIndices } from '../scalars';
 
@@ -10,6 +11,10 @@ export type ExactMatrix = ExactVector[];
 
 export function toExactMatrix(matrix: number[][]): ExactMatrix {
   return matrix.map((row) => row.map(toFraction));
+}
+
+export function toNumberMatrix(matrix: ExactMatrix): number[][] {
+  return matrix.map((row) => row.map(toNumber));
 }
 
 export function createExactIdentity(size: number): ExactMatrix {

@@ -1,0 +1,34 @@
+import { getModulus, subtractComplex, type Complex } from '../complex/complexNumber';
+import { toFraction } from '../exactFraction';
+import { toExactMatrix } from './exactMatrix';
+import { computeRank } from './linearSystems';
+import { computeNorm, type Matrix } from './realMatrix';
+import { decomposeSingularValues } from './singularValues';
+
+/** Only a value with all the digits of a double, such as √2, has a numerator this large. */
+const MIN_ROUNDED_NUMERATOR = 1e13;
+const RELATIVE_RANK_TOLERANCE = 1e-13;
+/** Rounding splits a triple eigenvalue by about the cube root of the machine epsilon. */
+const RELATIVE_SPLIT_TOLERANCE = 2e-5;
+
+function hasRoundedEntry(matrix: Matrix): boolean {
+  return matrix.flat().some((entry) => toFraction(entry).n >= MIN_ROUNDED_NUMERATOR);
+}
+
+/** The exact rank, unless a rounded entry such as √2 could hide a dependence between rows. */
+export function findIntendedRank(matrix: Matrix): number {
+  if (!hasRoundedEntry(matrix)) {
+    return computeRank(toExactMatrix(matrix));
+  }
+  const { values } = decomposeSingularValues(matrix);
+  return values.filter((value) => value > RELATIVE_RANK_TOLERANCE * values[0]).length;
+}
+
+/** True if rounding the entries could have split one eigenvalue into two of `eigenvalues`. */
+export function mayHideRepeatedEigenvalue(matrix: Matrix, eigenvalues: Complex[]): boolean {
+  const tolerance = RELATIVE_SPLIT_TOLERANCE * computeNorm(matrix.flat());
+  const distances = eigenvalues.flatMap((first, index) =>
+    eigenvalues.slice(index + 1).map((second) => getModulus(subtractComplex(first, second))),
+  );
+  return Math.min(...distances) < tolerance && hasRoundedEntry(matrix);
+}

@@ -1,0 +1,43 @@
+import { toNumber } from '@/math/bigQuotient';
+import { findEigenvalues } from '@/math/linear/eigenspaces';
+import { computeTrace, multiplyExactMatrices, toExactMatrix } from '@/math/linear/exactMatrix';
+import { computeDeterminant, invertMatrix } from '@/math/linear/linearSystems';
+import { applyMatrix, transposeMatrix, type Matrix } from '@/math/linear/realMatrix';
+import { findIntendedRank } from '@/math/linear/roundedEntries';
+
+import type { Readout, ReadoutFigure } from '../../model/readout';
+import { IMAGE_COLOR } from '../inputVector';
+import { buildExactTable, composeEigenvalues, composeVector } from '../matrixText';
+import { buildSingularMessage, composeDeterminant, countsAsSingular } from '../singularMessage';
+
+/** Builds the part of the readout that depends on `matrix` alone. */
+export function buildMatrixReadout(matrix: Matrix): Readout {
+  const exactMatrix = toExactMatrix(matrix);
+  const determinant = computeDeterminant(exactMatrix);
+  const rank = findIntendedRank(matrix);
+  const eigenvalues = composeEigenvalues(findEigenvalues(exactMatrix));
+  const inverse = countsAsSingular(determinant) ? null : invertMatrix(exactMatrix);
+  return {
+    figures: [
+      { label: 'Determinant', value: composeDeterminant(determinant), color: 'accent' },
+      { label: 'Rank', value: String(rank) },
+      { label: 'Trace', value: toNumber(computeTrace(exactMatrix)) },
+    ],
+    message: inverse
+      ? { tone: 'info', title: 'Eigenvalues', detail: eigenvalues }
+      : buildSingularMessage(determinant, ['Eigenvalues ', eigenvalues]),
+    details: [
+      { label: 'Eigenvalues', value: eigenvalues },
+      { label: 'Nullity', value: String(matrix.length - rank) },
+    ],
+    tables: [
+      ...(inverse ? [buildExactTable('Inverse', inverse)] : []),
+      buildExactTable('A²', multiplyExactMatrices(exactMatrix, exactMatrix)),
+      buildExactTable('Transpose', transposeMatrix(exactMatrix)),
+    ],
+  };
+}
+
+export function buildImageFigure(matrix: Matrix, input: number[]): ReadoutFigure {
+  return { label: 'Ax', value: composeVector(applyMatrix(matrix, input)), color: IMAGE_COLOR };
+}
