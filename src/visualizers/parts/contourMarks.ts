@@ -8,7 +8,7 @@ const RESTING_CELL_PX = 5;
 const DRAGGING_CELL_PX = 16;
 const LINE_OPACITY = 0.55;
 /** The opacity where the tints of all the levels overlap. */
-const DEEPEST_OPACITY = 0.42;
+const DEEPEST_OPACITY = 0.34;
 
 /**
  * Creates a grid that covers `view`, coarser during a drag. Sample it with

@@ -1,0 +1,101 @@
+import { evaluateExpression } from '../expression/evaluateExpression';
+import { roundToStep } from '../scalars';
+import {
+  evaluateGradient,
+  measureDistance,
+  measureLength,
+  offsetPoint,
+  type PlanePoint,
+  type Surface,
+} from './surface';
+
+/** The tangent-line form of one equation: normal · step = distance, with a unit or zero normal. */
+interface Linearization {
+  normal: PlanePoint;
+  distance: number;
+}
+
+/** Uneven and asymmetric, so that no seed lies on an axis or a diagonal. */
+const SEED_XS = [-9.1, -3.3, -1.4, -0.37, 0.43, 1.3, 3.1, 8.7];
+const SEED_YS = [-8.3, -2.9, -1.2, -0.47, 0.31, 1.5, 3.4, 9.3];
+export const SEED_POINTS: PlanePoint[] = SEED_XS.flatMap((x) => SEED_YS.map((y) => ({ x, y })));
+
+/** Newton's method converges only linearly to a multiple zero. */
+const MAX_ITERATIONS = 80;
+const MAX_COORDINATE = 1e6;
+const STEP_TOLERANCE = 1e-13;
+const DISTANCE_TOLERANCE = 1e-10;
+const PARALLEL_TOLERANCE = 1e-12;
+const ROUND_STEP = 0.01;
+const MERGE_DISTANCE = 1e-4;
+
+function linearize(surface: Surface, point: PlanePoint): Linearization {
+  const value = evaluateExpression(surface.value, point);
+  const gradient = evaluateGradient(surface, point);
+  const length = measureLength(gradient);
+  if (value === 0 && length === 0) {
+    return { normal: gradient, distance: 0 };
+  }
+  return { normal: { x: gradient.x / length, y: gradient.y / length }, distance: -value / length };
+}
+
+function takeNewtonStep(surfaces: Surface[], point: PlanePoint): PlanePoint {
+  const first = linearize(surfaces[0], point);
+  const second = linearize(surfaces[1], point);
+  const determinant = first.normal.x * second.normal.y - first.normal.y * second.normal.x;
+  if (Math.abs(determinant) <= PARALLEL_TOLERANCE) {
+    const farther = Math.abs(first.distance) > Math.abs(second.distance) ? first : second;
+    return offsetPoint(point, farther.normal, farther.distance);
+  }
+  const step = {
+    x: first.distance * second.normal.y - second.distance * first.normal.y,
+    y: second.distance * first.normal.x - first.distance * second.normal.x,
+  };
+  return offsetPoint(point, step, 1 / determinant);
+}
+
+/** Estimates the distance from `point` to the farther of the two zero curves. */
+function measureResidual(surfaces: Surface[], point: PlanePoint): number {
+  return Math.max(...surfaces.map((surface) => Math.abs(linearize(surface, point).distance)));
+}
+
+/** Rounding blurs a multiple zero, so round coordinates are preferred when they fit as well. */
+function preferRoundPoint(surfaces: Surface[], point: PlanePoint): PlanePoint {
+  const [x, y] = [point.x, point.y].map((coordinate) => {
+    const rounded = roundToStep(coordinate, ROUND_STEP);
+    return Math.abs(rounded - coordinate) < MERGE_DISTANCE ? rounded : coordinate;
+  });
+  const isWorse = measureResidual(surfaces, { x, y }) > measureResidual(surfaces, point);
+  return isWorse ? point : { x, y };
+}
+
+/** Runs Newton's method from `seed` to a point where both `surfaces` are 0. Null if it fails. */
+export function refineCommonZero(surfaces: Surface[], seed: PlanePoint): PlanePoint | null {
+  let point = seed;
+  for (let iteration = 0; iteration < MAX_ITERATIONS; iteration += 1) {
+    const next = takeNewtonStep(surfaces, point);
+    if (!(measureLength(next) <= MAX_COORDINATE)) {
+      break;
+    }
+    const stepLength = measureDistance(next, point);
+    point = next;
+    if (stepLength <= STEP_TOLERANCE * (1 + measureLength(point))) {
+      break;
+    }
+  }
+  const zero = preferRoundPoint(surfaces, point);
+  const tolerance = DISTANCE_TOLERANCE * (1 + measureLength(zero));
+  return measureResidual(surfaces, zero) <= tolerance ? zero : null;
+}
+
+/** Lists the distinct common zeros reached from `seeds`, nearest to the origin first. */
+export function findCommonZeros(surfaces: Surface[], seeds: PlanePoint[]): PlanePoint[] {
+  const zeros: PlanePoint[] = [];
+  for (const seed of seeds) {
+    const zero = refineCommonZero(surfaces, seed);
+    if (zero && zeros.every((other) => measureDistance(other, zero) > MERGE_DISTANCE)) {
+      zeros.push(zero);
+    }
+  }
+  return zeros.sort((first, second) => measureLength(first) - measureLength(second));
+}

@@ -1,0 +1,88 @@
+import { evaluateExpression } from '../expression/evaluateExpression';
+import { findCommonZeros, refineCommonZero, SEED_POINTS } from './findCommonZeros';
+import {
+  computeHessianDeterminant,
+  evaluateGradient,
+  evaluateHessian,
+  measureLength,
+  offsetPoint,
+  type CurvedSurface,
+  type Hessian,
+  type PlanePoint,
+  type Surface,
+} from './surface';
+
+export type StationaryKind = 'minimum' | 'maximum' | 'saddle' | 'undecided';
+
+export interface StationaryPoint extends PlanePoint {
+  value: number;
+  hessian: Hessian;
+  kind: StationaryKind;
+}
+
+export const MAX_STATIONARY_POINTS = 9;
+
+const CANCELLATION_RATIO = 1e-12;
+/** Larger than the error in a stationary point's position. */
+const POSITION_ERROR = 1e-8;
+const PLATEAU_PROBE_DISTANCE = 0.01;
+const PROBE_DIRECTIONS: PlanePoint[] = [
+  { x: 0.8, y: 0.6 },
+  { x: -0.6, y: 0.8 },
+  { x: -0.8, y: -0.6 },
+  { x: 0.6, y: -0.8 },
+];
+
+/** The Hessian test. D counts as 0 if rounding, or the error in `point`, could explain it. */
+function classifyPoint(surface: CurvedSurface, point: PlanePoint): StationaryKind {
+  const hessian = evaluateHessian(surface, point);
+  const determinant = computeHessianDeterminant(hessian);
+  const variations = PROBE_DIRECTIONS.map((direction) => {
+    const nearbyHessian = evaluateHessian(surface, offsetPoint(point, direction, POSITION_ERROR));
+    return Math.abs(computeHessianDeterminant(nearbyHessian) - determinant);
+  });
+  const uncertainty = Math.max(CANCELLATION_RATIO * hessian.xy ** 2, ...variations);
+  if (!(Math.abs(determinant) > uncertainty)) {
+    return 'undecided';
+  }
+  if (determinant < 0) {
+    return 'saddle';
+  }
+  return hessian.xx > 0 ? 'minimum' : 'maximum';
+}
+
+/** Returns null outside the domain of f, and on a plateau such as where exp(−x²) underflows. */
+function describePoint(surface: CurvedSurface, point: PlanePoint): StationaryPoint | null {
+  const value = evaluateExpression(surface.value, point);
+  const isOnPlateau = PROBE_DIRECTIONS.some((direction) => {
+    const probe = offsetPoint(point, direction, PLATEAU_PROBE_DISTANCE);
+    return measureLength(evaluateGradient(surface, probe)) === 0;
+  });
+  if (!Number.isFinite(value) || isOnPlateau) {
+    return null;
+  }
+  const hessian = evaluateHessian(surface, point);
+  return { ...point, value, hessian, kind: classifyPoint(surface, point) };
+}
+
+function listPartials({ dx, dy, dxx, dxy, dyy }: CurvedSurface): Surface[] {
+  return [
+    { value: dx, dx: dxx, dy: dxy },
+    { value: dy, dx: dxy, dy: dyy },
+  ];
+}
+
+/** Searches from a fixed set of seeds, so it may miss points. Keeps those nearest the origin. */
+export function findStationaryPoints(surface: CurvedSurface): StationaryPoint[] {
+  return findCommonZeros(listPartials(surface), SEED_POINTS)
+    .flatMap((point) => describePoint(surface, point) ?? [])
+    .slice(0, MAX_STATIONARY_POINTS);
+}
+
+export function refineStationaryPoint(
+  surface: CurvedSurface,
+  seed: PlanePoint,
+): StationaryPoint | null {
+  const point = refineCommonZero(listPartials(surface), seed);
+  return point && describePoint(surface, point);
+}

@@ -1,0 +1,160 @@
+import {
+  computeCrossProduct,
+  evaluateConstraint,
+  evaluateObjective,
+  getObjectiveGradient,
+  guessActiveSets,
+  standardizeConstraint,
+  type ActiveSetGuess,
+} from '@/math/nonlinear/activeSets';
+import type { Constraint } from '@/math/optimize/linearProgram';
+import { formatEditable } from '@/math/exactFraction';
+import { formatSubscript } from '@/math/unicodeScripts';
+
+import { formatCoefficient, formatLinearSum } from '../linear-programming/formatProgram';
+import type { Readout, ReadoutFigure, ReadoutMessage, ReadoutValue } from '../model/readout';
+import { composeSentence } from '../parts/composeSentence';
+import { getSeriesColor } from '../parts/seriesColors';
+import { describePoint } from './describePoint';
+import { getQuadraticProgram, type KktProblem } from './kktProblem';
+
+/** One constraint at the minimum. It is active when `value`, its g, is 0. */
+interface ConstraintStatus {
+  index: number;
+  value: number;
+  multiplier: number;
+}
+
+const HEADLINE_MULTIPLIER_COUNT = 2;
+
+const INFEASIBLE_MESSAGE: ReadoutMessage = {
+  tone: 'warning',
+  title: 'Infeasible',
+  detail: 'No point meets every constraint.',
+};
+
+function formatSymbol(letter: string, index: number): string {
+  return letter + formatSubscript(index + 1);
+}
+
+function describeGuess({ indices, point, multipliers, rejection }: ActiveSetGuess): ReadoutValue {
+  const names = indices.map((index) => formatSymbol('g', index)).join(' and ');
+  const opening = composeSentence`With ${names || 'no constraint'} active, the best point is ${describePoint(point)}. `;
+  if (!rejection) {
+    return [opening, 'It is feasible and no wall pulls, so it is the minimum.'];
+  }
+  const { reason, index } = rejection;
+  if (reason === 'infeasible') {
+    return [opening, `It breaks ${formatSymbol('g', index)}, so reject this guess.`];
+  }
+  const multiplier = multipliers[indices.indexOf(index)];
+  return [
+    opening,
+    composeSentence`But ${formatSymbol('μ', index)} = ${multiplier}, and a wall cannot pull. Reject it.`,
+  ];
+}
+
+function listStatuses(constraints: Constraint[], solution: ActiveSetGuess): ConstraintStatus[] {
+  return constraints.map((constraint, index) => {
+    const position = solution.indices.indexOf(index);
+    if (position >= 0) {
+      return { index, value: 0, multiplier: solution.multipliers[position] };
+    }
+    const value = evaluateConstraint(standardizeConstraint(constraint), solution.point);
+    return { index, value, multiplier: 0 };
+  });
+}
+
+function hasDependentNormals(constraints: Constraint[]): boolean {
+  if (constraints.length !== 2) {
+    return constraints.length > 2;
+  }
+  const [first, second] = constraints.map(standardizeConstraint);
+  return computeCrossProduct(first.normal, second.normal) === 0;
+}
+
+function getMessage(constraints: Constraint[], statuses: ConstraintStatus[]): ReadoutMessage {
+  const activeStatuses = statuses.filter(({ value }) => value === 0);
+  const names = activeStatuses.map(({ index }) => formatSymbol('g', index));
+  if (names.length === 0) {
+    return { tone: 'success', title: 'None active', detail: 'The free minimum is feasible.' };
+  }
+  if (hasDependentNormals(activeStatuses.map(({ index }) => constraints[index]))) {
+    const detail = `${names.join(', ')} are active, so other multipliers may work too.`;
+    return { tone: 'info', title: 'Dependent gradients', detail };
+  }
+  const idleStatus = activeStatuses.find(({ multiplier }) => multiplier === 0);
+  if (idleStatus) {
+    const detail = `${formatSymbol('g', idleStatus.index)} only touches.`;
+    return { tone: 'info', title: 'Active with μ = 0', detail };
+  }
+  return names.length === 1
+    ? { tone: 'success', title: `${names[0]} is active`, detail: 'One wall pushes back.' }
+    : { tone: 'success', title: `${names.join(' and ')} are active`, detail: 'Both walls push.' };
+}
+
+/** Picks the multipliers of the active set, then others to keep the number of figures steady. */
+function listMultiplierFigures(
+  statuses: ConstraintStatus[],
+  activeIndices: number[],
+): ReadoutFigure[] {
+  return [...new Set([...activeIndices, ...statuses.keys()])]
+    .slice(0, HEADLINE_MULTIPLIER_COUNT)
+    .sort((first, second) => first - second)
+    .map((index) => ({
+      label: formatSymbol('μ', index),
+      value: statuses[index].multiplier,
+      color: getSeriesColor(index),
+    }));
+}
+
+function describeStandardForm(constraint: Constraint, index: number): ReadoutFigure {
+  const { normal, limit, isEquality } = standardizeConstraint(constraint);
+  const sum = formatLinearSum([normal.x, normal.y], ['x', 'y'], formatCoefficient);
+  const constant =
+    limit === 0 ? '' : ` ${limit > 0 ? '−' : '+'} ${formatEditable(Math.abs(limit))}`;
+  const value = `${sum}${constant} ${isEquality ? '=' : '≤'} 0`;
+  return { label: formatSymbol('g', index), value, color: getSeriesColor(index) };
+}
+
+export function getKktReadout({ state }: KktProblem): Readout {
+  const program = getQuadraticProgram(state);
+  const { constraints } = program;
+  const guesses = guessActiveSets(program);
+  const solution = guesses[guesses.length - 1];
+  const steps = guesses.map(describeGuess);
+  const standardForms = constraints.map(describeStandardForm);
+  if (solution.rejection) {
+    const figures: ReadoutFigure[] = [
+      { label: 'Minimum f', value: 'none', color: 'yellow' },
+      { label: 'Multipliers', value: '–' },
+    ];
+    return { figures, message: INFEASIBLE_MESSAGE, details: standardForms, steps };
+  }
+  const statuses = listStatuses(constraints, solution);
+  return {
+    figures: [
+      { label: 'Minimum f', value: evaluateObjective(program, solution.point), color: 'yellow' },
+      ...listMultiplierFigures(statuses, solution.indices),
+    ],
+    message: getMessage(constraints, statuses),
+    details: [
+      { label: 'Minimum at', value: describePoint(solution.point) },
+      { label: '∇f there', value: describePoint(getObjectiveGradient(program, solution.point)) },
+      ...standardForms,
+    ],
+    tables: [
+      {
+        title: 'Complementary slackness: g or μ is 0',
+        columnLabels: ['Constraint', 'g', 'μ'],
+        rows: statuses.map(({ index, value, multiplier }) => [
+          formatSymbol('g', index),
+          value,
+          multiplier,
+        ]),
+        highlightedRows: statuses.filter(({ value }) => value === 0).map(({ index }) => index),
+      },
+    ],
+    steps,
+  };
+}

@@ -1,0 +1,140 @@
+import { evaluateExpression } from '@/math/expression/evaluateExpression';
+import { formatExpression } from '@/math/expression/formatExpression';
+import {
+  computeSlopeAlongLevel,
+  describeCandidate,
+  MAX_CANDIDATES,
+  type Candidate,
+  type CandidateKind,
+} from '@/math/nonlinear/lagrangeCandidates';
+import {
+  evaluateGradient,
+  measureDistance,
+  measureLength,
+  type PlanePoint,
+} from '@/math/nonlinear/surface';
+
+import type {
+  Readout,
+  ReadoutFigure,
+  ReadoutMessage,
+  ReadoutTable,
+  ReadoutValue,
+} from '../model/readout';
+import { describePoint } from './describePoint';
+import { getSlidingPoint, type LagrangeProblem, type PreparedConstraint } from './lagrangeProblem';
+
+const KIND_TEXTS: Record<CandidateKind, string> = {
+  maximum: 'max',
+  minimum: 'min',
+  neither: 'neither',
+  constant: 'level',
+  singular: '∇g = 0',
+};
+
+const CANDIDATE_MESSAGES: Record<CandidateKind, ReadoutMessage> = {
+  maximum: { tone: 'success', title: 'Lined up', detail: 'A local maximum on the curve.' },
+  minimum: { tone: 'success', title: 'Lined up', detail: 'A local minimum on the curve.' },
+  neither: { tone: 'warning', title: 'Lined up', detail: 'But no maximum or minimum.' },
+  constant: { tone: 'info', title: 'Lined up', detail: 'f is level along the curve here.' },
+  singular: { tone: 'warning', title: 'The method fails', detail: '∇g = 0, so compare f by hand.' },
+};
+
+const MATCH_TOLERANCE = 1e-10;
+
+/** Returns the candidate at `point`, even one that the search did not list. */
+function findCandidateAt(
+  { state, prepared }: LagrangeProblem,
+  point: PlanePoint,
+): Candidate | undefined {
+  const { f, g, candidates } = prepared;
+  const listedCandidate = candidates.find(
+    (candidate) => measureDistance(candidate, point) <= MATCH_TOLERANCE * measureLength(point),
+  );
+  const slope = computeSlopeAlongLevel(f, g, point);
+  const isAligned = Math.abs(slope) <= MATCH_TOLERANCE * measureLength(evaluateGradient(f, point));
+  return (
+    listedCandidate ?? (isAligned ? describeCandidate(f, g, state.values.c, point) : undefined)
+  );
+}
+
+function getSlopeMessage(slope: number, candidates: Candidate[]): ReadoutMessage {
+  if (!Number.isFinite(slope)) {
+    return { tone: 'warning', title: 'No slope', detail: 'f or a gradient is undefined here.' };
+  }
+  return candidates.length === 0
+    ? {
+        tone: 'warning',
+        title: 'No candidate found',
+        detail: 'Check any ends and corners of the curve.',
+      }
+    : { tone: 'info', title: 'Not lined up', detail: 'Sliding still changes f.' };
+}
+
+function buildCandidateTable(candidates: Candidate[], current?: Candidate): ReadoutTable {
+  const sorted = [...candidates].sort((first, second) => second.value - first.value);
+  const subject =
+    sorted.length === MAX_CANDIDATES ? `First ${MAX_CANDIDATES} candidates` : 'Candidates';
+  return {
+    title: `${subject} found, highest f first`,
+    columnLabels: ['Local', 'f', 'x', 'y', 'λ'],
+    rows: sorted.map(({ kind, value, x, y, multiplier }) => [
+      KIND_TEXTS[kind],
+      value,
+      x,
+      y,
+      multiplier,
+    ]),
+    highlightedRows: current ? [sorted.indexOf(current)] : [],
+  };
+}
+
+function listEquations({ f, g }: PreparedConstraint): ReadoutFigure[] {
+  return [
+    { label: 'Equation for x', value: `${formatExpression(f.dx)} = λ(${formatExpression(g.dx)})` },
+    { label: 'Equation for y', value: `${formatExpression(f.dy)} = λ(${formatExpression(g.dy)})` },
+  ];
+}
+
+function listFigures(
+  value: ReadoutValue,
+  slope: ReadoutValue,
+  multiplier: ReadoutValue,
+): ReadoutFigure[] {
+  return [
+    { label: 'f here', value, color: 'yellow' },
+    { label: 'Slope along', value: slope },
+    { label: 'λ', value: multiplier, color: 'teal' },
+  ];
+}
+
+export function getLagrangeReadout(problem: LagrangeProblem): Readout {
+  const { f, g, candidates } = problem.prepared;
+  const point = getSlidingPoint(problem);
+  if (!point) {
+    return {
+      figures: listFigures('–', '–', '–'),
+      message: { tone: 'warning', title: 'No curve', detail: 'No point with g = c was found.' },
+      details: listEquations(problem.prepared),
+    };
+  }
+  const value = evaluateExpression(f.value, point);
+  const isDefined = Number.isFinite(value);
+  const slope = isDefined ? computeSlopeAlongLevel(f, g, point) : NaN;
+  const candidate = isDefined ? findCandidateAt(problem, point) : undefined;
+  return {
+    figures: listFigures(value, slope, candidate?.multiplier ?? '–'),
+    message: candidate ? CANDIDATE_MESSAGES[candidate.kind] : getSlopeMessage(slope, candidates),
+    details: [
+      { label: 'Point', value: describePoint(point) },
+      {
+        label: '∇f',
+        value: isDefined ? describePoint(evaluateGradient(f, point)) : NaN,
+        color: 'yellow',
+      },
+      { label: '∇g', value: describePoint(evaluateGradient(g, point)), color: 'teal' },
+      ...listEquations(problem.prepared),
+    ],
+    tables: [buildCandidateTable(candidates, candidate)],
+  };
+}
