@@ -18,6 +18,8 @@ export interface ReadoutTable {
   rows: ReadoutValue[][];
   highlightedRows?: number[];
   highlightedColumn?: number;
+  /** Centres every cell, as the first column holds entries and not row names. */
+  isMatrix?: boolean;
   /** Also shows the table under the controls. */
   showsWithControls?: boolean;
 }

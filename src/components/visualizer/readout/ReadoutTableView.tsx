@@ -12,6 +12,13 @@ const CELL_PADDING_PX = 14;
 /** Longer cells wrap. */
 const MAX_COLUMN_LENGTH = 22;
 
+function getAlignmentClass(table: ReadoutTable, columnIndex: number): string {
+  if (table.isMatrix) {
+    return 'text-center';
+  }
+  return columnIndex > 0 ? 'text-right' : '';
+}
+
 export function ReadoutTableView({ table }: { table: ReadoutTable }): ReactNode {
   const { decimals } = useSettings();
   const { fontScale } = useWindowDimensions();
@@ -32,7 +39,7 @@ export function ReadoutTableView({ table }: { table: ReadoutTable }): ReactNode 
         role="cell"
         variant="captionMath"
         color={columnIndex === table.highlightedColumn ? 'yellow' : color}
-        className={`grow px-1 py-1.5 ${columnIndex > 0 ? 'text-right' : ''}`}
+        className={`grow px-1 py-1.5 ${getAlignmentClass(table, columnIndex)}`}
         style={{ width: columnWidths[columnIndex] }}
       >
         {text}
