@@ -134,3 +134,21 @@ export function unprojectAtHeight(
     y: (right[0] * downOffset - rightOffset * down[0]) / determinant,
   };
 }
+
+/** Returns the length that `vector` would have on the canvas if it were not foreshortened. */
+export function measureInPixels(camera: SpaceCamera, vector: Vector3): number {
+  'worklet';
+  return Math.hypot(
+    computeDotProduct3(camera.right, vector),
+    computeDotProduct3(camera.down, vector),
+    computeDotProduct3(camera.towardViewer, vector),
+  );
+}
+
+/** Whether the viewer sees the side of a surface to which `normal` points. */
+export function facesViewer({ right, down }: SpaceCamera, normal: Vector3): boolean {
+  'worklet';
+  // The line of sight is down × right, which also holds in a stretched box.
+  const horizontalPart = down[2] * (normal[1] * right[0] - normal[0] * right[1]);
+  return horizontalPart + normal[2] * (down[0] * right[1] - down[1] * right[0]) > 0;
+}

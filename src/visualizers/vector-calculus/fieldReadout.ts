@@ -1,0 +1,108 @@
+import type { Expression } from '@/math/expression/expressionTree';
+import { formatExpression } from '@/math/expression/formatExpression';
+import { haveSameValue } from '@/math/fields/integralArithmetic';
+import type { Linearization } from '@/math/fields/scalarField';
+import { formatCompact } from '@/math/formatNumber';
+import type { Integral } from '@/math/quadrature/integralResult';
+import { roundToStep } from '@/math/scalars';
+
+import type { ReadoutFigure, ReadoutMessage, ReadoutValue } from '../model/readout';
+
+const MAX_FORMULA_LENGTH = 48;
+const MAX_ESTIMATE_DIGITS = 6;
+
+/** An estimate is marked as one, and shows only the digits that its error allows. */
+export function formatIntegral({ status, value, error }: Integral): ReadoutValue {
+  switch (status) {
+    case 'converged':
+      return value;
+    case 'estimate': {
+      const rounded = roundToStep(value, 10 ** Math.ceil(Math.log10(error)));
+      return `≈ ${formatCompact(rounded, MAX_ESTIMATE_DIGITS)}`;
+    }
+    case 'unresolved':
+      return 'unknown';
+    default:
+      return 'undefined';
+  }
+}
+
+/** Explains a failed integral. `location` reads like "on the path". */
+export function describeFailure(
+  { status }: Integral,
+  location: string,
+): ReadoutMessage | undefined {
+  switch (status) {
+    case 'divergent':
+      return { tone: 'warning', title: `Pole ${location}`, detail: 'The integral has no value.' };
+    case 'undefined':
+      return {
+        tone: 'warning',
+        title: 'Outside the domain',
+        detail: `A formula has no value somewhere ${location}.`,
+      };
+    case 'unresolved':
+      return {
+        tone: 'warning',
+        title: 'No reliable value',
+        detail: `The integrand blows up or varies too fast ${location}.`,
+      };
+    default:
+      return undefined;
+  }
+}
+
+export function formatVector(components: number[]): ReadoutValue {
+  return ['(', ...components.flatMap((value, index) => (index > 0 ? [', ', value] : [value])), ')'];
+}
+
+/** Returns null for a formula that is too long to read. */
+export function formatFormula(formula: Expression): string | null {
+  const text = formatExpression(formula);
+  return text.length <= MAX_FORMULA_LENGTH ? text : null;
+}
+
+/** Builds a details row with a label such as "∂P/∂x = 2·x". */
+export function describeDerivative(
+  name: string,
+  formula: Expression,
+  value: number,
+): ReadoutFigure {
+  const text = formatFormula(formula);
+  return { label: text === null || formula.kind === 'number' ? name : `${name} = ${text}`, value };
+}
+
+/** Formats a later term of a sum, such as " − 2.0000y". */
+export function formatSignedTerm(coefficient: number, variable: string): ReadoutValue {
+  return [coefficient < 0 ? ' − ' : ' + ', Math.abs(coefficient), variable];
+}
+
+export function describeSingularity({
+  value,
+  isDifferentiable,
+}: Linearization): ReadoutMessage | undefined {
+  if (Number.isNaN(value)) {
+    return { tone: 'warning', title: 'Outside the domain', detail: 'f is undefined here.' };
+  }
+  return isDifferentiable
+    ? undefined
+    : { tone: 'warning', title: 'Not differentiable', detail: 'No tangent plane fits f here.' };
+}
+
+/** Explains why the two sides of an integral theorem cannot be shown to agree, if they cannot. */
+export function describeMismatch(
+  boundary: { integral: Integral; location: string },
+  interior: { integral: Integral; location: string },
+): ReadoutMessage | undefined {
+  const failure =
+    describeFailure(boundary.integral, boundary.location) ??
+    describeFailure(interior.integral, interior.location);
+  if (failure || haveSameValue(boundary.integral, interior.integral)) {
+    return failure;
+  }
+  return {
+    tone: 'warning',
+    title: 'The sides differ',
+    detail: `There is a singular point, a jump or a spike ${interior.location}.`,
+  };
+}
