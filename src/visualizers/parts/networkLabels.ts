@@ -1,6 +1,6 @@
 import type { Point } from '../model/marks';
 import type { Network } from './network';
-import { getRoutePoint, type EdgeRoute } from './networkRoutes';
+import { getDistanceToRoute, getRoutePoint, type EdgeRoute } from './networkRoutes';
 
 /** Positions along an edge, in order of preference. */
 const LABEL_FRACTIONS = [0.5, 0.4, 0.6, 0.3, 0.7];
@@ -29,14 +29,8 @@ function isNearOtherEdge(point: Point, routes: EdgeRoute[], ownRoute: EdgeRoute)
   'worklet';
   for (let index = 0; index < routes.length; index += 1) {
     const route = routes[index];
-    const dx = point.x - route.start.x;
-    const dy = point.y - route.start.y;
-    const fraction = (dx * route.unitX + dy * route.unitY) / route.length;
-    if (route !== ownRoute && fraction > 0 && fraction < 1) {
-      const gap = dy * route.unitX - dx * route.unitY - 4 * route.bend * fraction * (1 - fraction);
-      if (gap < EDGE_CLEARANCE_PX && gap > -EDGE_CLEARANCE_PX) {
-        return true;
-      }
+    if (route !== ownRoute && getDistanceToRoute(route, point) < EDGE_CLEARANCE_PX) {
+      return true;
     }
   }
   return false;

@@ -1,3 +1,5 @@
+import { clamp } from '@/math/scalars';
+
 import type { ArrowsMark, Coordinates, CurveMark, Mark } from '../model/marks';
 import type { Network, NetworkEdge } from './network';
 import { listEdgeAnchors } from './networkLabels';
@@ -18,8 +20,8 @@ const ARROW_LENGTH_PX = 20;
 const ARROW_GAP_PX = 1.5;
 const HALO_WIDTH_PX = 7;
 const HALO_OPACITY = 0.3;
-const MAX_NAME_SIZE = 14;
-const EDGE_LABEL_SIZE = 12;
+const MAX_TEXT_SIZE = 14;
+const MIN_EDGE_LABEL_SIZE = 12;
 
 function traceLoop(route: EdgeRoute, vertexRadius: number): EdgeShape {
   'worklet';
@@ -85,11 +87,12 @@ function buildEdgeLabelMarks(network: Network, routes: EdgeRoute[]): Mark[] {
   if (network.edges.every((edge) => edge.label === undefined)) {
     return [];
   }
+  const size = clamp(network.vertexRadius, MIN_EDGE_LABEL_SIZE, MAX_TEXT_SIZE);
   return listEdgeAnchors(network, routes).map(({ x, y }, index): Mark => {
     const edge = network.edges[index];
     const color = edge.labelColor ?? edge.color ?? 'quiet';
     const text = edge.label ?? '';
-    return { kind: 'text', x, y, text, color, size: EDGE_LABEL_SIZE, hasBackdrop: true };
+    return { kind: 'text', x, y, text, color, size, hasBackdrop: true };
   });
 }
 
@@ -115,7 +118,7 @@ function buildVertexMarks({ vertices, vertexRadius: radius }: Network): Mark[] {
         y,
         text: name,
         color: isFilled ? 'page' : 'ink',
-        size: Math.min(MAX_NAME_SIZE, radius),
+        size: Math.min(MAX_TEXT_SIZE, radius),
         maxWidth: 1.7 * radius,
       },
     );

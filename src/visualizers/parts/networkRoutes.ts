@@ -41,6 +41,18 @@ export function getRoutePoint(route: EdgeRoute, fraction: number): Point {
   };
 }
 
+/** Measures across the chord. Returns Infinity for a point beyond either end of the route. */
+export function getDistanceToRoute(route: EdgeRoute, point: Point): number {
+  'worklet';
+  const dx = point.x - route.start.x;
+  const dy = point.y - route.start.y;
+  const fraction = (dx * route.unitX + dy * route.unitY) / route.length;
+  if (fraction < 0 || fraction > 1) {
+    return Infinity;
+  }
+  return Math.abs(dy * route.unitX - dx * route.unitY - 4 * route.bend * fraction * (1 - fraction));
+}
+
 /** Returns the bend that takes `route` round any vertex that its chord would appear to join. */
 function getAvoidanceBend(route: EdgeRoute, { vertices, vertexRadius }: Network): number {
   'worklet';

@@ -1,0 +1,84 @@
+import { formatCount } from '@/study/formatText';
+
+import type { Action, ActionsControl, SliderControl, TableControl } from '../../model/controls';
+import type { State } from '../../model/state';
+import { formatEdge } from './formatGraph';
+import type { Drawing, GraphData } from './graphData';
+import {
+  addVertex,
+  arrangeInRing,
+  createBlankDrawing,
+  findFreePosition,
+  removeEdge,
+} from './graphEdits';
+import { setDrawing } from './graphTaps';
+
+const WEIGHT_RANGE = { min: -10, max: 20, step: 1 };
+
+/** Returns a slider for the weight of the selected edge, if there is one. */
+export function listWeightSliders({ data }: State<GraphData>): SliderControl[] {
+  if (data.selection?.kind !== 'edge') {
+    return [];
+  }
+  const { index } = data.selection;
+  const label = `Weight ${formatEdge(data, data.edges[index])}`;
+  const path = ['data', 'edges', index, 'weight'];
+  return [{ kind: 'slider', label, path, color: 'yellow', ...WEIGHT_RANGE }];
+}
+
+export function buildWeightTable<Data extends GraphData>(state: State<Data>): TableControl<Data> {
+  const { data } = state;
+  return {
+    kind: 'table',
+    label: 'Weights',
+    collapsedNote: formatCount(data.edges.length, 'edge'),
+    rows: data.edges.map((edge, index) => {
+      const name = formatEdge(data, edge);
+      return {
+        label: name,
+        cells: [
+          { kind: 'number', label: `Weight of ${name}`, path: ['data', 'edges', index, 'weight'] },
+        ],
+        remove: {
+          label: `Remove ${name}`,
+          apply: () => setDrawing(state, removeEdge(data, index)),
+        },
+      };
+    }),
+  };
+}
+
+export function buildEditActions<Data extends GraphData>(
+  state: State<Data>,
+  extraActions: Action<Data>[] = [],
+): ActionsControl<Data> {
+  const { data } = state;
+  return {
+    kind: 'actions',
+    label: 'Edit the graph',
+    actions: [
+      {
+        label: 'Add vertex',
+        apply: () => setDrawing(state, addVertex(data, findFreePosition(data))),
+      },
+      { label: 'Ring layout', apply: () => setDrawing(state, arrangeInRing(data)) },
+      { label: 'Clear', apply: () => setDrawing(state, createBlankDrawing()) },
+      ...extraActions,
+    ],
+  };
+}
+
+/** `examples` maps each button's label to a drawing and any other fields that go with it. */
+export function buildExampleActions<Data extends GraphData>(
+  state: State<Data>,
+  examples: Record<string, Drawing & Partial<Data>>,
+): ActionsControl<Data> {
+  return {
+    kind: 'actions',
+    label: 'Examples',
+    actions: Object.entries(examples).map(([label, example]) => ({
+      label,
+      apply: () => setDrawing(state, example),
+    })),
+  };
+}
