@@ -12,6 +12,8 @@ import { TableEditor } from './TableEditor';
 import { TextRow } from './TextRow';
 
 const CHARACTER_WIDTH_PX = 7.5;
+/** A short word such as "Radius" is wider than the average per character. */
+const LABEL_PADDING_PX = 8;
 const MIN_LABEL_WIDTH_PX = 24;
 const MAX_LABEL_WIDTH_PX = 104;
 
@@ -28,7 +30,7 @@ export function ControlList({
     control.kind === 'slider' ? control.label.length : 0,
   );
   const labelWidth = clamp(
-    Math.max(...labelLengths) * CHARACTER_WIDTH_PX * fontScale,
+    (Math.max(...labelLengths) * CHARACTER_WIDTH_PX + LABEL_PADDING_PX) * fontScale,
     MIN_LABEL_WIDTH_PX,
     MAX_LABEL_WIDTH_PX,
   );
