@@ -17,3 +17,9 @@ export interface LinearProgram {
 }
 
 export type ProgramStatus = 'unique' | 'many' | 'unbounded' | 'infeasible';
+
+/** Returns the factor that turns an objective with this `sense` into one to maximize. */
+export function getSenseSign(sense: LinearProgram['sense']): number {
+  'worklet';
+  return sense === 'max' ? 1 : -1;
+}

@@ -9,7 +9,7 @@ import {
   type HalfPlane,
   type Vector2,
 } from './halfPlanes';
-import type { LinearProgram, ProgramStatus } from './linearProgram';
+import { getSenseSign, type LinearProgram, type ProgramStatus } from './linearProgram';
 
 export interface PlanarSolution {
   status: ProgramStatus;
@@ -99,7 +99,7 @@ export function solvePlanarProgram(program: LinearProgram): PlanarSolution {
     return { ...region, status: 'infeasible' };
   }
 
-  const sign = program.sense === 'max' ? 1 : -1;
+  const sign = getSenseSign(program.sense);
   const { a, b } = createHalfPlane(program.objective[0], program.objective[1], 0);
   const gain: Vector2 = [sign * a, sign * b];
   const optimum = findBestPoint(edges, corners, gain);

@@ -9,52 +9,26 @@ import {
 } from '@/math/optimize/solvePlanarProgram';
 import { sumValues } from '@/math/scalars';
 
-import type { Control } from '../model/controls';
-import type { Handle, Mark } from '../model/marks';
+import type { Mark } from '../model/marks';
 import type { Readout, ReadoutMessage, ReadoutTable } from '../model/readout';
-import type { State } from '../model/state';
 import type { View } from '../model/view';
-import type { HandleMove, Problem, Visualizer } from '../model/visualizer';
-import { formatCoefficient, formatConstraint } from './formatProgram';
-import {
-  buildDialMarks,
-  getObjectiveHandle,
-  OBJECTIVE_HANDLE_ID,
-  turnObjective,
-} from './objectiveDial';
+import type { Problem, Visualizer } from '../model/visualizer';
+import { formatCoefficient, formatConstraint, PLANE_VARIABLE_NAMES } from './formatProgram';
+import { buildDialMarks } from './objectiveDial';
+import { listPlaneControls, listPlaneHandles, movePlaneHandle } from './planeEditing';
+import { PRODUCT_MIX } from './programExamples';
+import { buildOptimumFigure } from './programReadout';
 import { createProgramSchema } from './programSchema';
-import { listLimitSliders, listObjectiveSliders } from './programSliders';
-import { buildProgramTable } from './programTable';
 import {
   buildRegionMarks,
   clipRegionToView,
   fitRegion,
-  listConstraintHandles,
-  moveConstraint,
   traceFeasibleSegment,
   traceLevelLine,
 } from './regionScene';
 import { STATUS_MESSAGES } from './statusMessages';
 
 type RegionProblem = Problem<LinearProgram, null>;
-
-const DEFAULT_PROGRAM: LinearProgram = {
-  sense: 'max',
-  objective: [3, 5],
-  constraints: [
-    { coefficients: [1, 0], relation: '<=', limit: 4 },
-    { coefficients: [0, 2], relation: '<=', limit: 12 },
-    { coefficients: [3, 2], relation: '<=', limit: 18 },
-  ],
-};
-
-function listControls({ state }: RegionProblem): Control<LinearProgram>[] {
-  return [
-    buildProgramTable(state),
-    ...listObjectiveSliders(state.data),
-    ...listLimitSliders(state.data),
-  ];
-}
 
 function buildOptimumMarks(program: LinearProgram, optimum: Vector2, view: View): Mark[] {
   'worklet';
@@ -103,18 +77,6 @@ function buildMarks({ state }: RegionProblem, view: View): Mark[] {
   return marks.concat(buildDialMarks(program, view));
 }
 
-function listHandles({ state }: RegionProblem, view: View): Handle[] {
-  'worklet';
-  return [...listConstraintHandles(state.data, view), getObjectiveHandle(state.data, view)];
-}
-
-function moveHandle({ state }: RegionProblem, move: HandleMove, view: View): State<LinearProgram> {
-  'worklet';
-  return move.handleId === OBJECTIVE_HANDLE_ID
-    ? turnObjective(state, move, view)
-    : moveConstraint(state, move, view);
-}
-
 function getMessage(
   program: LinearProgram,
   { status, optimum }: PlanarSolution,
@@ -158,7 +120,7 @@ function listTables(
     const { coefficients, limit } = constraint;
     const slack = Math.abs(limit - computeDotProduct(coefficients, optimum));
     return [
-      formatConstraint(constraint, formatCoefficient),
+      formatConstraint(constraint, PLANE_VARIABLE_NAMES, formatCoefficient),
       liesOnLine(optimum, coefficients, limit) ? 'binding' : slack,
     ];
   });
@@ -174,11 +136,7 @@ function getReadout({ state }: RegionProblem): Readout {
   const { optimum } = solution;
   return {
     figures: [
-      {
-        label: program.sense === 'max' ? 'Maximum z' : 'Minimum z',
-        value: optimum ? computeDotProduct(program.objective, optimum) : 'none',
-        color: 'yellow',
-      },
+      buildOptimumFigure(program, optimum && computeDotProduct(program.objective, optimum)),
       { label: 'x', value: optimum?.[0] ?? '–' },
       { label: 'y', value: optimum?.[1] ?? '–' },
     ],
@@ -191,9 +149,16 @@ export const feasibleRegion: Visualizer<LinearProgram, null> = {
   id: 'feasible-region',
   hint: 'Drag a line to change its limit, or turn the dial to change the objective.',
   detailsLabel: 'Corners',
-  data: { schema: createProgramSchema(2), defaults: DEFAULT_PROGRAM },
+  data: { schema: createProgramSchema(2), defaults: PRODUCT_MIX },
   prepare: () => null,
-  listControls,
+  listControls: listPlaneControls,
   getReadout,
-  panels: [{ fitView: ({ state }) => fitRegion(state.data), buildMarks, listHandles, moveHandle }],
+  panels: [
+    {
+      fitView: ({ state }) => fitRegion(state.data),
+      buildMarks,
+      listHandles: listPlaneHandles,
+      moveHandle: movePlaneHandle,
+    },
+  ],
 };

@@ -7,12 +7,16 @@ type NumberFormatter = (value: number) => string;
 
 export const RELATION_SYMBOLS: Record<Relation, string> = { '<=': '≤', '>=': '≥', '=': '=' };
 
-export function listVariableNames(variableCount: number): string[] {
+export const PLANE_VARIABLE_NAMES = ['x', 'y'];
+
+/** Names the item at a zero-based `index`: ("s", 0) gives "s₁". */
+export function formatIndexedName(letter: string, index: number): string {
   'worklet';
-  if (variableCount === 2) {
-    return ['x', 'y'];
-  }
-  return listIndices(variableCount).map((index) => `x${formatSubscript(index + 1)}`);
+  return letter + formatSubscript(index + 1);
+}
+
+export function listIndexedNames(letter: string, count: number): string[] {
+  return listIndices(count).map((index) => formatIndexedName(letter, index));
 }
 
 /** Formats a sum such as "3x − y", leaving out zero terms and unit coefficients. */
@@ -46,18 +50,15 @@ export function formatCoefficient(value: number): string {
 
 export function formatConstraint(
   { coefficients, relation, limit }: Constraint,
+  names: string[],
   formatNumber: NumberFormatter,
 ): string {
   'worklet';
-  const leftSide = formatLinearSum(
-    coefficients,
-    listVariableNames(coefficients.length),
-    formatNumber,
-  );
+  const leftSide = formatLinearSum(coefficients, names, formatNumber);
   return `${leftSide} ${RELATION_SYMBOLS[relation]} ${formatNumber(limit)}`;
 }
 
-export function formatObjective({ sense, objective }: LinearProgram): string {
-  const sum = formatLinearSum(objective, listVariableNames(objective.length), formatCoefficient);
+export function formatObjective({ sense, objective }: LinearProgram, names: string[]): string {
+  const sum = formatLinearSum(objective, names, formatCoefficient);
   return `${sense === 'max' ? 'Maximize' : 'Minimize'} z = ${sum}`;
 }

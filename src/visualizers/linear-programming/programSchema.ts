@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { RELATIONS, type LinearProgram } from '@/math/optimize/linearProgram';
+import { RELATIONS, type Constraint, type LinearProgram } from '@/math/optimize/linearProgram';
 
 export const MAX_CONSTRAINTS = 6;
+export const MAX_TABLEAU_VARIABLES = 4;
 
 const constraintSchema = z.strictObject({
   coefficients: z.array(z.number()),
@@ -10,7 +11,17 @@ const constraintSchema = z.strictObject({
   limit: z.number(),
 });
 
-export function createProgramSchema(maxVariables: number): z.ZodType<LinearProgram> {
+type ProgramSchema = z.ZodObject<
+  {
+    sense: z.ZodType<LinearProgram['sense']>;
+    objective: z.ZodType<number[]>;
+    constraints: z.ZodType<Constraint[]>;
+    free: z.ZodOptional<z.ZodType<boolean[]>>;
+  },
+  z.core.$strict
+>;
+
+export function createProgramSchema(maxVariables: number): ProgramSchema {
   return z
     .strictObject({
       sense: z.enum(['max', 'min']),

@@ -1,9 +1,10 @@
 import { RELATIONS, type Constraint, type LinearProgram } from '@/math/optimize/linearProgram';
+import { listIndices } from '@/math/scalars';
 
-import type { TableCell, TableControl, TableRow } from '../model/controls';
+import type { Action, TableCell, TableControl, TableRow } from '../model/controls';
 import { setAtPath, setData, type State } from '../model/state';
 import { getSeriesColor } from '../parts/seriesColors';
-import { formatObjective, listVariableNames, RELATION_SYMBOLS } from './formatProgram';
+import { formatObjective, RELATION_SYMBOLS } from './formatProgram';
 
 type ProgramState = State<LinearProgram>;
 type ProgramCell = TableCell<LinearProgram>;
@@ -78,13 +79,37 @@ function addConstraint(state: ProgramState): ProgramState {
   return setData(state, { constraints: [...state.data.constraints, constraint] });
 }
 
-/** Builds the editor for a linear program with any number of variables. */
-export function buildProgramTable(state: ProgramState): TableControl<LinearProgram> {
-  const { objective, constraints } = state.data;
-  const names = listVariableNames(objective.length);
+function setVariableCount(state: ProgramState, count: number): ProgramState {
+  const { objective, constraints, free } = state.data;
+  const indices = listIndices(count);
+  return setData(state, {
+    objective: indices.map((index) => objective[index] ?? 1),
+    constraints: constraints.map((constraint) => ({
+      ...constraint,
+      coefficients: indices.map((index) => constraint.coefficients[index] ?? 1),
+    })),
+    free: indices.map((index) => free?.[index] ?? false),
+  });
+}
+
+export function listVariableActions(state: ProgramState): Action<LinearProgram>[] {
+  const variableCount = state.data.objective.length;
+  return [
+    { label: 'Add variable', apply: () => setVariableCount(state, variableCount + 1) },
+    { label: 'Remove variable', apply: () => setVariableCount(state, variableCount - 1) },
+  ];
+}
+
+/** Builds the editor for a linear program whose variables have `names`. */
+export function buildProgramTable(
+  state: ProgramState,
+  names: string[],
+  extraActions: Action<LinearProgram>[] = [],
+): TableControl<LinearProgram> {
+  const { constraints } = state.data;
   return {
     kind: 'table',
-    label: formatObjective(state.data),
+    label: formatObjective(state.data, names),
     collapsedNote: constraints.length === 1 ? '1 constraint' : `${constraints.length} constraints`,
     columnLabels: [...names, '', 'Limit'],
     rows: [
@@ -92,6 +117,6 @@ export function buildProgramTable(state: ProgramState): TableControl<LinearProgr
       ...constraints.map((_, index) => buildConstraintRow(state, names, index)),
       buildSignRow(state, names),
     ],
-    actions: [{ label: 'Add constraint', apply: () => addConstraint(state) }],
+    actions: [{ label: 'Add constraint', apply: () => addConstraint(state) }, ...extraActions],
   };
 }

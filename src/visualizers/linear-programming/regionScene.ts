@@ -20,7 +20,7 @@ import { fitBounds } from '../parts/fitting';
 import { getSeriesColor } from '../parts/seriesColors';
 import { listFrameHalfPlanes, traceEdge } from '../parts/shapes';
 import { snapValue } from '../parts/snapping';
-import { formatConstraint } from './formatProgram';
+import { formatConstraint, PLANE_VARIABLE_NAMES } from './formatProgram';
 
 /** Positions for a handle along the visible part of its line, in order of preference. */
 const HANDLE_FRACTIONS = [0.86, 0.2, 0.74, 0.32, 0.62, 0.44];
@@ -145,8 +145,15 @@ export function traceFeasibleSegment(
   return traceEdge(clipBoundary(line, [...listHalfPlanes(program), ...listFrameHalfPlanes(view)]));
 }
 
-/** Draws the axes, the shaded region and each constraint's labelled line. */
-export function buildRegionMarks(program: LinearProgram, view: View): Mark[] {
+function listConstraintLabels({ constraints }: LinearProgram): string[] {
+  'worklet';
+  return constraints.map((constraint) =>
+    formatConstraint(constraint, PLANE_VARIABLE_NAMES, (value) => formatCompact(value, 4)),
+  );
+}
+
+/** Draws the axes, the shaded region and each constraint's line. `labels` replace the inequalities. */
+export function buildRegionMarks(program: LinearProgram, view: View, labels?: string[]): Mark[] {
   'worklet';
   const marks: Mark[] = [
     { kind: 'axes' },
@@ -164,10 +171,9 @@ export function buildRegionMarks(program: LinearProgram, view: View): Mark[] {
       color: getSeriesColor(index),
     });
   });
+  const texts = labels ?? listConstraintLabels(program);
   listConstraintHandles(program, view).forEach(({ id, x, y }) => {
-    const text = formatConstraint(program.constraints[Number(id)], (value) =>
-      formatCompact(value, 4),
-    );
+    const text = texts[Number(id)];
     marks.push({ kind: 'label', text, x, y, color: getSeriesColor(Number(id)), side: 'right' });
   });
   return marks;

@@ -1,0 +1,62 @@
+import type Fraction from 'fraction.js';
+
+import { toFraction } from '@/math/exactFraction';
+import { sumProducts, ZERO } from '@/math/optimize/exactValues';
+import type { LinearProgram } from '@/math/optimize/linearProgram';
+import type { VariableSign } from '@/math/optimize/simplex/dualProgram';
+
+import { formatShortFraction } from '../formatExact';
+import {
+  formatCoefficient,
+  formatConstraint,
+  formatLinearSum,
+  listIndexedNames,
+} from '../formatProgram';
+
+/** A constraint or a variable's sign restriction, written out. */
+export interface Condition {
+  text: string;
+  /** The constraint's slack or the variable's value at the optimum, if there is one. */
+  amount: string | null;
+  isTight: boolean;
+}
+
+export interface WrittenProgram {
+  objective: string;
+  constraints: Condition[];
+  variables: Condition[];
+}
+
+const SIGN_TEXTS: Record<VariableSign, string> = {
+  nonNegative: '≥ 0',
+  nonPositive: '≤ 0',
+  free: 'free',
+};
+
+function createCondition(text: string, amount: Fraction | undefined): Condition {
+  return {
+    text,
+    amount: amount ? formatShortFraction(amount) : null,
+    isTight: amount?.equals(ZERO) ?? false,
+  };
+}
+
+/** Writes out `program` in variables named by `letter`, and evaluates it at `point`. */
+export function writeProgram(
+  { sense, objective, constraints, signs }: LinearProgram & { signs: VariableSign[] },
+  letter: string,
+  point: Fraction[] | undefined,
+): WrittenProgram {
+  const names = listIndexedNames(letter, objective.length);
+  return {
+    objective: `${sense} ${formatLinearSum(objective, names, formatCoefficient)}`,
+    constraints: constraints.map((constraint) => {
+      const total = point && sumProducts(constraint.coefficients.map(toFraction), point);
+      const slack = total?.sub(toFraction(constraint.limit)).abs();
+      return createCondition(formatConstraint(constraint, names, formatCoefficient), slack);
+    }),
+    variables: names.map((name, index) =>
+      createCondition(`${name} ${SIGN_TEXTS[signs[index]]}`, point?.[index]),
+    ),
+  };
+}
