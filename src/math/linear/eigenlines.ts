@@ -1,5 +1,11 @@
-import { computeDotProduct } from '../optimize/solvePlanarProgram';
-import { addScaledVector, applyMatrix, computeNorm, scaleVector, type Matrix } from './realMatrix';
+import {
+  addScaledVector,
+  applyMatrix,
+  computeInnerProduct,
+  computeNorm,
+  scaleVector,
+  type Matrix,
+} from './realMatrix';
 
 export interface Eigenline {
   eigenvalue: number;
@@ -49,7 +55,7 @@ export function testEigenvector(matrix: Matrix, vector: number[]): VectorTest {
   'worklet';
   const image = applyMatrix(matrix, vector);
   const length = computeNorm(vector);
-  const scaleFactor = computeDotProduct(image, vector) / computeDotProduct(vector, vector);
+  const scaleFactor = computeInnerProduct(image, vector) / computeInnerProduct(vector, vector);
   const residual = computeNorm(addScaledVector(image, vector, -scaleFactor));
   const tolerance = RESIDUAL_TOLERANCE * computeNorm(matrix.flat()) * length;
   return {

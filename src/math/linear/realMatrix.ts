@@ -1,4 +1,3 @@
-import { computeDotProduct } from '../optimize/solvePlanarProgram';
 import { listIndices } from '../scalars';
 
 /** A non-empty list of rows of equal length. */
@@ -15,9 +14,14 @@ export function transposeMatrix<Entry>(matrix: Entry[][]): Entry[][] {
   return matrix[0].map((_, column) => matrix.map((row) => row[column]));
 }
 
+export function computeInnerProduct(first: number[], second: number[]): number {
+  'worklet';
+  return first.reduce((total, entry, index) => total + entry * second[index], 0);
+}
+
 export function applyMatrix(matrix: Matrix, vector: number[]): number[] {
   'worklet';
-  return matrix.map((row) => computeDotProduct(row, vector));
+  return matrix.map((row) => computeInnerProduct(row, vector));
 }
 
 export function computeNorm(vector: number[]): number {

@@ -1,7 +1,7 @@
-import { computeDotProduct } from '../optimize/solvePlanarProgram';
 import { listIndices } from '../scalars';
 import {
   addScaledVector,
+  computeInnerProduct,
   computeNorm,
   createIdentity,
   scaleVector,
@@ -39,7 +39,7 @@ function findJacobiAngle(first: number[], second: number[], zeroThreshold: numbe
   'worklet';
   const firstNorm = computeNorm(first);
   const secondNorm = computeNorm(second);
-  const dotProduct = computeDotProduct(first, second);
+  const dotProduct = computeInnerProduct(first, second);
   const isOrthogonal = Math.abs(dotProduct) <= ORTHOGONALITY_TOLERANCE * firstNorm * secondNorm;
   if (isOrthogonal || Math.min(firstNorm, secondNorm) <= zeroThreshold) {
     return 0;
@@ -71,7 +71,7 @@ function orthogonalizeImages(images: number[][], zeroThreshold: number): number[
 function removeComponents(vector: number[], basis: number[][]): number[] {
   'worklet';
   return basis.reduce(
-    (residual, unit) => addScaledVector(residual, unit, -computeDotProduct(residual, unit)),
+    (residual, unit) => addScaledVector(residual, unit, -computeInnerProduct(residual, unit)),
     vector,
   );
 }

@@ -20,7 +20,9 @@ const ORIGIN = [0, 0, 0];
 /** The direction in three dimensions onto which the fourth axis is projected. */
 const W_DIRECTION = [0.1, -0.6, 0.45];
 /** In lengths of the camera's box. */
-const W_AXIS_LENGTH = 0.9;
+const W_AXIS_LENGTH = 0.7;
+/** Keeps the tips of the axes, which overhang the box, in view. */
+const AXIS_MARGIN_SHARE = 0.14;
 
 function listSpaceColumns(matrix: Matrix): number[][] {
   'worklet';
@@ -91,7 +93,11 @@ export function createCubeCamera({ data, values }: State<MatrixData>, view: View
   const coordinatesByAxis = transposeMatrix(vertices);
   const min = coordinatesByAxis.map((coordinates) => Math.min(...coordinates)) as Vector3;
   const max = coordinatesByAxis.map((coordinates) => Math.max(...coordinates)) as Vector3;
-  return createSpaceCamera({ min, max, equalScale: true }, values, view);
+  const paddedMax = max.map(
+    (bound, axis) => bound + AXIS_MARGIN_SHARE * (bound - min[axis]),
+  ) as Vector3;
+  const camera = createSpaceCamera({ min, max: paddedMax, equalScale: true }, values, view);
+  return { ...camera, box: { min, max, equalScale: true } };
 }
 
 /** Draws the image of the unit cube, with each edge in the colour of the column that it copies. */

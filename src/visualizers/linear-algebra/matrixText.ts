@@ -2,7 +2,7 @@ import type Fraction from 'fraction.js';
 
 import { toNumber } from '@/math/bigQuotient';
 import type { Complex } from '@/math/complex/complexNumber';
-import { formatEditable, formatFraction, toFraction } from '@/math/exactFraction';
+import { formatFraction } from '@/math/exactFraction';
 import { formatCompact, formatScientific } from '@/math/formatNumber';
 import type { ExactMatrix } from '@/math/linear/exactMatrix';
 import type { PolynomialRoot } from '@/math/polynomial/polynomialRoots';
@@ -31,11 +31,14 @@ export function formatComputed(value: number, scale: number): string {
 
 /** Returns a fraction or else an exact decimal, whichever first fits `maxLength`. */
 function findExactText(fraction: Fraction, maxLength: number): string | undefined {
-  const value = toNumber(fraction);
-  const decimalTexts = toFraction(value).equals(fraction) ? [formatEditable(value)] : [];
-  return [formatFraction(fraction), ...decimalTexts].find(
-    (text) => text.length <= maxLength && !text.includes('e'),
-  );
+  const fractionText = formatFraction(fraction);
+  if (fractionText.length <= maxLength) {
+    return fractionText;
+  }
+  const decimalText = String(toNumber(fraction));
+  const isExact =
+    decimalText.length <= maxLength && !decimalText.includes('e') && fraction.equals(decimalText);
+  return isExact ? decimalText.replace('-', '−') : undefined;
 }
 
 /** Formats an entry for a cell on the canvas. One that is too long is rounded and marked "≈". */
@@ -104,5 +107,5 @@ export function composeEigenvalues(eigenvalues: PolynomialRoot[]): ReadoutValue 
 }
 
 export function buildExactTable(title: string, matrix: ExactMatrix): ReadoutTable {
-  return { title, rows: matrix.map((row) => row.map(composeExact)) };
+  return { title, rows: matrix.map((row) => row.map(composeExact)), isMatrix: true };
 }

@@ -19,7 +19,7 @@ export function composeDeterminant(determinant: Fraction): ReadoutValue {
 /** A non-zero `determinant` gets a second line that gives its value. */
 export function buildSingularMessage(determinant: Fraction, detail: ReadoutValue): ReadoutMessage {
   const value = composeNumber(toNumber(determinant));
-  const thresholdLine = composeSentence`\nThe determinant, ${value}, is within 10⁻¹⁰ of 0, so it counts as 0. `;
+  const thresholdLine = composeSentence`\nThe determinant, ${value}, is within 10⁻¹⁰ of 0, so it counts as 0.`;
   return {
     tone: 'warning',
     title: 'Singular – no inverse',

@@ -13,6 +13,8 @@ interface VectorStyle {
 }
 
 const KNOB_RADIUS_PX = 8;
+/** Leaves room beyond each tip for its label. */
+const FIT_HEADROOM = 1.15;
 /** Entries snap more coarsely than other values, so that a finger can land on a whole number. */
 const SNAP_COARSENESS = 3;
 
@@ -43,12 +45,12 @@ export function transformCoordinates(
 
 /** Fits the origin and `points`, with the same scale on both axes. */
 export function fitPoints(points: number[][]): ViewFit {
-  const xs = points.map((point) => point[0]);
-  const ys = points.map((point) => point[1]);
+  const xs = points.map((point) => point[0] * FIT_HEADROOM);
+  const ys = points.map((point) => point[1] * FIT_HEADROOM);
   return { ...fitBounds([0, ...xs], [0, ...ys]), equalScale: true };
 }
 
-function getOutwardSide(x: number, y: number): LabelSide {
+export function getOutwardSide(x: number, y: number): LabelSide {
   'worklet';
   if (y >= 0) {
     return x >= 0 ? 'aboveRight' : 'aboveLeft';

@@ -16,7 +16,7 @@ import { snapEntry } from '../vectorMarks';
 const BAR_OFFSET = 0.18;
 const BAR_HALF_WIDTH = 0.15;
 /** Shares of the bars' height that are kept free for the legend and ratios, and for the chips. */
-const TOP_MARGIN_SHARE = 0.3;
+const TOP_MARGIN_SHARE = 0.42;
 const BOTTOM_MARGIN_SHARE = 0.3;
 const RATIO_OFFSET_PX = 38;
 
@@ -48,7 +48,11 @@ function buildBars(vector: number[], offset: number, color: ColorRole, noiseScal
     color,
     side: entry < 0 ? 'below' : 'above',
   }));
-  return [{ kind: 'rects', coordinates, color, cornerRadius: 3 }, ...labels];
+  return [
+    { kind: 'rects', coordinates, color, cornerRadius: 3, opacity: 0.3 },
+    { kind: 'rects', coordinates, color, cornerRadius: 3, outlineWidth: 1.5 },
+    ...labels,
+  ];
 }
 
 /** Draws x beside Ax entry by entry. For an eigenvector, every pair is in the same ratio. */

@@ -109,7 +109,7 @@ function getMatrixMessage(
     };
   }
   if (diagonalizability === 'defective') {
-    return { tone: 'warning', title: 'Not diagonalizable', detail: 'Too few eigenvectors.' };
+    return { tone: 'warning', title: 'Too few eigenvectors to diagonalize' };
   }
   if (eigenspaces.every(({ eigenvalue }) => eigenvalue.im !== 0)) {
     return { tone: 'info', title: 'No real eigenvector', detail: 'A turns every x.' };
@@ -141,7 +141,7 @@ export function analyzeMatrix(matrix: Matrix): EigenAnalysis {
 function getTurnMessage({ turnAngle }: VectorTest): ReadoutMessage {
   const detail = Number.isNaN(turnAngle)
     ? 'The zero vector never counts.'
-    : composeSentence`A turns x by ${(turnAngle * 180) / Math.PI}°`;
+    : composeSentence`turned ${(turnAngle * 180) / Math.PI}°`;
   return { tone: 'info', title: 'Not an eigenvector', detail };
 }
 

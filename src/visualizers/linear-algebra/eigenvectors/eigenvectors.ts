@@ -21,8 +21,8 @@ import { buildPlaneMarks, fitPlane, moveInputInPlane } from './planeScene';
 
 const DEFAULT_DATA: MatrixData = {
   matrix: [
-    [1, 2],
-    [1, 0],
+    [1.5, 1],
+    [0.5, 1],
   ],
 };
 

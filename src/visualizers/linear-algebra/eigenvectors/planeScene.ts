@@ -1,4 +1,4 @@
-import { findEigenlines, type Eigenline } from '@/math/linear/eigenlines';
+import { findEigenlines, testEigenvector, type Eigenline } from '@/math/linear/eigenlines';
 import { applyMatrix, computeNorm, scaleVector, type Matrix } from '@/math/linear/realMatrix';
 
 import type { Coordinates, Mark, Point } from '../../model/marks';
@@ -14,14 +14,16 @@ import { EIGENSPACE_COLORS } from './eigenModel';
 const ORIGIN = { x: 0, y: 0 };
 const RING_ARROW_COUNT = 36;
 /** Both are shares of the shorter side of the view. */
-const RING_RADIUS_SHARE = 0.3;
-const RING_ARROW_SHARE = 0.15;
+const RING_RADIUS_SHARE = 0.35;
+const RING_ARROW_SHARE = 0.13;
 const TURN_RADIUS_PX = 30;
 const LINE_SNAP_PX = 5;
+/** Leaves room to swing x right round the origin. */
+const INPUT_HEADROOM = 1.6;
 
 export function fitPlane(state: State<MatrixData>): ViewFit {
   const input = getInputVector(state);
-  const entries = [...scaleVector(input, 1.2), ...applyMatrix(state.data.matrix, input)];
+  const entries = [...scaleVector(input, INPUT_HEADROOM), ...applyMatrix(state.data.matrix, input)];
   const radius = Math.max(...entries.map(Math.abs)) || 1;
   return fitPoints([
     [-radius, -radius],
@@ -55,7 +57,8 @@ export function buildPlaneMarks(state: State<MatrixData>, view: View): Mark[] {
   'worklet';
   const { matrix } = state.data;
   const input = getInputVector(state);
-  const image = applyMatrix(matrix, input);
+  const { image, isEigenvector } = testEigenvector(matrix, input);
+  const turnSectors = isEigenvector ? [] : [traceTurn(input, image, view)];
   const eigenlines = findEigenlines(matrix);
   const lineMarks = eigenlines.map(({ direction }, index): Mark => ({
     kind: 'curve',
@@ -77,7 +80,7 @@ export function buildPlaneMarks(state: State<MatrixData>, view: View): Mark[] {
       opacity: 0.55,
     },
     ...lineMarks,
-    { kind: 'region', pieces: [traceTurn(input, image, view)], color: 'quiet', opacity: 0.3 },
+    { kind: 'region', pieces: turnSectors, color: 'quiet', opacity: 0.3 },
     ...buildVectorMarks(image, { label: 'Ax', color: IMAGE_COLOR }, view),
     ...buildVectorMarks(input, { label: 'x', color: INPUT_COLOR, hasKnob: true }, view),
     { kind: 'legend', entries },

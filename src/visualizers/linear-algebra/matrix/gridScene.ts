@@ -1,4 +1,4 @@
-import { applyMatrix, transposeMatrix, type Matrix } from '@/math/linear/realMatrix';
+import { applyMatrix, type Matrix } from '@/math/linear/realMatrix';
 
 import type { Coordinates, Mark } from '../../model/marks';
 import type { View, ViewFit } from '../../model/view';
@@ -27,12 +27,8 @@ function traceGrid(matrix: Matrix): Coordinates[] {
 }
 
 export function fitGrid(matrix: Matrix, input: number[]): ViewFit {
-  const images = [
-    ...transposeMatrix(matrix),
-    applyMatrix(matrix, [1, 1]),
-    applyMatrix(matrix, input),
-  ];
-  return fitPoints([[-1, -1], [1, 1], input, ...images]);
+  const points = [[1, 0], [0, 1], [1, 1], [input[0], 0], input];
+  return fitPoints([[-1, -1], ...points, ...points.map((point) => applyMatrix(matrix, point))]);
 }
 
 export function buildGridMarks(matrix: Matrix, input: number[], view: View): Mark[] {

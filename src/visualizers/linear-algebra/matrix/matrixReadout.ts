@@ -25,11 +25,8 @@ export function buildMatrixReadout(matrix: Matrix): Readout {
     ],
     message: inverse
       ? { tone: 'info', title: 'Eigenvalues', detail: eigenvalues }
-      : buildSingularMessage(determinant, ['Eigenvalues ', eigenvalues]),
-    details: [
-      { label: 'Eigenvalues', value: eigenvalues },
-      { label: 'Nullity', value: String(matrix.length - rank) },
-    ],
+      : buildSingularMessage(determinant, ['\nEigenvalues ', eigenvalues]),
+    details: [{ label: 'Nullity', value: String(matrix.length - rank) }],
     tables: [
       ...(inverse ? [buildExactTable('Inverse', inverse)] : []),
       buildExactTable('A²', multiplyExactMatrices(exactMatrix, exactMatrix)),

@@ -18,6 +18,8 @@ interface ReductionSummary {
   readout: Readout;
   /** The sentence of the last step. */
   conclusion: string;
+  /** False if rounded entries may have changed the number of solutions. */
+  isReliable: boolean;
 }
 
 const ROUNDING_MESSAGE: ReadoutMessage = {
@@ -105,6 +107,7 @@ export function summarizeReduction(
     return {
       readout: { figures, message: ROUNDING_MESSAGE },
       conclusion: 'A tiny entry may really be 0. Rescale the rows to remove the rounded numbers.',
+      isReliable,
     };
   }
   return {
@@ -115,5 +118,6 @@ export function summarizeReduction(
       tables: listTables(echelon, solution),
     },
     conclusion: explainConclusion(solution, form),
+    isReliable,
   };
 }

@@ -1,7 +1,6 @@
-import type { Pivot } from '@/math/linear/elimination';
 import { listIndices } from '@/math/scalars';
 
-import type { Coordinates, Handle, Mark } from '../../model/marks';
+import type { Handle, Mark } from '../../model/marks';
 import { getStepIndex, setValues, type State } from '../../model/state';
 import type { Frame, View } from '../../model/view';
 import type { CanvasTap, Panel } from '../../model/visualizer';
@@ -39,15 +38,17 @@ const ROW_NAME_WIDTH_PX = 34;
 const CAPTION_HEIGHT_PX = 32;
 const PLOT_WIDTH_SHARE = 0.42;
 const MAX_CELL_HEIGHT_PX = 48;
+const MARGIN_PX = 12;
+const OUTLINE = { outlineWidth: 1.5, inset: 2 };
 
 function layOutScene({ matrix }: SystemData, view: View): Layout {
   'worklet';
   const plotWidth = matrix[0].length === 2 ? view.width * PLOT_WIDTH_SHARE : 0;
   const area = getGridArea(view, {
     left: ROW_NAME_WIDTH_PX,
-    right: plotWidth + 12,
-    top: 12,
-    bottom: 12,
+    right: plotWidth + MARGIN_PX,
+    top: MARGIN_PX,
+    bottom: MARGIN_PX,
   });
   const height = Math.min(
     (area.height - CAPTION_HEIGHT_PX) / 2,
@@ -98,36 +99,20 @@ function buildTableMarks(grid: Grid, texts: string[][], tintedRows: number[]): M
   return marks;
 }
 
-/** Traces the boundary between the pivots and the zeros below them. */
-function traceEchelonBoundary({ rowEdges, columnEdges }: Grid, pivots: Pivot[]): Coordinates {
+/** Outlines each row of the final matrix that says 0 equals a non-zero number. */
+function buildContradictionMarks(grid: Grid, { pivots, entries }: ReductionStep): Mark[] {
   'worklet';
-  const coordinates: Coordinates = [];
-  for (const { row, column } of pivots) {
-    coordinates.push(columnEdges[column], rowEdges[row], columnEdges[column], rowEdges[row + 1]);
-  }
-  return coordinates.concat(columnEdges[columnEdges.length - 2], rowEdges[pivots.length]);
-}
-
-function buildResultMarks(grid: Grid, { pivots, entries }: ReductionStep): Mark[] {
-  'worklet';
-  const marks: Mark[] = [
-    { kind: 'curve', pieces: [traceEchelonBoundary(grid, pivots)], color: 'yellow' },
-  ];
   const lastColumn = entries[0].length - 1;
-  for (let row = pivots.length; row < entries.length; row += 1) {
-    const isContradiction = entries[row][lastColumn] !== 0;
-    if (isContradiction) {
-      marks.push(
-        buildBlockTile(
-          grid,
-          { row, column: 0 },
-          { row, column: lastColumn },
-          { color: 'coral', outlineWidth: 2, inset: 3 },
-        ),
-      );
-    }
-  }
-  return marks;
+  return listIndices(entries.length)
+    .filter((row) => row >= pivots.length && entries[row][lastColumn] !== 0)
+    .map((row) =>
+      buildBlockTile(
+        grid,
+        { row, column: 0 },
+        { row, column: lastColumn },
+        { ...OUTLINE, color: 'coral' },
+      ),
+    );
 }
 
 function buildCaption({ columnEdges }: Grid, caption: string, view: View): Mark {
@@ -155,15 +140,15 @@ function buildMarks({ state, prepared }: ReductionProblem, view: View): Mark[] {
   const marks = [
     ...buildTableMarks(before, step.before, usedRows),
     ...buildTableMarks(after, step.after, changedRows),
-    buildCellTiles(after, step.pivots, { color: 'yellow', outlineWidth: 1.5, inset: 3 }),
+    buildCellTiles(after, step.pivots, { ...OUTLINE, color: 'yellow' }),
     buildCaption(after, step.caption, view),
   ];
   if (operation) {
     const target = { row: operation.row, column: operation.pivot.column };
-    marks.push(buildCellTiles(before, [target], { color: 'accent', outlineWidth: 1.5, inset: 3 }));
+    marks.push(buildCellTiles(before, [target], { ...OUTLINE, color: 'accent' }));
   }
   if (stepIndex === prepared.steps.length - 1) {
-    marks.push(...buildResultMarks(after, step));
+    marks.push(...buildContradictionMarks(after, step));
   }
   return plotArea ? marks.concat(buildLineMarks(prepared, step, plotArea)) : marks;
 }

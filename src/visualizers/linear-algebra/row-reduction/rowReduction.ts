@@ -75,7 +75,12 @@ function prepare({ data }: State<SystemData>): Reduction {
   const echelon = reduceToEchelonForm(exactAugmented, data.matrix[0].length);
   const reduced = eliminateBackward(echelon);
   const solution = readSolution(reduced);
-  const { readout, conclusion } = summarizeReduction(augmented, echelon, solution, data.form);
+  const { readout, conclusion, isReliable } = summarizeReduction(
+    augmented,
+    echelon,
+    solution,
+    data.form,
+  );
   const elimination =
     data.form === 'echelon' ? echelon : { ...reduced, steps: [...echelon.steps, ...reduced.steps] };
   const steps = listReductionSteps(exactAugmented, elimination, conclusion);
@@ -83,7 +88,7 @@ function prepare({ data }: State<SystemData>): Reduction {
     steps,
     readout: { ...readout, steps: steps.map(({ sentence }) => sentence) },
     solution: solution.particular?.map(toNumber) ?? null,
-    isUnique: solution.particular !== null && solution.freeColumns.length === 0,
+    isUnique: isReliable && solution.particular !== null && solution.freeColumns.length === 0,
   };
 }
 

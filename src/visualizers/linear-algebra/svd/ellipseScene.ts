@@ -10,7 +10,7 @@ import { setValues, type State } from '../../model/state';
 import type { View, ViewFit } from '../../model/view';
 import { traceCircle } from '../../parts/shapes';
 import { IMAGE_COLOR } from '../inputVector';
-import { buildVectorMarks } from '../vectorMarks';
+import { buildVectorMarks, getOutwardSide } from '../vectorMarks';
 import { getPolarAngle, getStageEllipse, LAST_STAGE, traceEllipse } from './stageGeometry';
 import { VALUE_COLORS, type SvdData } from './svdModel';
 
@@ -44,6 +44,7 @@ export function buildEllipseMarks(state: State<SvdData>, view: View): Mark[] {
   const decomposition = decomposePlanarMatrix(state.data.matrix);
   const ellipse = getStageEllipse(decomposition, stage);
   const pieces = [traceEllipse(ellipse)];
+  const nonZeroAxes = ellipse.semiAxes.filter((_, index) => ellipse.lengths[index] !== 0);
   const names = NAMES_BY_STAGE[stage] ?? [];
   const input = { x: Math.cos(angle), y: Math.sin(angle) };
   const imageStyle = { label: names[2], color: IMAGE_COLOR, hasKnob: true };
@@ -58,7 +59,7 @@ export function buildEllipseMarks(state: State<SvdData>, view: View): Mark[] {
       width: 1,
       dashed: true,
     },
-    ...ellipse.semiAxes.flatMap((tip, index) =>
+    ...nonZeroAxes.flatMap((tip, index) =>
       buildVectorMarks(tip, { label: names[index], color: VALUE_COLORS[index] }, view),
     ),
     ...buildVectorMarks(getInputImage(state, decomposition), imageStyle, view),
@@ -72,7 +73,13 @@ export function buildEllipseMarks(state: State<SvdData>, view: View): Mark[] {
         open: true,
         repelsLabels: true,
       },
-      { kind: 'label', text: 'x', ...input, color: IMAGE_COLOR },
+      {
+        kind: 'label',
+        text: 'x',
+        ...input,
+        color: IMAGE_COLOR,
+        side: getOutwardSide(input.x, input.y),
+      },
     );
   }
   return marks;

@@ -46,8 +46,16 @@ export function analyzeSingularValues(matrix: Matrix): SvdAnalysis {
       { label: 'Frobenius norm', value: computeNorm(values) },
     ],
     tables: [
-      { title: 'U: output directions in columns', rows: transposeMatrix(leftVectors) },
-      { title: 'V: input directions in columns', rows: transposeMatrix(rightVectors) },
+      {
+        title: 'U: output directions in columns',
+        rows: transposeMatrix(leftVectors),
+        isMatrix: true,
+      },
+      {
+        title: 'V: input directions in columns',
+        rows: transposeMatrix(rightVectors),
+        isMatrix: true,
+      },
       buildExactTable('AᵀA', gramMatrix),
       ...listPseudoinverseTables(exactMatrix, rank),
     ],

@@ -11,7 +11,7 @@ import { getTermCount, showsStages, VALUE_COLORS, type SvdProblem } from './svdM
 function getStageMessage({ state, prepared }: SvdProblem): ReadoutMessage {
   const stage = Math.ceil(state.values.stage);
   if (stage === 0) {
-    return { tone: 'info', title: 'The unit circle', detail: 'v₁ and v₂ are perpendicular.' };
+    return { tone: 'info', title: 'Start', detail: 'v₁ and v₂ are perpendicular.' };
   }
   if (stage === 1) {
     return { tone: 'info', title: 'Vᵀ rotates', detail: 'v₁ and v₂ land on the axes.' };
@@ -68,15 +68,15 @@ function getLowRankReadout(problem: SvdProblem): Readout {
     figures: [
       buildValueFigure(values, 0),
       { label: 'Rank', value: String(rank) },
-      { label: 'Frobenius error', value: computeNorm(values.slice(termCount)), color: 'accent' },
+      { label: 'Error norm', value: computeNorm(values.slice(termCount)), color: 'accent' },
     ],
     message:
       termCount >= rank
         ? { tone: 'success', title: 'Exact', detail: 'These terms add up to A.' }
         : {
             tone: 'info',
-            title: `Nearest of rank ${termCount}`,
-            detail: composeSentence`${keptPercentage}% of Σσ²`,
+            title: `Best rank ${termCount}`,
+            detail: composeSentence`keeps ${keptPercentage}% of Σσ²`,
           },
     details,
     tables: [{ title: 'Sum of the kept terms', rows: approximation }, ...tables],
