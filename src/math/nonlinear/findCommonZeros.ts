@@ -1,5 +1,6 @@
 import { evaluateExpression } from '../expression/evaluateExpression';
 import { roundToStep } from '../scalars';
+import { scanForSeeds } from './seedPoints';
 import {
   evaluateGradient,
   measureDistance,
@@ -14,11 +15,6 @@ interface Linearization {
   normal: PlanePoint;
   distance: number;
 }
-
-/** Uneven and asymmetric, so that no seed lies on an axis or a diagonal. */
-const SEED_XS = [-9.1, -3.3, -1.4, -0.37, 0.43, 1.3, 3.1, 8.7];
-const SEED_YS = [-8.3, -2.9, -1.2, -0.47, 0.31, 1.5, 3.4, 9.3];
-export const SEED_POINTS: PlanePoint[] = SEED_XS.flatMap((x) => SEED_YS.map((y) => ({ x, y })));
 
 /** Newton's method converges only linearly to a multiple zero. */
 const MAX_ITERATIONS = 80;
@@ -88,10 +84,10 @@ export function refineCommonZero(surfaces: Surface[], seed: PlanePoint): PlanePo
   return measureResidual(surfaces, zero) <= tolerance ? zero : null;
 }
 
-/** Lists the distinct common zeros reached from `seeds`, nearest to the origin first. */
-export function findCommonZeros(surfaces: Surface[], seeds: PlanePoint[]): PlanePoint[] {
+/** Lists the zeros reached from a scan and from `extraSeeds`, nearest to the origin first. */
+export function findCommonZeros(surfaces: Surface[], extraSeeds: PlanePoint[]): PlanePoint[] {
   const zeros: PlanePoint[] = [];
-  for (const seed of seeds) {
+  for (const seed of [...scanForSeeds(surfaces), ...extraSeeds]) {
     const zero = refineCommonZero(surfaces, seed);
     if (zero && zeros.every((other) => measureDistance(other, zero) > MERGE_DISTANCE)) {
       zeros.push(zero);

@@ -1,7 +1,8 @@
 import { evaluateExpression } from '../expression/evaluateExpression';
 import { createNumber } from '../expression/expressionTree';
 import { buildDifference, buildProduct } from '../expression/simplifyingBuilders';
-import { findCommonZeros, SEED_POINTS } from './findCommonZeros';
+import { findCommonZeros } from './findCommonZeros';
+import { FIXED_SEEDS } from './seedPoints';
 import {
   createSurface,
   evaluateGradient,
@@ -55,7 +56,7 @@ export function projectOntoLevel(g: Surface, level: number, start: PlanePoint): 
 
 /** Lists points spread over the curve g = `level`. */
 export function listLevelPoints(g: Surface, level: number): PlanePoint[] {
-  return SEED_POINTS.flatMap((seed) => projectOntoLevel(g, level, seed) ?? []);
+  return FIXED_SEEDS.flatMap((seed) => projectOntoLevel(g, level, seed) ?? []);
 }
 
 /** Returns the unit tangent of the level curve of `g`, a quarter turn anticlockwise from ∇g. */

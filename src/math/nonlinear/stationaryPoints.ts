@@ -1,5 +1,6 @@
 import { evaluateExpression } from '../expression/evaluateExpression';
-import { findCommonZeros, refineCommonZero, SEED_POINTS } from './findCommonZeros';
+import { findCommonZeros, refineCommonZero } from './findCommonZeros';
+import { FIXED_SEEDS } from './seedPoints';
 import {
   computeHessianDeterminant,
   evaluateGradient,
@@ -72,9 +73,9 @@ function listPartials({ dx, dy, dxx, dxy, dyy }: CurvedSurface): Surface[] {
   ];
 }
 
-/** Searches from a fixed set of seeds, so it may miss points. Keeps those nearest the origin. */
+/** A numerical search, so it may miss points. Keeps those nearest the origin. */
 export function findStationaryPoints(surface: CurvedSurface): StationaryPoint[] {
-  return findCommonZeros(listPartials(surface), SEED_POINTS)
+  return findCommonZeros(listPartials(surface), FIXED_SEEDS)
     .flatMap((point) => describePoint(surface, point) ?? [])
     .slice(0, MAX_STATIONARY_POINTS);
 }

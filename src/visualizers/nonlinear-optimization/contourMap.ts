@@ -3,7 +3,7 @@ import { createGrid, type Grid } from '@/math/contours/grid';
 import { traceContours } from '@/math/contours/traceContours';
 import { evaluateBatch } from '@/math/expression/evaluateBatch';
 import type { Expression } from '@/math/expression/expressionTree';
-import { listIndices } from '@/math/scalars';
+import { clamp, listIndices } from '@/math/scalars';
 
 import type { ColorRole, Mark } from '../model/marks';
 import type { View } from '../model/view';
@@ -16,7 +16,12 @@ interface ContourMapOptions {
   highlight?: { level: number; color: ColorRole };
 }
 
-const LEVEL_COUNT = 8;
+export const MAP_DRAGGING_CELL_PX = 20;
+
+const MIN_LEVEL_COUNT = 3;
+const MAX_LEVEL_COUNT = 8;
+/** How many edges of the level grid all the contours together may cross. */
+const CROSSING_BUDGET = 210;
 /** Levels come from a grid of their own, so they hold still when a drag coarsens the picture. */
 const LEVEL_GRID_SIZE = 9;
 /** The outer two of this many quantiles leave out the extreme tenth at each end. */
@@ -27,13 +32,29 @@ export function sampleGrid(expression: Expression, grid: Grid): number[] {
   return evaluateBatch(expression, {}, { x: grid.xs, y: grid.ys });
 }
 
+/** A rippled surface gets fewer levels, which bounds both the clutter and the work per frame. */
+function chooseLevelCount(values: number[], typicalLevel: number): number {
+  'worklet';
+  const sides = values.map((value) => value < typicalLevel);
+  let crossingCount = 0;
+  for (let node = LEVEL_GRID_SIZE; node < sides.length; node += 1) {
+    const crossesLeftEdge = node % LEVEL_GRID_SIZE > 0 && sides[node] !== sides[node - 1];
+    const crossesLowerEdge = sides[node] !== sides[node - LEVEL_GRID_SIZE];
+    crossingCount += Number(crossesLeftEdge) + Number(crossesLowerEdge);
+  }
+  return clamp(Math.round(CROSSING_BUDGET / crossingCount), MIN_LEVEL_COUNT, MAX_LEVEL_COUNT);
+}
+
 /** Levels grow as squares away from `baseLevel`, which spaces the rings of a bowl evenly. */
 function listLevels(expression: Expression, view: View, baseLevel: number | undefined): number[] {
   'worklet';
   const grid = createGrid(view, LEVEL_GRID_SIZE, LEVEL_GRID_SIZE);
   const base = baseLevel ?? 0;
   const power = baseLevel === undefined ? 1 : 2;
-  const roots = chooseLevels(sampleGrid(expression, grid), RANGE_QUANTILE_COUNT).map(
+  const values = sampleGrid(expression, grid);
+  const quantiles = chooseLevels(values, RANGE_QUANTILE_COUNT);
+  const levelCount = chooseLevelCount(values, quantiles[1]);
+  const roots = quantiles.map(
     (level) => Math.sign(level - base) * Math.abs(level - base) ** (1 / power),
   );
   const spread = roots[roots.length - 1] - roots[0];
@@ -41,9 +62,9 @@ function listLevels(expression: Expression, view: View, baseLevel: number | unde
   if (baseLevel !== undefined && roots.some((root) => Math.abs(root) < spread)) {
     roots.push(0);
   }
-  const step = (Math.max(...roots) - Math.min(...roots)) / LEVEL_COUNT;
+  const step = (Math.max(...roots) - Math.min(...roots)) / levelCount;
   const firstIndex = Math.floor(Math.min(...roots) / step) + 1;
-  return listIndices(LEVEL_COUNT)
+  return listIndices(levelCount)
     .map((index) => (firstIndex + index) * step)
     .map((root) => base + Math.sign(root) * Math.abs(root) ** power)
     .filter((level) => Number.isFinite(level));

@@ -52,7 +52,7 @@ function describeDivergence(problem: DescentProblem): ReadoutMessage {
   const isPastLimit = limit !== null && problem.state.values.alpha >= limit;
   const detail = isPastLimit
     ? `This minimum needs α < ${formatCompact(limit, 4)}.`
-    : 'Each step overshoots. Lower α.';
+    : 'The steps overshoot. Lower α.';
   return { tone: 'warning', title: 'Step size diverges', detail };
 }
 
@@ -65,6 +65,11 @@ function getValueTrend(iterates: Iterate[]): number {
   const swing = latestPeak - Math.min(...latestValues);
   const margin = TREND_MARGIN_SHARE * swing + NOISE_RATIO * Math.abs(latestPeak);
   return Math.abs(change) > margin ? Math.sign(change) : 0;
+}
+
+function endsInCycle(iterates: Iterate[]): boolean {
+  const [first, second, third] = iterates.slice(-3).map(({ point }) => point);
+  return measureDistance(first, third) < TREND_MARGIN_SHARE * measureDistance(second, third);
 }
 
 function describeUnsettledRun(problem: DescentProblem, run: DescentRun): ReadoutMessage {
@@ -90,7 +95,7 @@ function describeUnsettledRun(problem: DescentProblem, run: DescentRun): Readout
       detail: 'f keeps falling on this path.',
     };
   }
-  return valueTrend < 0
+  return valueTrend < 0 && !endsInCycle(iterates)
     ? { tone: 'info', title: 'Still descending', detail: `Stopped after ${stepCount} steps.` }
     : {
         tone: 'warning',

@@ -5,7 +5,7 @@ import { findNearestPoint, measureDistance, offsetPoint } from '@/math/nonlinear
 import type { ColorRole, Coordinates, Mark } from '../model/marks';
 import { containsPixel, projectPoint, type View, type ViewFit } from '../model/view';
 import { createViewGrid } from '../parts/contourMarks';
-import { buildContourMap } from './contourMap';
+import { buildContourMap, MAP_DRAGGING_CELL_PX } from './contourMap';
 import { getMethod, runProblem, type DescentProblem } from './descentProblem';
 import { fitSquare } from './fitSquare';
 
@@ -112,7 +112,7 @@ export function buildDescentMarks(problem: DescentProblem, view: View): Mark[] {
   // The contour through a saddle crosses itself there, even when the Hessian test is undecided.
   const saddle = stationaryPoints.find(({ kind }) => kind === 'saddle' || kind === 'undecided');
   return [
-    ...buildContourMap(surface.value, createViewGrid(view), view, {
+    ...buildContourMap(surface.value, createViewGrid(view, MAP_DRAGGING_CELL_PX), view, {
       baseLevel: getBaseLevel(stationaryPoints),
       highlight: saddle && { level: saddle.value, color: 'coral' },
     }),

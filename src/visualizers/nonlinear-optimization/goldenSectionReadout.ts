@@ -50,14 +50,16 @@ function getMessage(
   const { start, end } = reductions.at(-1)?.kept ?? initial;
   const targets = analysis.extrema.filter(({ kind }) => kind === state.data.sense);
   const bestXs = targets.filter(({ isGlobal }) => isGlobal).map(({ x }) => x);
-  if (!bestXs.some((x) => x >= start && x <= end)) {
-    const title = targets.length > 1 ? 'Not unimodal' : 'Too flat to compare';
-    const detail = composeSentence`The search loses the global ${extremum} at x = ${bestXs[0]}.`;
-    return { tone: 'warning', title, detail };
-  }
+  const keepsBest = bestXs.some((x) => x >= start && x <= end);
   if (targets.length > 1) {
-    const detail = `The global ${extremum} survives, but only by luck.`;
+    const detail = keepsBest
+      ? `The global ${extremum} survives, but only by luck.`
+      : composeSentence`The search loses the global ${extremum} at x = ${bestXs[0]}.`;
     return { tone: 'warning', title: 'Not unimodal', detail };
+  }
+  if (!keepsBest) {
+    const detail = 'The inner points tied, so a better or equal x may lie outside.';
+    return { tone: 'warning', title: 'Too flat to compare', detail };
   }
   return targets[0].isEnd
     ? { tone: 'info', title: 'Best at an end', detail: 'f never turns in [a, b].' }

@@ -41,7 +41,7 @@ function describeGuess({ indices, point, multipliers, rejection }: ActiveSetGues
   const names = indices.map((index) => formatSymbol('g', index)).join(' and ');
   const opening = composeSentence`With ${names || 'no constraint'} active, the best point is ${describePoint(point)}. `;
   if (!rejection) {
-    return [opening, 'It is feasible and no wall pulls, so it is the minimum.'];
+    return [opening, 'It is feasible, with no wrong sign, so it is the minimum.'];
   }
   const { reason, index } = rejection;
   if (reason === 'infeasible') {
@@ -88,9 +88,15 @@ function getMessage(constraints: Constraint[], statuses: ConstraintStatus[]): Re
     const detail = `${formatSymbol('g', idleStatus.index)} only touches.`;
     return { tone: 'info', title: 'Active with μ = 0', detail };
   }
-  return names.length === 1
-    ? { tone: 'success', title: `${names[0]} is active`, detail: 'One wall pushes back.' }
-    : { tone: 'success', title: `${names.join(' and ')} are active`, detail: 'Both walls push.' };
+  const title = names.length === 1 ? `${names[0]} is active` : `${names.join(' and ')} are active`;
+  if (activeStatuses.some(({ multiplier }) => multiplier < 0)) {
+    return { tone: 'success', title, detail: 'An equality’s μ may be negative.' };
+  }
+  return {
+    tone: 'success',
+    title,
+    detail: names.length === 1 ? 'One wall pushes back.' : 'Both walls push.',
+  };
 }
 
 /** Picks the multipliers of the active set, then others to keep the number of figures steady. */

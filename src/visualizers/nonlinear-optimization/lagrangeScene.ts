@@ -8,7 +8,7 @@ import { roundToStep } from '@/math/scalars';
 import type { Mark, Point } from '../model/marks';
 import type { View, ViewFit } from '../model/view';
 import { createViewGrid } from '../parts/contourMarks';
-import { buildContourMap, sampleGrid } from './contourMap';
+import { buildContourMap, MAP_DRAGGING_CELL_PX, sampleGrid } from './contourMap';
 import { fitSquare } from './fitSquare';
 import { getLabelSide } from './getLabelSide';
 import { getSlidingPoint, type LagrangeProblem } from './lagrangeProblem';
@@ -63,7 +63,7 @@ export function buildLagrangeMarks(problem: LagrangeProblem, view: View): Mark[]
   const candidates = problem.prepared.candidates.filter(({ kind }) => kind !== 'constant');
   const point = getSlidingPoint(problem);
   const level = point ? evaluateExpression(f.value, point) : NaN;
-  const grid = createViewGrid(view);
+  const grid = createViewGrid(view, MAP_DRAGGING_CELL_PX);
   const constraintPieces = traceLevelCurve(grid, sampleGrid(g.value, grid), problem.state.values.c);
   return [
     ...buildContourMap(f.value, grid, view, { highlight: { level, color: 'yellow' } }),

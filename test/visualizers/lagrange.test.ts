@@ -1,0 +1,86 @@
+import { EigenvalueDecomposition, Matrix } from 'ml-matrix';
+
+import { createSeededRandom } from '../support/seededRandom';
+import { listShippedStates, openVisualizer } from './support/openVisualizer';
+
+function openProblem(expr, constraint, values) {
+  return openVisualizer('lagrange', { expr, data: { constraint }, values });
+}
+
+function listCandidates(expr, constraint, c) {
+  const { rows } = openProblem(expr, constraint, { c }).readout.tables[0];
+  return rows.map(([kind, value, , , multiplier]) => ({ kind, value, multiplier }));
+}
+
+function dragDefaultPoint(x, y) {
+  const { visualizer, scene, pictures } = openVisualizer('lagrange');
+  const move = { handleId: 'point', x, y };
+  return visualizer.panels[0].moveHandle(scene, move, pictures[0].view);
+}
+
+test('the multipliers of a quadratic form on a circle are its eigenvalues', () => {
+  const random = createSeededRandom('forms');
+  for (let trial = 0; trial < 20; trial += 1) {
+    const [xx, xy, yy, c] = [0, 1, 2, 3].map(() => random.getInteger(1, 9));
+    const matrix = new Matrix([
+      [xx, xy],
+      [xy, yy],
+    ]);
+    const [smaller, larger] = new EigenvalueDecomposition(matrix).realEigenvalues;
+
+    const candidates = listCandidates(`${xx}x^2+${2 * xy}xy+${yy}y^2`, 'x^2+y^2', c);
+
+    expect(candidates.map(({ multiplier }) => multiplier)).toEqual(
+      [larger, larger, smaller, smaller].map((value) => expect.closeTo(value, 9)),
+    );
+  }
+});
+
+test.each([
+  ['xy', '2x+3y', 36, 'max', 54],
+  ['x^2+2y^2', 'x+y', 6, 'min', 24],
+  ['3x+2y', 'x^2+4y^2', 40, 'max', 20],
+  ['49-x^2-y^2', 'x+3y', 10, 'max', 39],
+  ['3x^2+8xy', 'x^2+4y^2', 1, 'max', 4],
+  ['sqrt(x^2+y^2)', '7x^2+4xy+4y^2', 24, 'max', Math.sqrt(8)],
+  ['x^(1/4)y^(3/4)', '100x+200y', 40000, 'max', 100 ** 0.25 * 150 ** 0.75],
+  ['y', 'y-x^4', 0, 'min', 0],
+])('%s on %s = %d has a %s of %d', (expr, constraint, c, kind, expectedValue) => {
+  const [highest] = listCandidates(expr, constraint, c);
+  expect(highest).toMatchObject({ kind, value: expect.closeTo(expectedValue, 9) });
+});
+
+test('λ is the derivative of the maximum 4c³/27 of x²y on x + y = c', () => {
+  expect(openProblem('x^2y', 'x+y', { c: 9, x: 6, y: 3 }).values['λ']).toBeCloseTo(36, 10);
+});
+
+test('a dragged point stays on the constraint', () => {
+  const { x, y } = dragDefaultPoint(-2, -9).values;
+  expect(x ** 2 / 9 + y ** 2 / 4).toBeCloseTo(8, 10);
+});
+
+test('a drag that ends near a candidate shows its multiplier', () => {
+  expect(openVisualizer('lagrange', dragDefaultPoint(6.2, 3.9)).values['λ']).toBeCloseTo(3, 10);
+});
+
+test.each([
+  ['default', 'λ: –. Not lined up.'],
+  ['λ is a price', 'λ: 5.0000. Lined up. A local maximum'],
+  ['Opposite arrows count too', 'λ: −0.2500. Lined up. A local minimum'],
+  ['Lined up, but no optimum', 'no maximum or minimum'],
+  ['Where the method fails', 'λ: undefined. The method fails.'],
+])('the state "%s" reads "%s"', (stateName, expectedText) => {
+  const { state } = listShippedStates('lagrange').find(({ name }) => name === stateName);
+  expect(openVisualizer('lagrange', state).summary).toContain(expectedText);
+});
+
+test.each([
+  ['x^2+y^2', -1, 'No curve'],
+  ['x+y', 3, 'No candidate found'],
+])('x on %s = %d is named "%s"', (constraint, c, expectedTitle) => {
+  expect(openProblem('x', constraint, { c }).readout.message.title).toBe(expectedTitle);
+});
+
+test('a constant constraint is refused', () => {
+  expect(() => openProblem('x', '3', {})).toThrow('The constraint needs an x or a y');
+});
