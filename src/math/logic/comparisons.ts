@@ -1,0 +1,26 @@
+export const COMPARISONS: Record<string, (left: number, right: number) => boolean> = {
+  '=': (left, right) => left === right,
+  '≠': (left, right) => left !== right,
+  '<': (left, right) => left < right,
+  '≤': (left, right) => left <= right,
+  '>': (left, right) => left > right,
+  '≥': (left, right) => left >= right,
+};
+
+const SYMBOL_BY_ASCII_SPELLING: Record<string, string> = {
+  '==': '=',
+  '!=': '≠',
+  '<=': '≤',
+  '>=': '≥',
+};
+
+/** Regular expression source. The two-character spellings are first, so "<=" is not read as "<". */
+export const COMPARISON_PATTERN = [
+  ...Object.keys(SYMBOL_BY_ASCII_SPELLING),
+  ...Object.keys(COMPARISONS),
+].join('|');
+
+/** Converts a match of COMPARISON_PATTERN to a key of COMPARISONS. */
+export function normalizeComparison(spelling: string): string {
+  return SYMBOL_BY_ASCII_SPELLING[spelling] ?? spelling;
+}

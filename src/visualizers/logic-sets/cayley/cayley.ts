@@ -1,0 +1,94 @@
+import type { Handle, Mark } from '../../model/marks';
+import type { Readout } from '../../model/readout';
+import { clearStep, setData } from '../../model/state';
+import type { View } from '../../model/view';
+import type { CanvasTap, Visualizer } from '../../model/visualizer';
+import { getAxiomReadout } from './axiomReadout';
+import { listCayleyControls } from './cayleyControls';
+import {
+  cayleySchema,
+  getOperatorSymbol,
+  getPicture,
+  prepareStructure,
+  type CayleyData,
+  type CayleyProblem,
+  type CayleyState,
+  type Structure,
+} from './cayleyModel';
+import { buildCycleMarks, layOutRing } from './cycleScene';
+import { getGroupReadout } from './groupReadout';
+import { buildTableMarks, findTableElement, listHeaderPoints } from './tableScene';
+
+const DEFAULTS: CayleyData = {
+  family: 'cyclic',
+  moduli: '2×4',
+  elements: '2,4,6,8',
+  generatorNames: ['3'],
+  generatorCount: 'one',
+  picture: 'cosets',
+};
+
+function buildMarks(problem: CayleyProblem, view: View): Mark[] {
+  'worklet';
+  const { state, prepared } = problem;
+  return !prepared.failure && getPicture(problem) === 'cycles'
+    ? buildCycleMarks(state, prepared, view)
+    : buildTableMarks(problem, view);
+}
+
+function listHandles(problem: CayleyProblem, view: View): Handle[] {
+  'worklet';
+  const { names, failure } = problem.prepared;
+  if (failure) {
+    return [];
+  }
+  const points =
+    getPicture(problem) === 'cycles'
+      ? layOutRing(names.length, view).points
+      : listHeaderPoints(problem, view);
+  return names.map((name, element) => ({
+    id: name,
+    label: `Generate a subgroup from ${name}`,
+    ...points[element],
+    isTapOnly: true,
+  }));
+}
+
+function findTappedName(problem: CayleyProblem, tap: CanvasTap, view: View): string | null {
+  if (getPicture(problem) === 'cycles') {
+    return tap.handleId;
+  }
+  const element = findTableElement(problem, view, tap);
+  return element === null ? null : problem.prepared.names[element];
+}
+
+function handleTap(problem: CayleyProblem, tap: CanvasTap, view: View): CayleyState {
+  const { state, prepared } = problem;
+  const tappedName = findTappedName(problem, tap, view);
+  if (prepared.failure || tappedName === null) {
+    return state;
+  }
+  const latestName = prepared.names[prepared.generators[prepared.generators.length - 1]];
+  const keepsLatest = state.data.generatorCount === 'two' && latestName !== tappedName;
+  return setData(clearStep(state), {
+    generatorNames: keepsLatest ? [latestName, tappedName] : [tappedName],
+  });
+}
+
+function getReadout({ state, prepared }: CayleyProblem): Readout {
+  const symbol = getOperatorSymbol(state.data);
+  return prepared.failure ? getAxiomReadout(prepared, symbol) : getGroupReadout(prepared, symbol);
+}
+
+export const cayley: Visualizer<CayleyData, Structure> = {
+  id: 'cayley',
+  hint: 'Tap any element to colour the subgroup H that it generates, and each coset of H.',
+  detailsLabel: 'Orders',
+  data: { schema: cayleySchema, defaults: DEFAULTS },
+  valueLimits: { n: { min: 2, max: 1000, isInteger: true } },
+  preparedValueKeys: ['n'],
+  prepare: prepareStructure,
+  listControls: listCayleyControls,
+  getReadout,
+  panels: [{ buildMarks, listHandles, handleTap }],
+};

@@ -1,0 +1,62 @@
+import type { Mark, Point } from '../../model/marks';
+import type { Size } from '../../model/view';
+import { getGridArea } from '../../parts/gridLayout';
+import { listRingPoints, type NetworkEdge } from '../../parts/network';
+import { buildNetworkMarks } from '../../parts/networkMarks';
+import { getOperatorSymbol, type CayleyState, type Group } from './cayleyModel';
+import { abbreviateName, listElementColors } from './elementStyles';
+
+const INSETS_PX = { top: 26, bottom: 8 };
+const MAX_VERTEX_RADIUS_PX = 18;
+/** The vertex radius, as a multiple of the ring's height divided by the element count. */
+const VERTEX_RADIUS_FACTOR = 1.35;
+/** A smaller group is sized as if it had this many elements, which leaves room for its arrows. */
+const MIN_SLOT_COUNT = 20;
+const MAX_ASPECT_RATIO = 1.25;
+
+export function layOutRing(elementCount: number, size: Size): { points: Point[]; radius: number } {
+  'worklet';
+  const area = getGridArea(size, INSETS_PX);
+  const height = Math.min(area.width, area.height);
+  const width = Math.min(area.width, height * MAX_ASPECT_RATIO);
+  const radius = Math.min(
+    MAX_VERTEX_RADIUS_PX,
+    (VERTEX_RADIUS_FACTOR * height) / Math.max(elementCount, MIN_SLOT_COUNT),
+  );
+  const center = { x: area.left + area.width / 2, y: area.top + area.height / 2 };
+  return {
+    points: listRingPoints(elementCount, center, width / 2 - radius, height / 2 - radius),
+    radius,
+  };
+}
+
+/** Draws an arrow from each x to xg. The connected components are the left cosets. */
+export function buildCycleMarks(state: CayleyState, group: Group, size: Size): Mark[] {
+  'worklet';
+  const { names, products, generators } = group;
+  const { points, radius } = layOutRing(names.length, size);
+  const colors = listElementColors({ state, prepared: group });
+  const vertices = points.map((point, element) => ({
+    ...point,
+    name: abbreviateName(names[element]),
+    color: colors[element] ?? 'outline',
+    isFilled: colors[element] !== null,
+  }));
+  const edges = generators.flatMap((generator, generatorIndex) =>
+    products.map((row, from): NetworkEdge => {
+      const edge = { from, to: row[generator], dashed: generatorIndex > 0 };
+      const color = colors[from];
+      return color ? { ...edge, color, width: 1.5 } : { ...edge, color: 'outline', width: 1 };
+    }),
+  );
+  const entries = generators.map((generator, index) => ({
+    text: `${index === 0 ? 'arrow' : 'dashed'}: ${getOperatorSymbol(state.data)} ${names[generator]}`,
+    color: 'quiet' as const,
+  }));
+  // The identity as a generator would give every vertex a loop, for which there is no room.
+  const arrows = edges.filter(({ from, to }) => from !== to);
+  return [
+    ...buildNetworkMarks({ vertices, edges: arrows, vertexRadius: radius, isDirected: true }),
+    { kind: 'legend', entries },
+  ];
+}

@@ -1,0 +1,32 @@
+import type { TextControl } from '../model/controls';
+import type { ColorRole } from '../model/marks';
+import { getAtPath, setAtPath, type State, type StatePath } from '../model/state';
+
+export interface SymbolSyntax {
+  /** One string per keypad row, and one character per key. */
+  keyRows: string[];
+  interpret: (text: string) => string;
+}
+
+interface SymbolControlOptions extends SymbolSyntax {
+  label: string;
+  color?: ColorRole;
+  path: StatePath;
+}
+
+export const INTEGER_LIST_KEY_ROWS = ['789,', '456…', '1230'];
+
+export function buildSymbolControl<Data>(
+  state: State<Data>,
+  { label, color, path, keyRows, interpret }: SymbolControlOptions,
+): TextControl<Data> {
+  return {
+    kind: 'text',
+    label,
+    color,
+    text: getAtPath(state, path) as string,
+    keypad: { kind: 'symbols', rows: keyRows.map((row) => [...row]) },
+    interpret,
+    apply: (text) => setAtPath(state, path, text),
+  };
+}
