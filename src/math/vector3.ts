@@ -16,13 +16,3 @@ export function normalizeVector(vector: Vector3): Vector3 {
   const length = computeLength(vector);
   return [vector[0] / length, vector[1] / length, vector[2] / length];
 }
-
-/** Returns point + factor · vector. */
-export function addScaledVector(point: Vector3, vector: Vector3, factor: number): Vector3 {
-  'worklet';
-  return [
-    point[0] + factor * vector[0],
-    point[1] + factor * vector[1],
-    point[2] + factor * vector[2],
-  ];
-}

@@ -135,20 +135,25 @@ export function unprojectAtHeight(
   };
 }
 
-/** Returns the length that `vector` would have on the canvas if it were not foreshortened. */
-export function measureInPixels(camera: SpaceCamera, vector: Vector3): number {
-  'worklet';
-  return Math.hypot(
-    computeDotProduct3(camera.right, vector),
-    computeDotProduct3(camera.down, vector),
-    computeDotProduct3(camera.towardViewer, vector),
-  );
-}
-
 /** Whether the viewer sees the side of a surface to which `normal` points. */
 export function facesViewer({ right, down }: SpaceCamera, normal: Vector3): boolean {
   'worklet';
   // The line of sight is down × right, which also holds in a stretched box.
   const horizontalPart = down[2] * (normal[1] * right[0] - normal[0] * right[1]);
   return horizontalPart + normal[2] * (down[0] * right[1] - down[1] * right[0]) > 0;
+}
+
+/** Projects an arrow along `direction` that is `lengthPx` long before it is foreshortened. */
+export function traceSpaceArrow(
+  camera: SpaceCamera,
+  start: Vector3,
+  direction: Vector3,
+  lengthPx: number,
+): Coordinates {
+  'worklet';
+  const { x, y } = projectSpacePoint(camera, start);
+  const dx = computeDotProduct3(camera.right, direction);
+  const dy = computeDotProduct3(camera.down, direction);
+  const factor = lengthPx / Math.hypot(dx, dy, computeDotProduct3(camera.towardViewer, direction));
+  return [x, y, x + factor * dx, y + factor * dy];
 }

@@ -16,6 +16,8 @@ export const CAMERA_CONTROLS: ParamControl[] = [
 /** The handle's angle on the rim, from the x-axis. It is at the front left for a yaw near π/6. */
 const HANDLE_ANGLE = -Math.PI / 6;
 const RIM_SEGMENT_COUNT = 48;
+const ARROW_TAIL_DISTANCE_PX = 14;
+const ARROW_TIP_DISTANCE_PX = 28;
 const DEGREE = Math.PI / 180;
 
 /** `angle` is measured anticlockwise from the point of the rim nearest to the viewer. */
@@ -33,6 +35,21 @@ export function getTurnHandle(camera: SpaceCamera): Handle {
   return { id: TURN_HANDLE_ID, label: 'Turn the view', x, y, color: 'quiet' };
 }
 
+/** Traces two arrows that point away from the handle, along the rim's tangent. */
+function traceHandleArrows(camera: SpaceCamera): Coordinates {
+  'worklet';
+  const { x, y } = getTurnHandle(camera);
+  const angle = HANDLE_ANGLE - camera.yaw;
+  const tangentX = camera.floor.xRadius * Math.cos(angle);
+  const tangentY = -camera.floor.yRadius * Math.sin(angle);
+  const length = Math.hypot(tangentX, tangentY);
+  const distances = [ARROW_TAIL_DISTANCE_PX, ARROW_TIP_DISTANCE_PX];
+  return [...distances, ...distances.map((distance) => -distance)].flatMap((distance) => [
+    x + (distance * tangentX) / length,
+    y + (distance * tangentY) / length,
+  ]);
+}
+
 /** Draws the disc on which a scene stands. The turn handle runs along its rim. */
 export function buildTurntableMarks(camera: SpaceCamera): Mark[] {
   'worklet';
@@ -41,11 +58,10 @@ export function buildTurntableMarks(camera: SpaceCamera): Mark[] {
     const point = getRimPoint(camera, (2 * Math.PI * index) / RIM_SEGMENT_COUNT);
     rim.push(point.x, point.y);
   }
-  const { x, y } = getTurnHandle(camera);
   return [
     { kind: 'region', pieces: [rim], color: 'fill', opacity: 0.6 },
     { kind: 'curve', pieces: [rim], closed: true, color: 'outline', width: 1.5 },
-    { kind: 'label', text: 'turn', x, y, color: 'quiet', side: 'belowLeft' },
+    { kind: 'arrows', coordinates: traceHandleArrows(camera), color: 'quiet', width: 1.5 },
   ];
 }
 

@@ -1,20 +1,20 @@
 import type { ColorRole, Coordinates, RegionMark } from '../model/marks';
 import { keepFinite } from '../parts/shapes';
 
-const ARROWHEAD_COUNT = 6;
 const HALF_SIZE_PX = 6;
 
 /** Draws arrowheads along a polyline. `scale` is the pixels per unit of its coordinates. */
 export function buildDirectionArrows(
   polyline: Coordinates,
+  arrowheadCount: number,
   scale: number,
   color: ColorRole,
 ): RegionMark {
   'worklet';
   const segmentCount = polyline.length / 2 - 1;
   const triangles: Coordinates[] = [];
-  for (let arrowIndex = 0; arrowIndex < ARROWHEAD_COUNT; arrowIndex += 1) {
-    const index = 2 * Math.floor((segmentCount * (arrowIndex + 0.5)) / ARROWHEAD_COUNT);
+  for (let arrowIndex = 0; arrowIndex < arrowheadCount; arrowIndex += 1) {
+    const index = 2 * Math.floor((segmentCount * (arrowIndex + 0.5)) / arrowheadCount);
     const x = polyline[index];
     const y = polyline[index + 1];
     const runX = polyline[index + 2] - x;

@@ -15,9 +15,9 @@ import type { Mark } from '../model/marks';
 import type { Readout, ReadoutMessage } from '../model/readout';
 import type { View } from '../model/view';
 import type { Visualizer } from '../model/visualizer';
+import { buildExampleControl, type Example } from '../parts/exampleControl';
 import { fitCircle, listCircleHandles, moveCircleHandle, RADIUS_LIMIT } from './circleProbe';
 import {
-  buildExampleControl,
   COMPONENT_NAMES,
   getPointScope,
   listComponentControls,
@@ -25,10 +25,9 @@ import {
   listSliders,
   parseField,
   SPACE_VARIABLES,
-  type Example,
   type FieldData,
 } from './fieldInput';
-import { describeDerivative, describeFailure, formatIntegral } from './fieldReadout';
+import { describeDerivative, describeFailure, formatFieldIntegral } from './fieldReadout';
 import {
   buildProbeBackground,
   buildRimArrows,
@@ -112,8 +111,8 @@ function getReadout(problem: ProbeProblem): Readout {
   return {
     figures: [
       { label: 'div F', value, color: 'yellow' },
-      { label: fluxLabel, value: formatIntegral(total) },
-      { label: densityLabel, value: formatIntegral(density), color: 'accent' },
+      { label: fluxLabel, value: formatFieldIntegral(total) },
+      { label: densityLabel, value: formatFieldIntegral(density), color: 'accent' },
     ],
     message: describeFailure(total, location) ?? classifyPoint(value),
     details: axes.map((axis) =>

@@ -3,21 +3,14 @@ import { dependsOn, type Expression } from '@/math/expression/expressionTree';
 import { parseExpression } from '@/math/expression/parseExpression';
 import { createVectorField, type VectorField } from '@/math/fields/vectorField';
 
-import type { ActionsControl, ParamControl, TextControl } from '../model/controls';
+import type { ParamControl, TextControl } from '../model/controls';
 import type { ColorRole } from '../model/marks';
-import { setData, setValues, type State } from '../model/state';
+import type { State } from '../model/state';
 import { buildExpressionControl } from '../parts/controlBuilders';
 
 export interface FieldData {
   /** The typed components, in the order P, Q, R. */
   field: string[];
-}
-
-export interface Example<Data> {
-  label: string;
-  values?: Record<string, number>;
-  expr?: string;
-  data?: Partial<Data>;
 }
 
 export const CONSTANT_NAMES = ['a', 'b', 'c'];
@@ -58,18 +51,4 @@ export function listConstantSliders(expressions: Expression[]): ParamControl[] {
     expressions.some((expression) => dependsOn(expression, name)),
   );
   return listSliders(usedNames, 'quiet');
-}
-
-export function buildExampleControl<Data>(
-  state: State<Data>,
-  examples: Example<Data>[],
-): ActionsControl<Data> {
-  return {
-    kind: 'actions',
-    label: 'Examples',
-    actions: examples.map(({ label, values = {}, expr = state.expr, data = {} }) => ({
-      label,
-      apply: () => setData(setValues({ ...state, expr }, values), data),
-    })),
-  };
 }

@@ -1,5 +1,6 @@
 import type { Expression } from '@/math/expression/expressionTree';
 import { formatExpression } from '@/math/expression/formatExpression';
+import { collectTerms } from '@/math/fields/collectTerms';
 import { haveSameValue } from '@/math/fields/integralArithmetic';
 import type { Linearization } from '@/math/fields/scalarField';
 import { formatCompact } from '@/math/formatNumber';
@@ -8,11 +9,11 @@ import { roundToStep } from '@/math/scalars';
 
 import type { ReadoutFigure, ReadoutMessage, ReadoutValue } from '../model/readout';
 
-const MAX_FORMULA_LENGTH = 48;
+const MAX_FORMULA_LENGTH = 36;
 const MAX_ESTIMATE_DIGITS = 6;
 
 /** An estimate is marked as one, and shows only the digits that its error allows. */
-export function formatIntegral({ status, value, error }: Integral): ReadoutValue {
+export function formatFieldIntegral({ status, value, error }: Integral): ReadoutValue {
   switch (status) {
     case 'converged':
       return value;
@@ -56,10 +57,10 @@ export function formatVector(components: number[]): ReadoutValue {
   return ['(', ...components.flatMap((value, index) => (index > 0 ? [', ', value] : [value])), ')'];
 }
 
-/** Returns null for a formula that is too long to read. */
+/** Returns null for a formula that is too long to read, or in which a constant overflowed. */
 export function formatFormula(formula: Expression): string | null {
-  const text = formatExpression(formula);
-  return text.length <= MAX_FORMULA_LENGTH ? text : null;
+  const text = formatExpression(collectTerms(formula));
+  return text.length <= MAX_FORMULA_LENGTH && !/Infinity|NaN/.test(text) ? text : null;
 }
 
 /** Builds a details row with a label such as "∂P/∂x = 2·x". */
@@ -86,7 +87,7 @@ export function describeSingularity({
   }
   return isDifferentiable
     ? undefined
-    : { tone: 'warning', title: 'Not differentiable', detail: 'No tangent plane fits f here.' };
+    : { tone: 'warning', title: 'Not differentiable', detail: 'No tangent plane.' };
 }
 
 /** Explains why the two sides of an integral theorem cannot be shown to agree, if they cannot. */
@@ -97,12 +98,17 @@ export function describeMismatch(
   const failure =
     describeFailure(boundary.integral, boundary.location) ??
     describeFailure(interior.integral, interior.location);
-  if (failure || haveSameValue(boundary.integral, interior.integral)) {
+  if (failure) {
     return failure;
   }
-  return {
-    tone: 'warning',
-    title: 'The sides differ',
-    detail: `There is a singular point, a jump or a spike ${interior.location}.`,
-  };
+  if (!haveSameValue(boundary.integral, interior.integral)) {
+    return {
+      tone: 'warning',
+      title: 'The sides differ',
+      detail: `There is a singular point, a jump or a spike ${interior.location}.`,
+    };
+  }
+  return [boundary, interior].some(({ integral }) => integral.status === 'estimate')
+    ? { tone: 'info', title: 'Estimate', detail: '≈ shows only the reliable digits.' }
+    : undefined;
 }

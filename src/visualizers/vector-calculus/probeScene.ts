@@ -6,7 +6,7 @@ import type { VectorField } from '@/math/fields/vectorField';
 import { formatCompact } from '@/math/formatNumber';
 import { clamp, listIndices } from '@/math/scalars';
 
-import type { Coordinates, LegendMark, Mark } from '../model/marks';
+import type { LegendMark, Mark } from '../model/marks';
 import type { View } from '../model/view';
 import type { Problem } from '../model/visualizer';
 import {
@@ -14,29 +14,19 @@ import {
   FIELD_SPACING_PX,
   getReferenceMagnitude,
   listFieldGrid,
-  type PlaneColumns,
 } from '../parts/fieldArrows';
 import { traceCircle } from '../parts/shapes';
+import { buildDensityBands } from './densityBands';
 import { getPointScope, type FieldData } from './fieldInput';
-import { buildSignedArrows, buildSignedTints, type SignColors } from './signedMarks';
+import { buildSignedArrows, type SignColors } from './signedMarks';
 
 export type ProbeProblem = Problem<FieldData, VectorField>;
 
-const TILE_OPACITY = 0.24;
 const RIM_ARROW_COUNT = 16;
-const RIM_ARROW_LENGTH_PX = 32;
+const RIM_ARROW_LENGTH_PX = 36;
+const MIN_RIM_ARROW_LENGTH_PX = 4;
 /** Tangential arrows are drawn this far outside the circle, which would otherwise hide them. */
 const TANGENT_OFFSET_PX = 8;
-
-function listTiles(grid: PlaneColumns, view: View): Coordinates[] {
-  'worklet';
-  const halfSide = FIELD_SPACING_PX / view.xScale / 2;
-  return grid.x.map((x, index) => {
-    const bottom = grid.y[index] - halfSide;
-    const top = grid.y[index] + halfSide;
-    return [x - halfSide, bottom, x + halfSide, bottom, x + halfSide, top, x - halfSide, top];
-  });
-}
 
 /** Draws the field in the plane z = z0, over tiles tinted by `density`, and the probe's circle. */
 export function buildProbeBackground(
@@ -48,11 +38,9 @@ export function buildProbeBackground(
   'worklet';
   const scope = getPointScope(state.values);
   const grid = listFieldGrid(view, FIELD_SPACING_PX);
-  const densities = evaluateBatch(density, scope, grid);
-  const scale = { colors, reference: getReferenceMagnitude(densities), maxOpacity: TILE_OPACITY };
   const circle = traceCircle({ x: scope.x, y: scope.y }, state.values.radius);
   return [
-    ...buildSignedTints(listTiles(grid, view), densities, scale),
+    ...buildDensityBands(density, scope, colors, view),
     { kind: 'axes', hidesGrid: true },
     buildFieldArrows(prepared.components, scope, grid, view),
     { kind: 'region', pieces: [circle], color: 'page', opacity: 0.6 },
@@ -90,8 +78,9 @@ export function buildRimArrows(
     isNormal ? Infinity : anchorSpacing,
   );
   const arrows = speeds.map((speed, index) => {
-    const length =
-      Math.abs(speed) > ZERO_TOLERANCE ? maxLength * clamp(speed / reference, -1, 1) : 0;
+    const fullLength = maxLength * clamp(speed / reference, -1, 1);
+    const isVisible = Math.abs(fullLength) * view.xScale >= MIN_RIM_ARROW_LENGTH_PX;
+    const length = isVisible && Math.abs(speed) > ZERO_TOLERANCE ? fullLength : 0;
     // A normal arrow lies outside the circle, so an inward one ends on it.
     const tailOffset = isNormal ? Math.max(0, -length) : -length / 2;
     const dx = Math.cos(headings[index]);

@@ -3,7 +3,7 @@ import { formatCompact } from '@/math/formatNumber';
 import type { Integral } from '@/math/quadrature/integralResult';
 
 import type { ReadoutTable } from '../model/readout';
-import { formatIntegral } from './fieldReadout';
+import { formatFieldIntegral } from './fieldReadout';
 
 export interface ProbeMeasurement {
   radius: number;
@@ -37,8 +37,8 @@ export function buildShrinkingTable(
     columnLabels: ['Radius', totalLabel, densityLabel],
     rows: measurements.map(({ radius, total, density }) => [
       formatCompact(radius),
-      formatIntegral(total),
-      formatIntegral(density),
+      formatFieldIntegral(total),
+      formatFieldIntegral(density),
     ]),
   };
 }

@@ -1,0 +1,80 @@
+import { integrateAlongCurves } from '@/math/fields/curveIntegral';
+import { createCircle } from '@/math/fields/parametrization';
+import { computeCurl, evaluateJacobian, ZERO_TOLERANCE } from '@/math/fields/pointDerivatives';
+import { computeDotProduct3, computeLength, normalizeVector, type Vector3 } from '@/math/vector3';
+
+import type { Readout, ReadoutFigure, ReadoutMessage } from '../../model/readout';
+import { composeSentence } from '../../parts/composeSentence';
+import { getPointScope } from '../fieldInput';
+import {
+  describeDerivative,
+  describeFailure,
+  formatFieldIntegral,
+  formatVector,
+} from '../fieldReadout';
+import type { ProbeProblem } from '../probeScene';
+import { buildShrinkingTable, measureShrinkingProbe } from '../shrinkingTable';
+
+const CURL_COMPONENT_NAMES = ['∂R/∂y − ∂Q/∂z', '∂P/∂z − ∂R/∂x', '∂Q/∂x − ∂P/∂y'];
+
+function classifyPoint(curl: Vector3, isSpatial: boolean): ReadoutMessage {
+  if (curl.some(Number.isNaN)) {
+    return { tone: 'warning', title: 'Singular point', detail: 'F has no derivative here.' };
+  }
+  if (isSpatial) {
+    return { tone: 'info', title: 'curl F', detail: formatVector(curl) };
+  }
+  if (Math.abs(curl[2]) <= ZERO_TOLERANCE) {
+    return { tone: 'info', title: 'No spin', detail: 'A tiny wheel stays still here.' };
+  }
+  return {
+    tone: 'info',
+    title: curl[2] > 0 ? 'Anticlockwise' : 'Clockwise',
+    detail: composeSentence`ω = ${curl[2] / 2}`,
+  };
+}
+
+function listDetails({ state, prepared }: ProbeProblem, jacobian: Vector3[]): ReadoutFigure[] {
+  const curl = computeCurl(jacobian);
+  const angularVelocity = { label: 'Wheel’s angular velocity ω', value: curl[2] / 2 };
+  if (!prepared.isSpatial) {
+    return [
+      describeDerivative('∂Q/∂x', prepared.jacobian[1][0], jacobian[1][0]),
+      describeDerivative('∂P/∂y', prepared.jacobian[0][1], jacobian[0][1]),
+      angularVelocity,
+    ];
+  }
+  const { nx, ny, nz } = state.values;
+  return [
+    ...CURL_COMPONENT_NAMES.map((name, axis) =>
+      describeDerivative(name, prepared.curl[axis], curl[axis]),
+    ),
+    { label: 'Length of curl F', value: computeLength(curl) },
+    { label: 'Component along n', value: computeDotProduct3(curl, normalizeVector([nx, ny, nz])) },
+    angularVelocity,
+  ];
+}
+
+export function getCurlReadout(problem: ProbeProblem): Readout {
+  const { values } = problem.state;
+  const { components, isSpatial } = problem.prepared;
+  const jacobian = evaluateJacobian(problem.prepared, getPointScope(values));
+  const curl = computeCurl(jacobian);
+  const center: Vector3 = [values.x0, values.y0, values.z0];
+  const measurements = measureShrinkingProbe(
+    values.radius,
+    (radius) => integrateAlongCurves(components, values, [createCircle(center, radius)]),
+    (radius) => Math.PI * radius ** 2,
+  );
+  const [{ total, density }] = measurements;
+  return {
+    figures: [
+      { label: isSpatial ? 'curl F · k' : 'curl F', value: curl[2], color: 'yellow' },
+      { label: 'Circulation', value: formatFieldIntegral(total) },
+      { label: 'Per area', value: formatFieldIntegral(density), color: 'accent' },
+    ],
+    message: describeFailure(total, 'on the circle') ?? classifyPoint(curl, isSpatial),
+    details: listDetails(problem, jacobian),
+    tables: [buildShrinkingTable(measurements, 'Circulation', 'Per area')],
+  };
+}

@@ -1,0 +1,65 @@
+import { evaluateOnElements, multiplyByMeasures } from '@/math/fields/elementBatch';
+import type { Patch } from '@/math/fields/parametrization';
+import { ZERO_TOLERANCE } from '@/math/fields/pointDerivatives';
+import type { Solid } from '@/math/fields/solids';
+import type { VectorField } from '@/math/fields/vectorField';
+import { computeLength, normalizeVector, type Vector3 } from '@/math/vector3';
+
+import type { State } from '../../model/state';
+import {
+  getFluxIntegrand,
+  samplePatch,
+  type ArrowSite,
+  type FaceMesh,
+  type FluxData,
+} from './fluxModel';
+
+const ROUND_COLUMN_COUNT = 24;
+const FLAT_COLUMN_COUNT = 8;
+const SIDE_ROW_COUNT = 4;
+const TOP_ROW_COUNTS = { sphere: 12, cap: 8, cylinder: 6, box: 8 };
+/** Where the top meets the base, as in a cone, a side's area element is only rounding error. */
+const MIN_AREA_ELEMENT = 1e-12;
+
+/** Lists the vertices that carry an arrow: those of every second row, and fewer near a pole. */
+function listArrowIndices(isRound: boolean, rowCount: number, columnCount: number): number[] {
+  const indices: number[] = [];
+  for (let row = 1; row < rowCount; row += 2) {
+    const stride = isRound && row === 1 ? 6 : 3;
+    for (let column = 1; column < columnCount; column += stride) {
+      indices.push(row * (columnCount + 1) + column);
+    }
+  }
+  return indices;
+}
+
+export function createFaceMesh(
+  { values, data }: State<FluxData>,
+  field: VectorField,
+  solid: Solid,
+  patch: Patch,
+): FaceMesh {
+  const isTop = patch === solid.top;
+  const rowCount = isTop ? TOP_ROW_COUNTS[data.shape] : SIDE_ROW_COUNT;
+  const columnCount = patch.isPeriodic ? ROUND_COLUMN_COUNT : FLAT_COLUMN_COUNT;
+  const elements = samplePatch(patch, rowCount, columnCount);
+  const areaVectors = elements.map(({ measure }) => measure as Vector3);
+  const components = evaluateOnElements(getFluxIntegrand(data, field), values, elements);
+  const densities = multiplyByMeasures(components, elements).map((flux, index) => {
+    const area = computeLength(areaVectors[index]);
+    return area > MIN_AREA_ELEMENT ? flux / area : 0;
+  });
+  const arrowSites = listArrowIndices(isTop && patch.isPeriodic, rowCount, columnCount)
+    .filter((index) => Math.abs(densities[index]) > ZERO_TOLERANCE)
+    .map((index): ArrowSite => ({
+      point: elements[index].point,
+      normal: normalizeVector(areaVectors[index]),
+      density: densities[index],
+    }));
+  return {
+    coordinates: elements.flatMap(({ point }) => point),
+    densities,
+    verticesPerRow: columnCount + 1,
+    arrowSites,
+  };
+}

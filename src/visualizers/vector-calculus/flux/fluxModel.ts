@@ -1,0 +1,121 @@
+import { z } from 'zod';
+
+import { bindFunctionOfXY } from '@/math/expression/evaluateExpression';
+import type { Expression } from '@/math/expression/expressionTree';
+import type { Element, Patch } from '@/math/fields/parametrization';
+import { createDisc, createRectangle } from '@/math/fields/planeRegions';
+import type { ScalarField } from '@/math/fields/scalarField';
+import { createBall, createSolidUnderGraph, type Solid } from '@/math/fields/solids';
+import type { VectorField } from '@/math/fields/vectorField';
+import type { Integral } from '@/math/quadrature/integralResult';
+import type { Vector3 } from '@/math/vector3';
+
+import type { State } from '../../model/state';
+import type { Problem } from '../../model/visualizer';
+import type { SpaceBox, SpaceCoordinates } from '../../parts/spaceCamera';
+
+const rangeSchema = z
+  .array(z.number())
+  .length(2)
+  .refine(([min, max]) => min < max, '“From” must be less than “To”');
+
+export const fluxDataSchema = z.strictObject({
+  field: z.array(z.string()).length(3),
+  theorem: z.enum(['gauss', 'stokes']),
+  /** The top of a cylinder or a box is the graph of `state.expr`. */
+  shape: z.enum(['sphere', 'cap', 'cylinder', 'box']),
+  xRange: rangeSchema,
+  yRange: rangeSchema,
+});
+
+export type FluxData = z.infer<typeof fluxDataSchema>;
+
+export interface FaceIntegrals {
+  name: string;
+  flux: Integral;
+  area: Integral;
+}
+
+export interface FluxIntegrals {
+  faces: FaceIntegrals[];
+  /** The other side of the theorem: ∭ div F dV for Gauss, and ∮ F·dr for Stokes. */
+  counterpart: Integral;
+  /** The volume of the solid for Gauss, and the length of the edge for Stokes. */
+  counterpartSize: Integral;
+}
+
+export interface ArrowSite {
+  point: Vector3;
+  normal: Vector3;
+  /** The normal component of the field. */
+  density: number;
+}
+
+export interface FaceMesh {
+  /** The vertices, row by row. */
+  coordinates: SpaceCoordinates;
+  /** The normal component of the field at each vertex. */
+  densities: number[];
+  verticesPerRow: number;
+  arrowSites: ArrowSite[];
+}
+
+export interface PreparedFlux {
+  /** The values from which the rest was computed. */
+  values: Record<string, number>;
+  meshes: FaceMesh[];
+  /** The boundary of the surface for Stokes; empty for Gauss. */
+  edge: SpaceCoordinates;
+  field: VectorField;
+  top: ScalarField;
+  box: SpaceBox;
+  integrals: FluxIntegrals;
+}
+
+export type FluxProblem = Problem<FluxData, PreparedFlux>;
+
+/** The normal can be zero or infinite on the border of a patch, so samples stay this far inside. */
+const BORDER_SHARE = 1e-5;
+
+export function createSolid({ values, data }: State<FluxData>, top: ScalarField): Solid {
+  'worklet';
+  const center: Vector3 = [values.x0, values.y0, values.z0];
+  if (data.shape === 'sphere' || data.shape === 'cap') {
+    return createBall(center, values.radius, data.shape === 'cap' ? values.base : -Infinity);
+  }
+  const region =
+    data.shape === 'box'
+      ? createRectangle(data.xRange, data.yRange)
+      : createDisc(center, values.radius);
+  const graph = {
+    getHeight: bindFunctionOfXY(top.expression, values),
+    getXSlope: bindFunctionOfXY(top.partials[0], values),
+    getYSlope: bindFunctionOfXY(top.partials[1], values),
+  };
+  return createSolidUnderGraph(region, graph, values.base);
+}
+
+/** Returns the field whose flux is measured: F for Gauss, and curl F for Stokes. */
+export function getFluxIntegrand({ theorem }: FluxData, field: VectorField): Expression[] {
+  'worklet';
+  return theorem === 'gauss' ? field.components : field.curl;
+}
+
+/** Returns the `u` at a share of the distance across `patch`, just inside its border. */
+export function getInnerU({ getEvenlySpacedU }: Patch, share: number): number {
+  'worklet';
+  const innerShare = BORDER_SHARE + share * (1 - 2 * BORDER_SHARE);
+  return getEvenlySpacedU ? getEvenlySpacedU(innerShare) : innerShare;
+}
+
+/** Lists the vertices of an evenly spaced mesh row by row. The counts are of cells. */
+export function samplePatch(patch: Patch, rowCount: number, columnCount: number): Element[] {
+  const elements: Element[] = [];
+  for (let row = 0; row <= rowCount; row += 1) {
+    const u = getInnerU(patch, row / rowCount);
+    for (let column = 0; column <= columnCount; column += 1) {
+      elements.push(patch.getElement(u, column / columnCount, 0));
+    }
+  }
+  return elements;
+}

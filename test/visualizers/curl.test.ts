@@ -1,0 +1,50 @@
+import { computeCirculation } from '../support/parametricIntegrals';
+import { openVisualizer } from './support/openVisualizer';
+import { compileFormula, openShippedState, VORTEX } from './support/vectorCalculus';
+
+function openPlaneField(components, values) {
+  return openVisualizer('curl', { data: { field: [...components, '0'] }, values });
+}
+
+test('the circulation matches an independent quadrature', () => {
+  const components = ['exp(x/2)*y^2', 'sin(x*y)'];
+  const [p, q] = components.map(compileFormula);
+  const expected = computeCirculation((x, y) => [p(x, y), q(x, y)], [0.5, -1], 1.5);
+  const { values } = openPlaneField(components, { x0: 0.5, y0: -1, radius: 1.5 });
+  expect(values.Circulation).toBeCloseTo(expected, 7);
+});
+
+test('a field in space shows all three components', () => {
+  expect(openShippedState('curl', 'curl-01').summary).toContain('(2.0000, −6.0000, −1.0000)');
+});
+
+test.each([
+  ['curl-02', 'Wheel’s angular velocity ω', -3],
+  ['curl-04', 'Length of curl F', 0],
+  ['curl-06', 'Component along n', 4],
+  ['curl-08', 'Length of curl F', Math.sqrt(117)],
+  ['curl-09', 'Circulation', Math.PI / 2],
+  ['gate-2023-xe-q17', 'curl F', 0],
+])('%s: %s is %d', (questionId, label, expected) => {
+  expect(openShippedState('curl', questionId).values[label]).toBeCloseTo(expected, 8);
+});
+
+test('a shear flow turns the wheel clockwise', () => {
+  const [{ marks }] = openPlaneField(['y', '0'], { x0: 0, y0: 0, time: 2 }).pictures;
+  const { coordinates } = marks.find(({ kind, color }) => kind === 'arrows' && color === 'yellow');
+  expect(Math.atan2(coordinates[3], coordinates[2])).toBeCloseTo(-1, 10);
+});
+
+test('a vortex has no spin away from its centre', () => {
+  expect(openPlaneField(VORTEX, { x0: 1.5, y0: 0.6 }).readout.message.title).toBe('No spin');
+});
+
+test('a circle round a vortex has circulation 2π', () => {
+  const { values } = openPlaneField(VORTEX, { x0: 0.99, y0: 0, radius: 1 });
+  expect(values.Circulation).toBeCloseTo(2 * Math.PI, 8);
+});
+
+test('a circle through a vortex has no circulation, although F·dr is bounded', () => {
+  const { values } = openPlaneField(VORTEX, { x0: 1, y0: 0, radius: 1 });
+  expect(values.Circulation).toBe('undefined');
+});
