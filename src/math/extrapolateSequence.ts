@@ -4,6 +4,17 @@ export interface Extrapolation {
 }
 
 const MAX_COLUMN_COUNT = 11;
+const TREND_LENGTH = 4;
+/** Just below 1, the ratio for a logarithmic divergence, to allow for rounding. */
+const MIN_DIVERGENT_RATIO = 0.9999;
+
+/** True if the last `increments` of a sequence keep their sign and do not shrink. */
+export function hasDivergentTrend(increments: number[]): boolean {
+  const trend = increments.slice(-TREND_LENGTH);
+  return trend
+    .slice(1)
+    .every((increment, index) => increment / trend[index] >= MIN_DIVERGENT_RATIO);
+}
 
 /**
  * Estimates the limit of `terms` by Wynn's epsilon algorithm, which removes geometric error terms.

@@ -1,14 +1,11 @@
 import type { RealFunction } from '../expression/evaluateExpression';
-import { extrapolateSequence } from '../extrapolateSequence';
+import { extrapolateSequence, hasDivergentTrend } from '../extrapolateSequence';
 import { interpolate, listIndices, sumValues } from '../scalars';
 import { createFailure, sumIntegrals, type PartialIntegral } from './integralResult';
 import { integratePanel } from './kronrodPanel';
 
 const PEAK_SEARCH_STEPS = 80;
 const TAIL_PANEL_COUNT = 16;
-const TREND_PANEL_COUNT = 4;
-/** Beside a simple pole, each halving of the distance adds the same area: a ratio of 1. */
-const MIN_DIVERGENT_RATIO = 0.9999;
 const MAX_RELATIVE_TAIL_ERROR = 1e-6;
 
 /** Finds the x in [start, end] where |f| is largest or is undefined, by ternary search. */
@@ -28,11 +25,6 @@ export function locatePeak(f: RealFunction, start: number, end: number): number 
   return (low + high) / 2;
 }
 
-function isDivergent(areas: number[]): boolean {
-  const lastAreas = areas.slice(-TREND_PANEL_COUNT);
-  return lastAreas.slice(1).every((area, index) => area / lastAreas[index] >= MIN_DIVERGENT_RATIO);
-}
-
 /**
  * Integrates, in the direction of increasing x, between `singularX` and `singularX + offset`.
  * Panels halve towards the singularity, and their partial sums are extrapolated.
@@ -44,7 +36,7 @@ export function integrateTail(f: RealFunction, singularX: number, offset: number
     return integratePanel(f, Math.min(nearX, farX), Math.max(nearX, farX));
   });
   const areas = panels.map((panel) => panel.value);
-  if (isDivergent(areas)) {
+  if (hasDivergentTrend(areas)) {
     return createFailure('divergent', singularX);
   }
   const { magnitude, error } = sumIntegrals(panels);

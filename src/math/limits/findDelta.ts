@@ -1,0 +1,72 @@
+import { evaluateBatch } from '../expression/evaluateBatch';
+import { bindFunction } from '../expression/evaluateExpression';
+import type { Expression } from '../expression/expressionTree';
+import { getApproachX, type Approach } from './oneSidedLimit';
+
+/** The formula that holds along one approach. */
+export interface Branch extends Approach {
+  expression: Expression;
+}
+
+export interface Band {
+  limit: number;
+  epsilon: number;
+}
+
+const MIN_DISTANCE = 1e-9;
+const MAX_DISTANCE = 1e6;
+/** Rounding noise can leave the band up to this distance from the target. */
+const MAX_NOISE_DISTANCE = 1e-2;
+/** The noise has ended once the graph stays in the band while the distance grows by this factor. */
+const SETTLED_DISTANCE_RATIO = 4;
+const BISECTION_STEPS = 36;
+
+function bisectExit(branch: Branch, band: Band, inside: number, outside: number): number {
+  'worklet';
+  const f = bindFunction(branch.expression, {});
+  let low = inside;
+  let high = outside;
+  for (let step = 0; step < BISECTION_STEPS; step += 1) {
+    const middle = (low + high) / 2;
+    if (Math.abs(f(getApproachX(branch, middle)) - band.limit) >= band.epsilon) {
+      high = middle;
+    } else {
+      low = middle;
+    }
+  }
+  return high;
+}
+
+function findExitDistance(branch: Branch, band: Band, distances: number[]): number {
+  'worklet';
+  const xs = distances.map((distance) => getApproachX(branch, distance));
+  const ys = evaluateBatch(branch.expression, {}, { x: xs });
+  let noiseDistance = MIN_DISTANCE;
+  for (let index = 1; index < distances.length; index += 1) {
+    // False for NaN: the definition of a limit ignores points outside the domain.
+    if (Math.abs(ys[index] - band.limit) >= band.epsilon) {
+      if (distances[index - 1] >= SETTLED_DISTANCE_RATIO * noiseDistance) {
+        return bisectExit(branch, band, distances[index - 1], distances[index]);
+      }
+      if (distances[index] > MAX_NOISE_DISTANCE) {
+        return NaN;
+      }
+      noiseDistance = distances[index];
+    }
+  }
+  return Infinity;
+}
+
+/**
+ * Finds, by sampling, the largest distance from the target within which every branch stays in
+ * `band`. Returns Infinity if none leaves it, and NaN if the distance is too small to resolve.
+ */
+export function findDelta(branches: Branch[], band: Band, sampleCount: number): number {
+  'worklet';
+  const ratio = (MAX_DISTANCE / MIN_DISTANCE) ** (1 / sampleCount);
+  const distances = [MIN_DISTANCE];
+  for (let index = 0; index < sampleCount; index += 1) {
+    distances.push(distances[index] * ratio);
+  }
+  return Math.min(...branches.map((branch) => findExitDistance(branch, band, distances)));
+}
