@@ -1,13 +1,6 @@
 /** The right side of y′ = f(x, y). */
 export type SlopeFunction = (x: number, y: number) => number;
 
-/** A point at which a method evaluates f. */
-export interface Stage {
-  x: number;
-  y: number;
-  slope: number;
-}
-
 export function stepByEuler(f: SlopeFunction, x: number, y: number, h: number): number {
   'worklet';
   return y + h * f(x, y);

@@ -1,0 +1,152 @@
+import type { BoundedValue } from '../boundedValue';
+import type { RealFunction } from '../expression/evaluateExpression';
+import { integrateAdaptively } from '../quadrature/integrateAdaptively';
+import { interpolate, listIndices, sumValues } from '../scalars';
+
+/** The equation u_t = diffusivity·u_xx + growthRate·u on [0, length]. */
+export interface Rod {
+  length: number;
+  diffusivity: number;
+  /** Must be 0 unless both end values are 0. */
+  growthRate: number;
+  isInsulated: boolean;
+  /** Both are 0 for an insulated rod. */
+  leftValue: number;
+  rightValue: number;
+}
+
+/** The term coefficient·e^(rate·t) times the sine or cosine of number·πx/length. */
+export interface HeatMode {
+  number: number;
+  coefficient: number;
+  coefficientError: number;
+  rate: number;
+}
+
+export const MAX_MODE_NUMBER = 48;
+
+const BASE_PANEL_COUNT = 8;
+const MAX_SPLIT_COUNT = 120;
+/** A mode that has decayed by e to this power is too small to draw. */
+const MIN_EXPONENT = -12;
+const RELATIVE_ZERO_TOLERANCE = 1e-13;
+
+/** Lists the half-range coefficients of `f` from mode 0 up. One that does not exist is NaN. */
+export function computeCoefficients(
+  f: RealFunction,
+  length: number,
+  usesCosines: boolean,
+): BoundedValue[] {
+  const basis = usesCosines ? Math.cos : Math.sin;
+  return listIndices(MAX_MODE_NUMBER + 1).map((modeNumber) => {
+    const weight = modeNumber === 0 ? 1 : 2;
+    const { value, error } = integrateAdaptively(
+      (fraction) => weight * f(fraction * length) * basis(modeNumber * Math.PI * fraction),
+      0,
+      1,
+      { initialPanelCount: BASE_PANEL_COUNT + modeNumber, maxSplitCount: MAX_SPLIT_COUNT },
+    );
+    return { value, error };
+  });
+}
+
+function getRate({ length, diffusivity, growthRate }: Rod, modeNumber: number): number {
+  'worklet';
+  const rate = growthRate - diffusivity * ((modeNumber * Math.PI) / length) ** 2;
+  return Math.abs(rate) <= RELATIVE_ZERO_TOLERANCE * Math.abs(growthRate) ? 0 : rate;
+}
+
+/** Lists the non-zero modes that remain after the line between the end values is subtracted. */
+export function listHeatModes(rod: Rod, coefficients: BoundedValue[]): HeatMode[] {
+  'worklet';
+  const scale = Math.max(...coefficients.map(({ value }) => Math.abs(value)));
+  const modes: HeatMode[] = [];
+  for (let number = 0; number < coefficients.length; number += 1) {
+    const { value, error } = coefficients[number];
+    const endSum = rod.leftValue + (number % 2 === 0 ? -rod.rightValue : rod.rightValue);
+    const coefficient = number === 0 ? value : value - (2 * endSum) / (number * Math.PI);
+    if (Math.abs(coefficient) > Math.max(error, RELATIVE_ZERO_TOLERANCE * scale)) {
+      modes.push({ number, coefficient, coefficientError: error, rate: getRate(rod, number) });
+    }
+  }
+  return modes;
+}
+
+/** Sums the series at each of `xs`, skipping modes that have decayed to `minAmplitude`. */
+export function sampleTemperatures(
+  rod: Rod,
+  modes: HeatMode[],
+  xs: number[],
+  t: number,
+  minAmplitude = 0,
+): number[] {
+  'worklet';
+  const basis = rod.isInsulated ? Math.cos : Math.sin;
+  const temperatures = xs.map((x) => interpolate(rod.leftValue, rod.rightValue, x / rod.length));
+  for (let modeIndex = 0; modeIndex < modes.length; modeIndex += 1) {
+    const mode = modes[modeIndex];
+    const amplitude = mode.coefficient * Math.exp(mode.rate * t);
+    if (Math.abs(amplitude) > minAmplitude) {
+      const waveNumber = (mode.number * Math.PI) / rod.length;
+      for (let index = 0; index < xs.length; index += 1) {
+        temperatures[index] += amplitude * basis(waveNumber * xs[index]);
+      }
+    }
+  }
+  return temperatures;
+}
+
+/** Sums the series at `x` for each of the increasing `times`. */
+export function sampleHistory(rod: Rod, modes: HeatMode[], x: number, times: number[]): number[] {
+  'worklet';
+  const basis = rod.isInsulated ? Math.cos : Math.sin;
+  const steadyValue = interpolate(rod.leftValue, rod.rightValue, x / rod.length);
+  const temperatures = new Array<number>(times.length).fill(steadyValue);
+  for (const { number, coefficient, rate } of modes) {
+    const amplitude = coefficient * basis((number * Math.PI * x) / rod.length);
+    for (let index = 0; index < times.length && rate * times[index] > MIN_EXPONENT; index += 1) {
+      temperatures[index] += amplitude * Math.exp(rate * times[index]);
+    }
+  }
+  return temperatures;
+}
+
+/** Drops the modes with a node at `x`, where rounding would otherwise grow with them. */
+function keepModesAt(rod: Rod, modes: HeatMode[], x: number): HeatMode[] {
+  const basis = rod.isInsulated ? Math.cos : Math.sin;
+  return modes.filter(
+    ({ number }) => Math.abs(basis((number * Math.PI * x) / rod.length)) > RELATIVE_ZERO_TOLERANCE,
+  );
+}
+
+/** Finds u(x, t) for t > 0. `maxInitialMagnitude` bounds |u(x, 0)|, and so the omitted modes. */
+export function evaluateTemperature(
+  rod: Rod,
+  modes: HeatMode[],
+  { x, t }: { x: number; t: number },
+  maxInitialMagnitude: number,
+): BoundedValue {
+  const maxCoefficient =
+    2 * (maxInitialMagnitude + Math.abs(rod.leftValue) + Math.abs(rod.rightValue));
+  const firstRate = getRate(rod, MAX_MODE_NUMBER + 1);
+  const rateGap = getRate(rod, MAX_MODE_NUMBER + 2) - firstRate;
+  const tailBound = (maxCoefficient * Math.exp(firstRate * t)) / Math.abs(Math.expm1(rateGap * t));
+  const localModes = keepModesAt(rod, modes, x);
+  const errors = localModes.map((mode) => mode.coefficientError * Math.exp(mode.rate * t));
+  const [value] = sampleTemperatures(rod, localModes, [x], t);
+  return { value, error: tailBound + sumValues(errors) };
+}
+
+/** Returns the limit of u(x, t) as t → ∞, or null if it grows without bound. */
+export function findLongRunTemperature(
+  rod: Rod,
+  modes: HeatMode[],
+  x: number,
+): BoundedValue | null {
+  const lastingModes = keepModesAt(rod, modes, x).filter(({ rate }) => rate >= 0);
+  if (lastingModes.some(({ rate }) => rate > 0)) {
+    return null;
+  }
+  const [value] = sampleTemperatures(rod, lastingModes, [x], 0);
+  return { value, error: sumValues(lastingModes.map((mode) => mode.coefficientError)) };
+}
