@@ -1,0 +1,125 @@
+import { z } from 'zod';
+
+import { toFraction } from '@/math/exactFraction';
+import { InputError } from '@/math/InputError';
+import { findPolynomialRoots } from '@/math/polynomial/polynomialRoots';
+import { formatSubscript } from '@/math/unicodeScripts';
+
+import type { ActionsControl, Control, SliderControl, TextControl } from '../../model/controls';
+import { setData } from '../../model/state';
+import type { Visualizer } from '../../model/visualizer';
+import { getSeriesColor } from '../../parts/seriesColors';
+import { polePanel } from './polePanel';
+import { signalPanel } from './signalPanel';
+import {
+  IMPROPER_MESSAGE,
+  listPoles,
+  MAX_POLE_COUNT,
+  POLE_LIMIT_MESSAGE,
+  type PoleFactor,
+  type PreparedTransform,
+  type Transform,
+  type TransformProblem,
+  type TransformState,
+} from './transformProblem';
+import { getReadout } from './transformReadout';
+import { formatTransform, parseTransform } from './transformText';
+
+const EDITABLE_DIGITS = 10;
+const DISPLAYED_DIGITS = 5;
+const REAL_RANGE = { min: -5, max: 2, step: 0.05 };
+const IMAGINARY_RANGE = { min: 0, max: 8, step: 0.05 };
+
+const EXAMPLES = {
+  'Damped cosine': '(s+1)/(s²+2s+37)',
+  'Two decays': '1/((s+1)(s+3))',
+  Ramp: '1/s²',
+};
+
+const transformSchema = z.strictObject({
+  numerator: z
+    .array(z.number())
+    .min(1)
+    .refine(([leading]) => leading !== 0),
+  poles: z.array(
+    z.strictObject({ re: z.number(), im: z.number().min(0, 'β must be at least 0').optional() }),
+  ),
+});
+
+function prepare({ data }: TransformState): PreparedTransform {
+  const poleCount = listPoles(data).length;
+  if (poleCount > MAX_POLE_COUNT) {
+    throw new InputError(POLE_LIMIT_MESSAGE);
+  }
+  if (data.numerator.length > poleCount) {
+    throw new InputError(IMPROPER_MESSAGE);
+  }
+  return { zeros: findPolynomialRoots(data.numerator.map(toFraction)) };
+}
+
+function buildTransformControl(state: TransformState): TextControl<Transform> {
+  const currentText = formatTransform(state.data, EDITABLE_DIGITS);
+  // `currentText` is rounded, so parsing it would move irrational poles.
+  const readTransform = (text: string): Transform =>
+    text === currentText ? state.data : parseTransform(text);
+  return {
+    kind: 'text',
+    label: 'F(s)',
+    text: currentText,
+    keypad: { kind: 'expression', variables: ['s'] },
+    interpret: (text) => formatTransform(readTransform(text), DISPLAYED_DIGITS),
+    apply: (text) => setData(state, readTransform(text)),
+  };
+}
+
+function listPoleSliders(pole: PoleFactor, index: number): SliderControl[] {
+  const path = ['data', 'poles', index];
+  const color = getSeriesColor(index);
+  const subscript = formatSubscript(index + 1);
+  const sliders: SliderControl[] = [
+    {
+      kind: 'slider',
+      path: [...path, 're'],
+      label: `Real part α${subscript}`,
+      color,
+      ...REAL_RANGE,
+    },
+  ];
+  if (pole.im !== undefined) {
+    const label = `Frequency β${subscript}`;
+    sliders.push({ kind: 'slider', path: [...path, 'im'], label, color, ...IMAGINARY_RANGE });
+  }
+  return sliders;
+}
+
+function listControls({ state }: TransformProblem): Control<Transform>[] {
+  const examples: ActionsControl<Transform> = {
+    kind: 'actions',
+    label: 'Examples',
+    actions: Object.entries(EXAMPLES).map(([label, source]) => ({
+      label,
+      apply: () => setData(state, parseTransform(source)),
+    })),
+  };
+  return [
+    buildTransformControl(state),
+    ...state.data.poles.flatMap(listPoleSliders),
+    { kind: 'param', key: 't', color: 'yellow' },
+    examples,
+  ];
+}
+
+export const laplace: Visualizer<Transform, PreparedTransform> = {
+  id: 'laplace',
+  hint: 'Drag a pole: left decays faster, right grows, and away from the real axis swings faster.',
+  detailsLabel: 'Inverse',
+  data: {
+    schema: transformSchema,
+    defaults: { numerator: [17], poles: [{ re: 0 }, { re: -1, im: 4 }] },
+  },
+  valueLimits: { t: { min: 0 } },
+  prepare,
+  listControls,
+  getReadout,
+  panels: [polePanel, signalPanel],
+};

@@ -1,0 +1,64 @@
+import { toNumber } from '@/math/bigQuotient';
+import type { Complex } from '@/math/complex/complexNumber';
+import { parseExpression } from '@/math/expression/parseExpression';
+import { InputError } from '@/math/InputError';
+import { mergePoles } from '@/math/laplace/partialFractions';
+import { toRationalFunction } from '@/math/laplace/rationalFunction';
+import { findPolynomialRoots } from '@/math/polynomial/polynomialRoots';
+import { listIndices } from '@/math/scalars';
+
+import { formatPower, formatTerms } from '../formatSolution';
+import {
+  IMPROPER_MESSAGE,
+  listPoles,
+  MAX_POLE_COUNT,
+  POLE_LIMIT_MESSAGE,
+  type Transform,
+} from './transformProblem';
+
+/** Throws an InputError unless `source` is a proper rational function of s. */
+export function parseTransform(source: string): Transform {
+  const { numerator, denominator } = toRationalFunction(parseExpression(source, ['s']), 's');
+  if (numerator.length === 0) {
+    throw new InputError('F(s) = 0 has no poles to show');
+  }
+  if (numerator.length >= denominator.length) {
+    throw new InputError(IMPROPER_MESSAGE);
+  }
+  if (denominator.length - 1 > MAX_POLE_COUNT) {
+    throw new InputError(POLE_LIMIT_MESSAGE);
+  }
+  const upperRoots = findPolynomialRoots(denominator).filter(({ im }) => im >= 0);
+  return {
+    numerator: numerator.map((coefficient) => toNumber(coefficient.div(denominator[0]))),
+    poles: upperRoots.flatMap(({ re, im, multiplicity }) =>
+      listIndices(multiplicity).map(() => (im === 0 ? { re } : { re, im })),
+    ),
+  };
+}
+
+/** Brackets the polynomial if it has several terms. */
+function formatPolynomial(coefficients: number[], significantDigits: number): string {
+  const terms = coefficients.map((coefficient, index) => ({
+    coefficient,
+    factor: formatPower('s', coefficients.length - 1 - index),
+  }));
+  const text = formatTerms(terms, significantDigits);
+  return coefficients.filter((coefficient) => coefficient !== 0).length > 1 ? `(${text})` : text;
+}
+
+function listFactorCoefficients({ re, im }: Complex): number[] {
+  return im === 0 ? [1, -re] : [1, -2 * re, re * re + im * im];
+}
+
+export function formatTransform(transform: Transform, significantDigits: number): string {
+  const upperPoles = mergePoles(listPoles(transform)).filter(({ im }) => im >= 0);
+  const factors = upperPoles.map((pole) =>
+    formatPower(
+      formatPolynomial(listFactorCoefficients(pole), significantDigits),
+      pole.multiplicity,
+    ),
+  );
+  const denominator = factors.length === 1 ? factors[0] : `(${factors.join('')})`;
+  return `${formatPolynomial(transform.numerator, significantDigits)}/${denominator}`;
+}

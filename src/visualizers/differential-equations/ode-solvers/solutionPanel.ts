@@ -1,0 +1,142 @@
+import { listStages, solveWithFixedStep, type MethodName } from '@/math/ode/fixedStepMethods';
+import { clamp } from '@/math/scalars';
+import { formatSubscript } from '@/math/unicodeScripts';
+
+import type { Handle, Mark } from '../../model/marks';
+import { getStepIndex } from '../../model/state';
+import type { View, ViewFit } from '../../model/view';
+import type { Panel } from '../../model/visualizer';
+import { fitBounds, fitInterval } from '../../parts/fitting';
+import { keepFinite } from '../../parts/shapes';
+import { setInitialPoint } from '../initialPoint';
+import { addTextMargins, UPPER_FRAME } from '../panelLayout';
+import { limitPolyline, traceSamples } from '../polylines';
+import { bindInitialValueProblem, listFittedYs, traceSolution } from '../traceSolution';
+import {
+  getStepSize,
+  listShownMethods,
+  METHOD_COLORS,
+  METHOD_LABELS,
+  type PreparedSolvers,
+  type SolverData,
+  type SolverProblem,
+} from './solverProblem';
+
+const SLOPE_HALF_LENGTH_PX = 15;
+const FADED_OPACITY = 0.35;
+/** With more steps than this across all methods, a drag draws only the selected method. */
+const MAX_DRAGGED_STEP_TOTAL = 150;
+const MIN_NODE_SPACING_PX = 9;
+
+function fitView(problem: SolverProblem): ViewFit {
+  const { state } = problem;
+  const { x0, xEnd, stepCount } = state.values;
+  const equation = bindInitialValueProblem(problem);
+  const exactYs = listFittedYs(equation, xEnd);
+  const [low, high] = fitInterval(exactYs);
+  // An unstable method may run out of view rather than flatten the exact solution.
+  const methodYs = solveWithFixedStep(
+    state.data.method,
+    equation,
+    getStepSize(state),
+    stepCount,
+  ).map((y) => clamp(y, low - (high - low), high + (high - low)));
+  return addTextMargins(fitBounds([x0, xEnd], [...exactYs, ...methodYs]), UPPER_FRAME);
+}
+
+/** Draws the slopes that the step from (`x`, `y`) samples. */
+function buildStageMarks(problem: SolverProblem, x: number, y: number, view: View): Mark[] {
+  'worklet';
+  const { state } = problem;
+  const equation = { ...bindInitialValueProblem(problem), x0: x, y0: y };
+  const stages = listStages(state.data.method, equation, getStepSize(state));
+  return stages.flatMap((stage, index): Mark[] => {
+    const dx = SLOPE_HALF_LENGTH_PX / Math.hypot(view.xScale, stage.slope * view.yScale);
+    const dy = stage.slope * dx;
+    const pieces = keepFinite([[stage.x - dx, stage.y - dy, stage.x + dx, stage.y + dy]]);
+    const text = `k${formatSubscript(index + 1)}`;
+    const side = index % 2 === 0 ? 'above' : 'belowRight';
+    const isInView = stage.y > view.yMin && stage.y < view.yMax;
+    return isInView
+      ? [
+          { kind: 'curve', pieces, color: 'ink', width: 2 },
+          { kind: 'label', text, x: stage.x, y: stage.y, color: 'ink', side },
+        ]
+      : [];
+  });
+}
+
+function buildMethodMarks(problem: SolverProblem, method: MethodName, view: View): Mark[] {
+  'worklet';
+  const { state } = problem;
+  const { x0, stepCount } = state.values;
+  const h = getStepSize(state);
+  const ys = solveWithFixedStep(method, bindInitialValueProblem(problem), h, stepCount);
+  const stepIndex = getStepIndex(state, stepCount);
+  const xs = ys.slice(0, stepIndex + 2).map((_, index) => x0 + index * h);
+  const pieces = traceSamples(xs, ys, view);
+  const isSelected = method === state.data.method;
+  const color = METHOD_COLORS[method];
+  const isStepping = state.values.step !== undefined;
+  const leavesView = ys.some((y) => y < view.yMin || y > view.yMax);
+  const opacity = !isSelected && (isStepping || leavesView) ? FADED_OPACITY : 1;
+  const marks: Mark[] = [{ kind: 'curve', pieces, color, opacity, width: isSelected ? 2.5 : 1.5 }];
+  if (Math.abs(h) * view.xScale >= MIN_NODE_SPACING_PX) {
+    const radius = isSelected ? 4 : 3;
+    marks.push({ kind: 'points', coordinates: pieces.flat(), color, opacity, radius });
+  }
+  if (isSelected && isStepping && stepIndex < ys.length) {
+    marks.push(...buildStageMarks(problem, xs[stepIndex], ys[stepIndex], view));
+  }
+  return marks;
+}
+
+function buildMarks(problem: SolverProblem, view: View): Mark[] {
+  'worklet';
+  const { state } = problem;
+  const { x0, xEnd, stepCount } = state.values;
+  const h = getStepSize(state);
+  const stepStart = x0 + getStepIndex(state, stepCount) * h;
+  const exactCurve = traceSolution(bindInitialValueProblem(problem), xEnd, view);
+  const methods = listShownMethods(state.data);
+  const isOverBudget = view.isDragging && methods.length * stepCount > MAX_DRAGGED_STEP_TOTAL;
+  const drawnMethods = isOverBudget ? [state.data.method] : methods;
+  return [
+    { kind: 'axes' },
+    {
+      kind: 'rects',
+      coordinates: [stepStart, view.yMin, stepStart + h, view.yMax],
+      color: 'accent',
+      opacity: 0.1,
+    },
+    {
+      kind: 'curve',
+      pieces: limitPolyline(exactCurve, view),
+      color: 'quiet',
+      width: 5,
+      opacity: 0.45,
+    },
+    ...drawnMethods.flatMap((method) => buildMethodMarks(problem, method, view)),
+    {
+      kind: 'legend',
+      entries: [
+        { text: 'exact', color: 'quiet' },
+        ...methods.map((method) => ({ text: METHOD_LABELS[method], color: METHOD_COLORS[method] })),
+      ],
+    },
+  ];
+}
+
+function listHandles({ state }: SolverProblem): Handle[] {
+  'worklet';
+  const { x0, y0 } = state.values;
+  return [{ id: 'start', label: 'Initial point', x: x0, y: y0, color: 'accent' }];
+}
+
+export const solutionPanel: Panel<SolverData, PreparedSolvers> = {
+  frame: UPPER_FRAME,
+  fitView,
+  buildMarks,
+  listHandles,
+  moveHandle: setInitialPoint,
+};

@@ -1,0 +1,38 @@
+import { formatCompact } from '@/math/formatNumber';
+import type { SolutionValue } from '@/math/ode/evaluateSolution';
+import { roundToStep } from '@/math/scalars';
+
+import type { ReadoutMessage, ReadoutValue } from '../model/readout';
+
+const END_POINT_RESOLUTION = 1e-5;
+
+export function formatSolutionValue({ status, y }: SolutionValue): ReadoutValue {
+  if (status === 'overflow' || status === 'unreliable') {
+    return '–';
+  }
+  return status === 'estimate' ? ['≈ ', y] : y;
+}
+
+export function getSolutionMessage({ status, lastX }: SolutionValue): ReadoutMessage | undefined {
+  const endText = formatCompact(roundToStep(lastX, END_POINT_RESOLUTION), 4);
+  switch (status) {
+    case 'undefinedStart':
+      return { tone: 'warning', title: 'No slope here', detail: 'f is undefined at the start.' };
+    case 'singular':
+      return {
+        tone: 'warning',
+        title: 'Solution ends',
+        detail: `Near x = ${endText} its slope becomes infinite or undefined.`,
+      };
+    case 'overflow':
+      return { tone: 'warning', title: 'Too large', detail: 'The computed values pass 10¹⁰⁰.' };
+    case 'unreliable':
+      return {
+        tone: 'warning',
+        title: 'No reliable value',
+        detail: 'The equation is too stiff or sensitive to follow this far.',
+      };
+    default:
+      return undefined;
+  }
+}

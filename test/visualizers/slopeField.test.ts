@@ -1,0 +1,80 @@
+import { interpolatePolyline } from '@/visualizers/differential-equations/polylines';
+
+import { openVisualizer } from './support/openVisualizer';
+
+function openField(expr, x0, y0, x) {
+  return openVisualizer('slope-field', { expr, values: { x0, y0, x } });
+}
+
+function getSolutionPieces({ pictures }) {
+  return pictures[0].marks.find(({ kind, color }) => kind === 'curve' && color === 'yellow').pieces;
+}
+
+test.each([
+  ['y(1-y/3)', 0, 0.5, 3, 3 / (1 + 5 * Math.exp(-3))],
+  ['x-y', 0, 3, -2, -3 + 4 * Math.exp(2)],
+  ['y^2', 0, 1, 0.9, 10],
+  ['(x+1)/y', 0, -2, 2, -Math.sqrt(12)],
+  ['y/x+exp(-y/x)', 1, 0, Math.E, Math.E * Math.LN2],
+  ['x^2y^2-y/x', 1, 2 / 11, 2, 0.125],
+  ['y/(2x+y^3)', 2, 1, 36, 3],
+  ['y-2sin(x)', 0, 2, Math.PI, Math.exp(Math.PI) - 1],
+  ['0.01-y/(6000+x)', 0, 0, 3000, 25],
+  ['(y-x)/x', 1, 0, 2, -2 * Math.LN2],
+  ['2/x', 1, 2, 2, 2 + Math.log(4)],
+  ['|x-1|', 0, 0, 3, 2.5],
+  ['sqrt(x)', 0, 0, 4, 16 / 3],
+])('y′ = %s from (%d, %d) matches its closed form at x = %d', (expr, x0, y0, x, expected) => {
+  expect(openField(expr, x0, y0, x).values['y(x)']).toBeCloseTo(expected, 8);
+});
+
+test.each([
+  ['y^2', 0, 1, 1.5, '1'],
+  ['1+y^2', 0, 0, 2, '1.571'],
+  ['-x/y', 0, 2, 3, '2'],
+  ['1/x', 1, 0, -1, '0'],
+  ['sqrt(1-x)', 0, 0, 2, '1'],
+])('y′ = %s from (%d, %d) ends before x = %d', (expr, x0, y0, x, expectedEnd) => {
+  const { values, readout } = openField(expr, x0, y0, x);
+  expect(values['y(x)']).toBeNaN();
+  expect(readout.message.detail).toContain(`x = ${expectedEnd} `);
+});
+
+test('a solution that amplifies rounding error gets no value', () => {
+  const { values, readout } = openField('y-2sin(x)', 0, 1, 45);
+  expect(values['y(x)']).toBe('–');
+  expect(readout.message.title).toBe('No reliable value');
+});
+
+test('equilibria are classified by the slopes beside them', () => {
+  expect(openField('y(y-1)(3-y)(y+2)^2', 0, 0.5, 1).values).toMatchObject({
+    'Equilibrium y = 3': 'attracts',
+    'Equilibrium y = 1': 'repels',
+    'Equilibrium y = 0': 'attracts',
+    'Equilibrium y = −2': 'semi-stable',
+  });
+});
+
+test('a pole is not an equilibrium', () => {
+  expect(openField('1/y', 0, 1, 1).scene.prepared.equilibria).toEqual([]);
+});
+
+test('the drawn curve follows the solution', () => {
+  const [, forwardPiece] = getSolutionPieces(openField('x-y', 0, 3, 5));
+  expect(interpolatePolyline(forwardPiece, 2)).toBeCloseTo(1 + 4 * Math.exp(-2), 2);
+});
+
+test('the drawn curve stops at a vertical tangent', () => {
+  const coordinates = getSolutionPieces(openField('-x/y', -1.6, 1.2, 3)).flat();
+  const xs = coordinates.filter((_, index) => index % 2 === 0);
+  expect(Math.max(...xs)).toBeCloseTo(2, 2);
+});
+
+test('the coarser curve during a drag stays within a pixel of the solution', () => {
+  const { visualizer, scene, pictures } = openField('x-y', 0, 3, 5);
+  const view = { ...pictures[0].view, isDragging: true };
+  const marks = visualizer.panels[0].buildMarks(scene, view);
+  const [, forwardPiece] = getSolutionPieces({ pictures: [{ marks }] });
+  const error = interpolatePolyline(forwardPiece, 2) - (1 + 4 * Math.exp(-2));
+  expect(Math.abs(error) * view.yScale).toBeLessThan(1);
+});
