@@ -110,7 +110,7 @@ function explainChromaticNumber(data: GraphData, colorCount: number): string {
     return 'No two vertices are adjacent.';
   }
   return clique.length === colorCount
-    ? `${formatVertices(data, clique)} are all adjacent, so fewer cannot work.`
+    ? `${formatVertices(data, clique)} form a clique, so fewer cannot work.`
     : `Fewer fail, though no clique has more than ${clique.length} vertices.`;
 }
 

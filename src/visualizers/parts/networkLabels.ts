@@ -11,18 +11,18 @@ const EDGE_CLEARANCE_PX = 9;
 /** Above this many edges, few positions are clear of crossings and the search is too slow. */
 const MAX_EDGES_FOR_CROSSING_CHECK = 18;
 
-function isNearAnyPoint(point: Point, others: Point[]): boolean {
+function getClearance({ x, y }: Point, others: Point[]): number {
   'worklet';
-  const { x, y } = point;
-  const minSquaredDistance = LABEL_SPACING_PX * LABEL_SPACING_PX;
+  let minSquaredDistance = Infinity;
   for (let index = 0; index < others.length; index += 1) {
     const dx = others[index].x - x;
     const dy = others[index].y - y;
-    if (dx * dx + dy * dy < minSquaredDistance) {
-      return true;
+    const squaredDistance = dx * dx + dy * dy;
+    if (squaredDistance < minSquaredDistance) {
+      minSquaredDistance = squaredDistance;
     }
   }
-  return false;
+  return Math.sqrt(minSquaredDistance);
 }
 
 function isNearOtherEdge(point: Point, routes: EdgeRoute[], ownRoute: EdgeRoute): boolean {
@@ -39,17 +39,19 @@ function isNearOtherEdge(point: Point, routes: EdgeRoute[], ownRoute: EdgeRoute)
 function chooseAnchor(route: EdgeRoute, routes: EdgeRoute[], occupiedPoints: Point[]): Point {
   'worklet';
   const ignoresCrossings = routes.length > MAX_EDGES_FOR_CROSSING_CHECK;
-  let fallback: Point | null = null;
+  let fallback = { point: route.start, clearance: -1 };
   for (let index = 0; index < LABEL_FRACTIONS.length; index += 1) {
     const point = getRoutePoint(route, LABEL_FRACTIONS[index]);
-    if (!isNearAnyPoint(point, occupiedPoints)) {
-      if (ignoresCrossings || !isNearOtherEdge(point, routes, route)) {
-        return point;
-      }
-      fallback = fallback ?? point;
+    const clearance = Math.min(LABEL_SPACING_PX, getClearance(point, occupiedPoints));
+    const hasRoom = clearance === LABEL_SPACING_PX;
+    if (hasRoom && (ignoresCrossings || !isNearOtherEdge(point, routes, route))) {
+      return point;
+    }
+    if (clearance > fallback.clearance) {
+      fallback = { point, clearance };
     }
   }
-  return fallback ?? getRoutePoint(route, LABEL_FRACTIONS[0]);
+  return fallback.point;
 }
 
 /** Returns a point on each edge for its label or tap handle, clear of crossings where possible. */

@@ -20,10 +20,8 @@ export function listWeightSliders({ data }: State<GraphData>): SliderControl[] {
   if (data.selection?.kind !== 'edge') {
     return [];
   }
-  const { index } = data.selection;
-  const label = `Weight ${formatEdge(data, data.edges[index])}`;
-  const path = ['data', 'edges', index, 'weight'];
-  return [{ kind: 'slider', label, path, color: 'yellow', ...WEIGHT_RANGE }];
+  const path = ['data', 'edges', data.selection.index, 'weight'];
+  return [{ kind: 'slider', label: 'Edge weight', path, color: 'yellow', ...WEIGHT_RANGE }];
 }
 
 export function buildWeightTable<Data extends GraphData>(state: State<Data>): TableControl<Data> {
