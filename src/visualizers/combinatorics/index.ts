@@ -1,3 +1,12 @@
 import type { Visualizer } from '../model/visualizer';
+import { latticePaths } from './latticePaths';
+import { linearRecurrence } from './linearRecurrence';
+import { recursionTree } from './recursionTree';
+import { selections } from './selections';
 
-export const combinatoricsVisualizers: Visualizer[] = [];
+export const combinatoricsVisualizers: Visualizer[] = [
+  selections,
+  latticePaths,
+  linearRecurrence,
+  recursionTree,
+];
