@@ -33,7 +33,8 @@ function fitView({ state, prepared }: TransformProblem): ViewFit {
   const xs = [0, ...points.map(({ re }) => re)];
   const ys = points.map(({ im }) => im);
   const margin = DRAG_MARGIN_SHARE * (Math.max(...[...xs, ...ys].map(Math.abs)) || 1);
-  const height = Math.max(...ys, MIN_HEIGHT_RATIO * Math.max(...xs.map(Math.abs))) + margin;
+  const minHeights = state.data.poles.map(({ re }) => MIN_HEIGHT_RATIO * Math.abs(re));
+  const height = Math.max(...ys, ...minHeights) + margin;
   return fitBounds([Math.min(...xs) - margin, Math.max(...xs) + margin], [-height, height]);
 }
 
