@@ -1,44 +1,94 @@
 import { evaluateExpression, type Scope } from './evaluateExpression';
-import { dependsOn, type BinaryOperator, type Expression } from './expressionTree';
+import type { BinaryOperator, Expression } from './expressionTree';
 import { getRealFunction, raiseToPower } from './realFunctions';
 
 /** One array of values per variable. All arrays have the same length. */
 export type Columns = Record<string, number[]>;
 
-/** Overwrites `left`. Each operator has its own loop because Hermes has no JIT to hoist a switch. */
-function combineColumns(operator: BinaryOperator, left: number[], right: number[]): number[] {
+/** A subexpression's value at every point, or one number if it is the same at all of them. */
+type Operand = number[] | number;
+
+/** Overwrites an array operand. Hermes has no JIT to hoist a switch, so each operator has a loop. */
+function combineOperands(operator: BinaryOperator, left: Operand, right: Operand): Operand {
   'worklet';
-  const count = left.length;
+  const lefts = typeof left === 'number' ? null : left;
+  const rights = typeof right === 'number' ? null : right;
+  const leftConstant = typeof left === 'number' ? left : NaN;
+  const rightConstant = typeof right === 'number' ? right : NaN;
+  const results = lefts ?? rights;
+  if (!results) {
+    const leftNode: Expression = { kind: 'number', value: leftConstant };
+    const rightNode: Expression = { kind: 'number', value: rightConstant };
+    return evaluateExpression({ kind: 'binary', operator, left: leftNode, right: rightNode }, {});
+  }
+  const count = results.length;
   switch (operator) {
     case '+':
       for (let index = 0; index < count; index += 1) {
-        left[index] += right[index];
+        const leftValue = lefts ? lefts[index] : leftConstant;
+        results[index] = leftValue + (rights ? rights[index] : rightConstant);
       }
-      return left;
+      return results;
     case '-':
       for (let index = 0; index < count; index += 1) {
-        left[index] -= right[index];
+        const leftValue = lefts ? lefts[index] : leftConstant;
+        results[index] = leftValue - (rights ? rights[index] : rightConstant);
       }
-      return left;
+      return results;
     case '*':
       for (let index = 0; index < count; index += 1) {
-        left[index] *= right[index];
+        const leftValue = lefts ? lefts[index] : leftConstant;
+        results[index] = leftValue * (rights ? rights[index] : rightConstant);
       }
-      return left;
+      return results;
     case '/':
       for (let index = 0; index < count; index += 1) {
-        const divisor = right[index];
-        left[index] = divisor === 0 ? NaN : left[index] / divisor;
+        const dividend = lefts ? lefts[index] : leftConstant;
+        const divisor = rights ? rights[index] : rightConstant;
+        results[index] = divisor === 0 ? NaN : dividend / divisor;
       }
-      return left;
+      return results;
     case '^':
       for (let index = 0; index < count; index += 1) {
-        const base = left[index];
-        const exponent = right[index];
-        left[index] = exponent === 2 ? base * base : raiseToPower(base, exponent);
+        const base = lefts ? lefts[index] : leftConstant;
+        const exponent = rights ? rights[index] : rightConstant;
+        if (exponent === 2) {
+          results[index] = base * base;
+        } else {
+          results[index] = exponent === 3 ? base * base * base : raiseToPower(base, exponent);
+        }
       }
-      return left;
+      return results;
   }
+}
+
+function evaluateOperand(expression: Expression, parameters: Scope, columns: Columns): Operand {
+  'worklet';
+  if (expression.kind === 'variable' && columns[expression.name]) {
+    // On Hermes, concat() copies an array many times faster than slice().
+    return columns[expression.name].concat();
+  }
+  if (expression.kind === 'variable' || expression.kind === 'number') {
+    return evaluateExpression(expression, parameters);
+  }
+  if (expression.kind === 'binary') {
+    const left = evaluateOperand(expression.left, parameters, columns);
+    const right = evaluateOperand(expression.right, parameters, columns);
+    return combineOperands(expression.operator, left, right);
+  }
+  const operand = evaluateOperand(expression.operand, parameters, columns);
+  if (expression.kind === 'negate') {
+    return combineOperands('*', operand, -1);
+  }
+  const applyFunction = getRealFunction(expression.name);
+  if (typeof operand === 'number') {
+    return applyFunction(operand);
+  }
+  const count = operand.length;
+  for (let index = 0; index < count; index += 1) {
+    operand[index] = applyFunction(operand[index]);
+  }
+  return operand;
 }
 
 /** Evaluates `expression` at many points, visiting each node once. Returns a new array. */
@@ -48,29 +98,6 @@ export function evaluateBatch(
   columns: Columns,
 ): number[] {
   'worklet';
-  const variables = Object.keys(columns);
-  const count = columns[variables[0]].length;
-  if (expression.kind === 'number' || !variables.some((name) => dependsOn(expression, name))) {
-    return new Array<number>(count).fill(evaluateExpression(expression, parameters));
-  }
-  if (expression.kind === 'variable') {
-    return columns[expression.name].slice();
-  }
-  if (expression.kind === 'binary') {
-    const left = evaluateBatch(expression.left, parameters, columns);
-    const right = evaluateBatch(expression.right, parameters, columns);
-    return combineColumns(expression.operator, left, right);
-  }
-  const values = evaluateBatch(expression.operand, parameters, columns);
-  if (expression.kind === 'negate') {
-    for (let index = 0; index < count; index += 1) {
-      values[index] = -values[index];
-    }
-    return values;
-  }
-  const applyFunction = getRealFunction(expression.name);
-  for (let index = 0; index < count; index += 1) {
-    values[index] = applyFunction(values[index]);
-  }
-  return values;
+  const values = evaluateOperand(expression, parameters, columns);
+  return typeof values === 'number' ? Object.values(columns)[0].concat().fill(values) : values;
 }

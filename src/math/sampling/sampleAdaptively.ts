@@ -2,13 +2,13 @@ import { mergeSamples, type PlotWindow, type Samples } from './samples';
 
 export type BatchFunction = (xs: number[]) => number[];
 
-const INITIAL_SPACING_PX = 4;
+const INITIAL_SPACING_PX = 6;
 const MIN_INTERVAL_COUNT = 8;
-const MAX_REFINEMENT_ROUNDS = 4;
+const MAX_REFINEMENT_ROUNDS = 5;
 /** Refinement stops before the sample count exceeds this multiple of the initial count. */
-const MAX_GROWTH_FACTOR = 8;
+const MAX_GROWTH_FACTOR = 12;
 /** A sample this far from the chord of its neighbours leaves a drawing error of a quarter of it. */
-const MAX_BEND_PX = 0.7;
+const MAX_BEND_PX = 1;
 const GOLDEN_RATIO = 0.6180339887;
 
 function listInitialPositions(start: number, end: number, xScale: number): number[] {
