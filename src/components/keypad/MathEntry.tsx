@@ -68,7 +68,7 @@ export function MathEntry({
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}
-          className={`min-h-11 min-w-0 flex-1 rounded-control border-2 bg-page px-3 py-1 font-math text-[18px] text-ink outline-none ${feedback.isError ? 'border-coral' : 'border-accent'}`}
+          className={`min-h-11 min-w-0 flex-1 rounded-control border-2 bg-page px-3 py-1 font-math text-[18px] text-ink outline-none placeholder:text-quiet ${feedback.isError ? 'border-coral' : 'border-accent'}`}
         />
         {children}
       </View>

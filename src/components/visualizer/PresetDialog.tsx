@@ -60,7 +60,7 @@ export function PresetDialog({
         onChangeText={setName}
         onSubmitEditing={handleSave}
         returnKeyType="done"
-        className={`min-h-12 rounded-control border-2 bg-fill px-3.5 font-regular text-[15px] text-ink outline-none ${error ? 'border-coral' : 'border-fill focus:border-accent'}`}
+        className={`min-h-12 rounded-control border-2 bg-fill px-3.5 font-regular text-[15px] text-ink outline-none placeholder:text-quiet ${error ? 'border-coral' : 'border-fill focus:border-accent'}`}
       />
       {error !== null && (
         <AppText role="alert" variant="caption" color="coral">

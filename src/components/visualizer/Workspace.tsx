@@ -20,6 +20,7 @@ import { Headline } from './readout/Headline';
 import { MessageLine } from './readout/MessageLine';
 import { useEditedField } from './useEditedField';
 import { useLiveScene } from './useLiveScene';
+import { useRevealScroll } from './useRevealScroll';
 import { VisualizerTabs } from './VisualizerTabs';
 import { getCanvasSize, getEditingScale, isWideLayout } from './workspaceLayout';
 
@@ -35,6 +36,7 @@ export function Workspace({ store, area }: { store: SceneStore; area: Size }): R
   const readout = useMemo(() => visualizer.getReadout(scene), [visualizer, scene]);
   const controls = resolveControls(visualizer, info, scene);
   const { field, nextLabel, selectField } = useEditedField(controls, scene.state, usesDegrees);
+  const { scrollRef, contentRef, revealView } = useRevealScroll();
 
   const canvasSize = useMemo(() => getCanvasSize(area), [area]);
   const scale = field ? getEditingScale(area, insets.bottom) : 1;
@@ -47,6 +49,7 @@ export function Workspace({ store, area }: { store: SceneStore; area: Size }): R
     usesDegrees,
     editedLabel: field?.label ?? null,
     startEditing: selectField,
+    revealView,
   };
 
   return (
@@ -71,8 +74,13 @@ export function Workspace({ store, area }: { store: SceneStore; area: Size }): R
         {scene.notice !== null && <MessageLine tone="warning" title={scene.notice} />}
       </View>
       <View className="flex-1">
-        <ScrollView testID="controls" keyboardShouldPersistTaps="always">
-          <View className="gap-2 px-4" style={{ paddingBottom: insets.bottom + GUTTER }}>
+        <ScrollView ref={scrollRef} testID="controls" keyboardShouldPersistTaps="always">
+          <View
+            ref={contentRef}
+            collapsable={false}
+            className="gap-2 px-4"
+            style={{ paddingBottom: insets.bottom + GUTTER }}
+          >
             {steps.length > 0 && (
               <StepPlayer
                 stepCount={steps.length}

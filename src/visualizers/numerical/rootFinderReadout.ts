@@ -15,7 +15,7 @@ const FAILURE_MESSAGES: Record<Exclude<RootOutcome, 'root'>, { title: string; de
   },
   flatDerivative: {
     title: 'Derivative near zero',
-    detail: 'The tangent is too flat to follow to the axis.',
+    detail: 'The tangent is too flat to follow, and this point is not a root.',
   },
   flatSecant: {
     title: 'Stalled',
@@ -47,6 +47,8 @@ export function buildSearchReadout(
   { f, search, columnLabels, steps }: SearchDescription,
 ): Readout {
   const { iterations, outcome, x } = search;
+  const hasPassedStepTest = outcome === 'root' && f(x) !== 0;
+  const closingSentence = hasPassedStepTest ? ' The step is below 10⁻⁸, so stop.' : '';
   return {
     figures: [
       { label: outcome === 'root' ? 'Root' : 'Last iterate', value: x, color: 'yellow' },
@@ -68,6 +70,8 @@ export function buildSearchReadout(
         showsWithControls: true,
       },
     ],
-    steps,
+    steps: steps.map((step, index) =>
+      index === steps.length - 1 ? [step, closingSentence] : step,
+    ),
   };
 }

@@ -1,10 +1,10 @@
 import { bindFunction } from '@/math/expression/evaluateExpression';
 import type { Expression } from '@/math/expression/expressionTree';
-import type { RootSearch } from '@/math/roots/rootSearch';
+import type { Iteration, RootSearch } from '@/math/roots/rootSearch';
 import { sampleExpression } from '@/math/sampling/sampleCurve';
 import { formatSubscript } from '@/math/unicodeScripts';
 
-import type { Mark } from '../model/marks';
+import type { LabelMark, Mark } from '../model/marks';
 import { getStepIndex, type State } from '../model/state';
 import type { View, ViewFit } from '../model/view';
 import { fitGraph, fitInterval } from '../parts/fitting';
@@ -18,7 +18,8 @@ export function fitSearch(expression: Expression, starts: number[], search: Root
   const f = bindFunction(expression, {});
   const earlyIterates = search.iterations.slice(0, FITTED_ITERATION_COUNT).map(({ x }) => x);
   const xs = [...starts, ...earlyIterates, ...(search.outcome === 'root' ? [search.x] : [])];
-  const [xMin, xMax] = fitInterval(fitInterval(xs));
+  const surroundings = earlyIterates.length === 0 ? [starts[0] - 1.5, starts[0] + 1.5] : [];
+  const [xMin, xMax] = fitInterval(fitInterval([...xs, ...surroundings]));
   return fitGraph(f, xMin, xMax, starts.map(f));
 }
 
@@ -28,6 +29,27 @@ export function buildGraphMarks(expression: Expression, view: View): Mark[] {
     { kind: 'axes' },
     { kind: 'curve', pieces: sampleExpression(expression, {}, view), color: 'teal', width: 3 },
   ];
+}
+
+/** Names the latest iterate, and the early ones that lie apart from those already named. */
+function buildIterateLabels(iterations: Iteration[], view: View): LabelMark[] {
+  'worklet';
+  const labels = iterations.map(({ inputs, x }, index): LabelMark => {
+    const color = index === iterations.length - 1 ? 'yellow' : 'accent';
+    return {
+      kind: 'label',
+      text: `x${formatSubscript(index + inputs.length)}`,
+      x,
+      y: 0,
+      color,
+      side: 'below',
+    };
+  });
+  const candidates = [labels[labels.length - 1], ...labels.slice(0, FITTED_ITERATION_COUNT)];
+  return candidates.filter((label, index) => {
+    const earlierLabels = candidates.slice(0, index);
+    return earlierLabels.every(({ x }) => Math.abs(x - label.x) * view.xScale > MIN_LABEL_GAP_PX);
+  });
 }
 
 /** Draws the graph and each tangent or secant up to the current step. */
@@ -53,15 +75,6 @@ export function buildSlopeMarks(
   const current = iterations[stepIndex];
   const origin = current.inputs[current.inputs.length - 1];
   const currentLine = traceLine({ x: current.x, y: 0 }, origin - current.x, f(origin), view);
-  const labels = iterations.flatMap(({ inputs, x }, index): Mark[] => {
-    const isCurrent = index === stepIndex;
-    const isDistinct =
-      index < FITTED_ITERATION_COUNT && Math.abs(x - current.x) * view.xScale > MIN_LABEL_GAP_PX;
-    const text = `x${formatSubscript(index + inputs.length)}`;
-    return isCurrent || isDistinct
-      ? [{ kind: 'label', text, x, y: 0, color: isCurrent ? 'yellow' : 'quiet', side: 'aboveLeft' }]
-      : [];
-  });
   return [
     ...buildGraphMarks(expression, view),
     { kind: 'curve', pieces: keepFinite(risers), color: 'quiet', width: 1, dashed: true },
@@ -74,6 +87,6 @@ export function buildSlopeMarks(
       radius: 3.5,
     },
     { kind: 'points', coordinates: [current.x, 0], color: 'yellow', radius: 5.5 },
-    ...labels.reverse(),
+    ...buildIterateLabels(iterations, view),
   ];
 }

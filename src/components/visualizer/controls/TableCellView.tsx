@@ -29,6 +29,7 @@ export function TableCellView({
     const isEdited = context.editedLabel === cell.label;
     return (
       <Pressable
+        ref={isEdited ? context.revealView : undefined}
         role="button"
         aria-label={`Edit ${cell.label}: ${text}`}
         onPress={() => context.startEditing(cell.label)}

@@ -1,3 +1,5 @@
+import type { View } from 'react-native';
+
 import type { SceneStore } from '@/visualizers/model/SceneStore';
 import type { AnyState } from '@/visualizers/model/visualizer';
 
@@ -12,4 +14,5 @@ export interface ControlContext {
   /** The label of the field that the keypad is editing. */
   editedLabel: string | null;
   startEditing: (label: string) => void;
+  revealView: (view: View | null) => void;
 }
