@@ -1,35 +1,15 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
-
-import { App } from '@/app/App';
+import { screen } from '@testing-library/react-native';
 
 import { createSampleValues } from '../../dev/sampleHistory';
+import { launchApp, pressText } from '../support/launchApp';
 import { MemoryStorage } from '../support/MemoryStorage';
-import { createTestPlatform, sendPageEvent } from '../support/nativePlatform';
+import { sendPageEvent } from '../support/nativePlatform';
 
 const TWO_QUESTION_SETUP = 'setup?questionIds=linear-programming-06,linear-programming-09';
 
 // The first render compiles React Native's lazily required modules.
 jest.setTimeout(120_000);
 jest.useFakeTimers();
-
-async function advanceTime(milliseconds) {
-  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
-}
-
-async function launchApp(path, platformOverrides) {
-  jest
-    .spyOn(Linking, 'getInitialURL')
-    .mockResolvedValue(path === '' ? null : `slopewise://${path}`);
-  render(<App platform={createTestPlatform(platformOverrides)} />);
-  await advanceTime(500);
-  await advanceTime(500);
-}
-
-async function pressText(text) {
-  fireEvent.press(screen.getAllByText(text).at(-1));
-  await advanceTime(500);
-}
 
 test.each([
   ['', 'Subjects'],

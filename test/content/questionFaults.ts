@@ -32,9 +32,16 @@ function findChoiceFaults({ type, choices, answerKeys }) {
   });
 }
 
+function getExpectedTolerance(numericAnswer, decimals) {
+  if (decimals > 0) {
+    return Number(`1e-${decimals}`);
+  }
+  // For "the nearest integer", a whole unit would also accept the next integer.
+  return Number.isInteger(numericAnswer) ? 0 : 0.5;
+}
+
 function findNumericFaults({ stem, numericAnswer, decimals, tolerance }) {
-  const isExactInteger = decimals === 0 && Number.isInteger(numericAnswer);
-  const expectedTolerance = isExactInteger ? 0 : Number(`1e-${decimals}`);
+  const expectedTolerance = getExpectedTolerance(numericAnswer, decimals);
   const roundingPhrase =
     decimals === 0 ? /integer|whole number/ : new RegExp(`${decimals} decimal`);
   return listBrokenRules({
