@@ -91,7 +91,7 @@ test.each([
   ['matrices-04', 'No solution'],
   ['gate-2019-xe-q5', 'Infinitely many solutions'],
   ['gate-2021-xe-q1', 'One solution'],
-  ['gate-2022-cs-q45', 'x = 0,'],
+  ['gate-2022-cs-q45', 'x\u00a0=\u00a00,'],
   ['gate-2024-me-q14', 'Infinitely many solutions'],
 ])('the state of %s confirms its key', (questionId, expectedText) => {
   expect(openQuestion(questionId).summary).toContain(expectedText);

@@ -53,7 +53,6 @@ export function composeExact(fraction: Fraction): ReadoutValue {
 
 /** Brackets a factor unless it is a plain non-negative decimal. */
 export function bracketFactor(text: string): string {
-  'worklet';
   return /^[\d.]+$/.test(text) ? text : `(${text})`;
 }
 
@@ -96,7 +95,7 @@ export function composeEigenvalue({ re, im }: Complex): ReadoutValue {
 }
 
 /** Lists each real eigenvalue and each conjugate pair as often as it is repeated. */
-export function listRepeatedEigenvalues(eigenvalues: PolynomialRoot[]): PolynomialRoot[] {
+function listRepeatedEigenvalues(eigenvalues: PolynomialRoot[]): PolynomialRoot[] {
   return eigenvalues
     .filter(({ im }) => im >= 0)
     .flatMap((eigenvalue) => Array.from({ length: eigenvalue.multiplicity }, () => eigenvalue));

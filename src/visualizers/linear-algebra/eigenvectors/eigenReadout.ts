@@ -69,7 +69,7 @@ function listFigures(eigenspaces: Eigenspace[]): ReadoutFigure[] {
     return {
       label: names.join(', '),
       value: composeEigenvalue(eigenvalue),
-      color: EIGENSPACE_COLORS[index],
+      color: eigenvalue.im === 0 ? EIGENSPACE_COLORS[index] : 'ink',
     };
   });
 }

@@ -1,5 +1,7 @@
 import { formatCompact } from '@/math/formatNumber';
 import { testEigenvector } from '@/math/linear/eigenlines';
+import { scaleVector } from '@/math/linear/realMatrix';
+import { clamp } from '@/math/scalars';
 
 import type { Handle, Mark, Point } from '../../model/marks';
 import type { State } from '../../model/state';
@@ -7,12 +9,14 @@ import type { View } from '../../model/view';
 import type { CanvasTap } from '../../model/visualizer';
 import { getInputVector, setInputVector } from '../inputVector';
 import type { MatrixData } from '../matrixSchema';
+import { fitBars } from './barScene';
 import { EIGENSPACE_COLORS, type EigenProblem } from './eigenModel';
 
 const CHIP_HEIGHT_PX = 32;
 const CHIP_GAP_PX = 6;
 const CHIP_PADDING_PX = 6;
 const MARGIN_PX = 10;
+const MAX_MULTIPLE = 5;
 const CHIP_IDS = ['eigenvalue-1', 'eigenvalue-2', 'eigenvalue-3', 'eigenvalue-4'];
 
 /** Returns the distance between the centres of adjacent chips, in pixels. */
@@ -74,21 +78,26 @@ export function listChipHandles({ prepared: { eigenspaces } }: EigenProblem, vie
     .filter((_, index) => eigenspaces[index].eigenvalue.im === 0);
 }
 
-/** Sets x to a basis vector of the tapped eigenspace. Another tap moves on to the next one. */
+/** Sets x to the largest small whole multiple of `vector` whose bars fit `view`. */
+function setFittedInput(state: State<MatrixData>, vector: number[], view: View): State<MatrixData> {
+  const { yMin, yMax } = fitBars(setInputVector(state, vector));
+  const multiple = Math.floor((view.yMax - view.yMin) / (yMax - yMin));
+  return setInputVector(state, scaleVector(vector, clamp(multiple, 1, MAX_MULTIPLE)));
+}
+
+/** Sets x along a basis vector of the tapped eigenspace. Another tap moves on to the next one. */
 export function selectEigenvector(
   { state, prepared }: EigenProblem,
   tap: CanvasTap,
+  view: View,
 ): State<MatrixData> {
   const chipIndex = CHIP_IDS.indexOf(tap.handleId ?? '');
   if (chipIndex < 0) {
     return state;
   }
-  const candidates = prepared.eigenspaces[chipIndex].basis.map((vector) =>
-    setInputVector(
-      state,
-      vector.map(({ re }) => re),
-    ),
-  );
+  const candidates = prepared.eigenspaces[chipIndex].basis
+    .map((vector) => vector.map(({ re }) => re))
+    .map((vector) => setFittedInput(state, vector, view));
   const input = getInputVector(state);
   const currentIndex = candidates.findIndex((candidate) =>
     getInputVector(candidate).every((entry, index) => entry === input[index]),

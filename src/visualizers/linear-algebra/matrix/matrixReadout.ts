@@ -17,10 +17,12 @@ export function buildMatrixReadout(matrix: Matrix): Readout {
   const rank = findIntendedRank(matrix);
   const eigenvalues = composeEigenvalues(findEigenvalues(exactMatrix));
   const inverse = countsAsSingular(determinant) ? null : invertMatrix(exactMatrix);
+  // A determinant that only counts as 0 leaves the rank full.
+  const rankLabel = !inverse && rank === matrix.length ? 'Exact rank' : 'Rank';
   return {
     figures: [
       { label: 'Determinant', value: composeDeterminant(determinant), color: 'accent' },
-      { label: 'Rank', value: String(rank) },
+      { label: rankLabel, value: String(rank) },
       { label: 'Trace', value: toNumber(computeTrace(exactMatrix)) },
     ],
     message: inverse

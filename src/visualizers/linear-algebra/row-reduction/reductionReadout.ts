@@ -22,6 +22,8 @@ interface ReductionSummary {
   isReliable: boolean;
 }
 
+const NON_BREAKING_EQUALS = '\u00a0=\u00a0';
+
 const ROUNDING_MESSAGE: ReadoutMessage = {
   tone: 'warning',
   title: 'Too close to call',
@@ -51,7 +53,11 @@ function getMessage({ particular, freeColumns }: LinearSolution, names: string[]
     const freeNames = freeColumns.map((column) => names[column]).join(', ');
     return { tone: 'info', title: 'Infinitely many solutions', detail: `Free: ${freeNames}` };
   }
-  const assignments = particular.map((value, index) => [names[index], ' = ', composeExact(value)]);
+  const assignments = particular.map((value, index) => [
+    names[index],
+    NON_BREAKING_EQUALS,
+    composeExact(value),
+  ]);
   return { tone: 'success', title: 'One solution', detail: composeList(assignments) };
 }
 
