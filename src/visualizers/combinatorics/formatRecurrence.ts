@@ -17,6 +17,8 @@ interface SignedTerm {
 
 const MAX_EXACT_LENGTH = 16;
 const SHORT_DECIMAL_PLACES = 3;
+/** A smaller part of a complex coefficient is rounding error. */
+const ZERO_AMPLITUDE_SHARE = 1e-14;
 
 /** Writes a short decimal as a decimal, and any other number as a fraction. */
 export function formatExact(value: Fraction): string {
@@ -79,14 +81,14 @@ function listRoundedTerms({ coefficient, root }: IrrationalTerm): SignedTerm[] {
     return [];
   }
   const angle = getArgument(root);
-  const cosine = composeSentence`${2 * coefficient.re} cos ${angle}n`;
-  const sine = composeSentence`${Math.abs(2 * coefficient.im)} sin ${angle}n`;
-  const sign = coefficient.im > 0 ? '−' : '+';
+  const waves = Object.entries({ cos: 2 * coefficient.re, sin: -2 * coefficient.im })
+    .filter(([, amplitude]) => Math.abs(amplitude) > ZERO_AMPLITUDE_SHARE * getModulus(coefficient))
+    .map(([name, amplitude]) => ({
+      isNegative: amplitude < 0,
+      magnitude: composeSentence`${Math.abs(amplitude)} ${name} ${angle}n`,
+    }));
   return [
-    {
-      isNegative: false,
-      magnitude: composeSentence`${getModulus(root)}ⁿ(${cosine} ${sign} ${sine})`,
-    },
+    { isNegative: false, magnitude: composeSentence`${getModulus(root)}ⁿ(${joinTerms(waves)})` },
   ];
 }
 
