@@ -29,13 +29,18 @@ const HANDLE_CLEARANCE_PX = 26;
 const RESERVED_CORNER_PX = 102;
 /** An intercept this many times farther out than every corner would shrink the region too much. */
 const MAX_INTERCEPT_RATIO = 2.5;
+/** For pictures in which the region matters more than its lines' intercepts. */
+export const CLOSE_INTERCEPT_RATIO = 1.3;
 
 /** Fits the origin, the corners and the nearby intercepts of a two-variable program. */
-export function fitRegion(program: LinearProgram): ViewFit {
+export function fitRegion(
+  program: LinearProgram,
+  maxInterceptRatio = MAX_INTERCEPT_RATIO,
+): ViewFit {
   const { corners } = solvePlanarProgram(program);
   const [xs, ys] = [0, 1].map((axis) => {
     const cornerValues = corners.map((corner) => corner[axis]);
-    const reach = MAX_INTERCEPT_RATIO * Math.max(0, ...cornerValues.map(Math.abs)) || Infinity;
+    const reach = maxInterceptRatio * Math.max(0, ...cornerValues.map(Math.abs)) || Infinity;
     const intercepts = program.constraints.map(
       ({ coefficients, limit }) => limit / coefficients[axis],
     );
@@ -59,22 +64,33 @@ export function traceLevelLine(objective: number[], point: Vector2, view: View):
   return traceEdge(clipLineToView(objective, computeDotProduct(objective, point), view));
 }
 
-function isClearForHandle(point: Vector2, occupiedPoints: Vector2[], view: View): boolean {
+export function measurePixels(start: number[], end: number[], view: View): number {
+  'worklet';
+  return Math.hypot((end[0] - start[0]) * view.xScale, (end[1] - start[1]) * view.yScale);
+}
+
+function isUnderDial(point: Vector2, view: View): boolean {
   'worklet';
   const rightGap = (view.xMax - point[0]) * view.xScale;
   const topGap = (view.yMax - point[1]) * view.yScale;
-  const axisPoints: Vector2[] = [
-    [0, point[1]],
-    [point[0], 0],
-  ];
-  const gaps = [...occupiedPoints, ...axisPoints].map((other) =>
-    Math.hypot((other[0] - point[0]) * view.xScale, (other[1] - point[1]) * view.yScale),
+  return Math.max(rightGap, topGap) <= RESERVED_CORNER_PX;
+}
+
+function isClearForHandle(point: Vector2, occupiedPoints: Vector2[], view: View): boolean {
+  'worklet';
+  const axisGap = Math.min(Math.abs(point[0]) * view.xScale, Math.abs(point[1]) * view.yScale);
+  return (
+    axisGap > HANDLE_CLEARANCE_PX &&
+    occupiedPoints.every((other) => measurePixels(point, other, view) > HANDLE_CLEARANCE_PX)
   );
-  return Math.max(rightGap, topGap) > RESERVED_CORNER_PX && Math.min(...gaps) > HANDLE_CLEARANCE_PX;
 }
 
 /** Each handle's id is the index of its constraint. Handles avoid corners, axes and each other. */
-export function listConstraintHandles(program: LinearProgram, view: View): Handle[] {
+export function listConstraintHandles(
+  program: LinearProgram,
+  view: View,
+  hasDial = true,
+): Handle[] {
   'worklet';
   const occupiedPoints = solvePlanarProgram(program).corners;
   return program.constraints.flatMap(({ coefficients, limit }, index): Handle[] => {
@@ -85,8 +101,10 @@ export function listConstraintHandles(program: LinearProgram, view: View): Handl
     const candidates = HANDLE_FRACTIONS.map((fraction) =>
       getEdgePoint(edge, interpolate(edge.tMin, edge.tMax, fraction)),
     );
-    const clearPoint = candidates.find((candidate) =>
-      isClearForHandle(candidate, occupiedPoints, view),
+    const clearPoint = candidates.find(
+      (candidate) =>
+        !(hasDial && isUnderDial(candidate, view)) &&
+        isClearForHandle(candidate, occupiedPoints, view),
     );
     const point = clearPoint ?? candidates[index];
     occupiedPoints.push(point);
@@ -145,18 +163,10 @@ export function traceFeasibleSegment(
   return traceEdge(clipBoundary(line, [...listHalfPlanes(program), ...listFrameHalfPlanes(view)]));
 }
 
-function listConstraintLabels({ constraints }: LinearProgram): string[] {
-  'worklet';
-  return constraints.map((constraint) =>
-    formatConstraint(constraint, PLANE_VARIABLE_NAMES, (value) => formatCompact(value, 4)),
-  );
-}
-
-/** Draws the axes, the shaded region and each constraint's line. `labels` replace the inequalities. */
-export function buildRegionMarks(program: LinearProgram, view: View, labels?: string[]): Mark[] {
+/** Draws the shaded region and each constraint's line. */
+export function buildRegionShapes(program: LinearProgram, view: View): Mark[] {
   'worklet';
   const marks: Mark[] = [
-    { kind: 'axes' },
     { kind: 'region', pieces: [clipRegionToView(program, view).flat()], color: 'accent' },
   ];
   program.constraints.forEach(({ coefficients, relation, limit }, index) => {
@@ -171,10 +181,27 @@ export function buildRegionMarks(program: LinearProgram, view: View, labels?: st
       color: getSeriesColor(index),
     });
   });
-  const texts = labels ?? listConstraintLabels(program);
-  listConstraintHandles(program, view).forEach(({ id, x, y }) => {
-    const text = texts[Number(id)];
-    marks.push({ kind: 'label', text, x, y, color: getSeriesColor(Number(id)), side: 'right' });
-  });
   return marks;
+}
+
+/** Puts each constraint's entry of `texts` beside its handle. */
+export function buildLineLabels(handles: Handle[], texts: string[]): Mark[] {
+  'worklet';
+  return handles.map(({ id, x, y }) => {
+    const index = Number(id);
+    return { kind: 'label', text: texts[index], x, y, color: getSeriesColor(index), side: 'right' };
+  });
+}
+
+/** Draws the axes, the shaded region and each constraint's labelled line. */
+export function buildRegionMarks(program: LinearProgram, view: View): Mark[] {
+  'worklet';
+  const texts = program.constraints.map((constraint) =>
+    formatConstraint(constraint, PLANE_VARIABLE_NAMES, (value) => formatCompact(value, 4)),
+  );
+  return [
+    { kind: 'axes' },
+    ...buildRegionShapes(program, view),
+    ...buildLineLabels(listConstraintHandles(program, view), texts),
+  ];
 }

@@ -44,7 +44,7 @@ const ENTRY_SIZE_SHARE = 0.4;
 const DISC_RADIUS_SHARE = 0.74;
 /** Lowers an entry from its cell's centre, clear of the original cost in the corner. */
 const ENTRY_OFFSET_SHARE = 0.14;
-const COVER_STYLE: TileStyle = { color: 'accent', opacity: 0.24 };
+const COVER_STYLE: TileStyle = { color: 'accent', opacity: 0.17 };
 
 function layOutTable(size: number, view: View): Grid {
   'worklet';

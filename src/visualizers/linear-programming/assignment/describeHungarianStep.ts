@@ -57,7 +57,7 @@ export function describeHungarianStep(
       };
     case 'assign':
       return {
-        sentence: `The zeros now need ${size} lines, so ${size} of them share no row or column. They are optimal: add up their original entries, in the corners.`,
+        sentence: `The zeros now need ${size} lines, so ${size} of them share no row or column. They are optimal: add up the original entries in their corners.`,
         caption: sumText,
       };
   }

@@ -10,7 +10,7 @@ import { getReachableY } from '../../parts/graphHandles';
 import { getSeriesColor } from '../../parts/seriesColors';
 import { snapValue } from '../../parts/snapping';
 import { formatIndexedName } from '../formatProgram';
-import { getPairsShare } from './pairsPanel';
+import { getPairsShare } from './pairsLayout';
 import type { CurvePiece, DualityProblem, PreparedDuality } from './prepareDuality';
 
 /** Room to the right of the last breakpoint, and above and below the curve for labels and ticks. */

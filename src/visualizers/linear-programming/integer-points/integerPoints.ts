@@ -5,7 +5,6 @@ import type { Readout, ReadoutMessage, ReadoutValue } from '../../model/readout'
 import type { Visualizer } from '../../model/visualizer';
 import { buildExampleControl, type Example } from '../../parts/exampleControl';
 import { listPlaneControls, listPlaneHandles, movePlaneHandle } from '../planeEditing';
-import { combineMessages } from '../programReadout';
 import { createProgramSchema } from '../programSchema';
 import { STATUS_MESSAGES } from '../statusMessages';
 import { buildLatticeMarks, fitLattice } from './latticeScene';
@@ -87,12 +86,11 @@ function getMessage({
   if (!rounded) {
     return STATUS_MESSAGES[status];
   }
-  const messages = [getRoundingMessage(rounded, optima[0])];
   if (status === 'many') {
     const detail = `${optima[0].pointText} ties with ${optima[1].pointText}.`;
-    messages.unshift({ tone: 'info', title: 'Many optima', detail });
+    return { tone: 'info', title: 'Many optima', detail };
   }
-  return combineMessages(messages);
+  return getRoundingMessage(rounded, optima[0]);
 }
 
 function getCandidateValue({ value, isFeasible }: Candidate): ReadoutValue {

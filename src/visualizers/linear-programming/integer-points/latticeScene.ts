@@ -6,7 +6,7 @@ import type { Mark } from '../../model/marks';
 import type { View, ViewFit } from '../../model/view';
 import { fitBounds } from '../../parts/fitting';
 import { buildDialMarks } from '../objectiveDial';
-import { buildRegionMarks, fitRegion, traceLevelLine } from '../regionScene';
+import { buildRegionMarks, CLOSE_INTERCEPT_RATIO, fitRegion, traceLevelLine } from '../regionScene';
 import type { IntegerProblem } from './prepareIntegerPoints';
 
 const MAX_LATTICE_POINTS = 700;
@@ -17,7 +17,7 @@ const CLOSE_UP_RADIUS = 4;
 const BOUNDARY_TOLERANCE = 1e-9;
 
 export function fitLattice({ state, prepared }: IntegerProblem): ViewFit {
-  const fit = fitRegion(state.data);
+  const fit = fitRegion(state.data, CLOSE_INTERCEPT_RATIO);
   const { relaxed, optima } = prepared;
   if (!relaxed || Math.max(fit.xMax - fit.xMin, fit.yMax - fit.yMin) <= MAX_FITTED_SPAN) {
     return fit;
@@ -73,10 +73,11 @@ function buildLatticeDots(program: LinearProgram, view: View): Mark[] {
 
 function buildCandidateMarks({ state, prepared }: IntegerProblem, view: View): Mark[] {
   'worklet';
-  const { optima, rounded } = prepared;
-  const relaxedPoint = view.isDragging
-    ? solvePlanarProgram(state.data).optimum
-    : prepared.relaxed?.point;
+  const { optima, relaxed, rounded } = prepared;
+  const relaxedPoint = view.isDragging ? solvePlanarProgram(state.data).optimum : relaxed?.point;
+  // The two points are less than a unit apart, so their labels face away from each other.
+  const isRoundedLeft = relaxed && rounded && rounded.point[0] < relaxed.point[0];
+  const isRoundedUp = relaxed && rounded && rounded.point[1] > relaxed.point[1];
   const marks: Mark[] = [];
   if (optima.length > 0) {
     const { point, pointText } = optima[0];
@@ -91,7 +92,7 @@ function buildCandidateMarks({ state, prepared }: IntegerProblem, view: View): M
         x: point[0],
         y: point[1],
         color: 'yellow',
-        side: 'belowLeft',
+        side: 'above',
       },
     );
   }
@@ -100,7 +101,14 @@ function buildCandidateMarks({ state, prepared }: IntegerProblem, view: View): M
     const color = isFeasible ? 'quiet' : 'coral';
     marks.push(
       { kind: 'points', coordinates: point, color, radius: 4.5, open: true, repelsLabels: true },
-      { kind: 'label', text: 'rounded', x: point[0], y: point[1], color, side: 'right' },
+      {
+        kind: 'label',
+        text: 'rounded',
+        x: point[0],
+        y: point[1],
+        color,
+        side: isRoundedLeft ? 'belowLeft' : 'right',
+      },
     );
   }
   if (relaxedPoint) {
@@ -112,7 +120,7 @@ function buildCandidateMarks({ state, prepared }: IntegerProblem, view: View): M
         x: relaxedPoint[0],
         y: relaxedPoint[1],
         color: 'ink',
-        side: 'belowRight',
+        side: isRoundedUp ? 'belowRight' : 'aboveRight',
       },
     );
   }

@@ -1,18 +1,30 @@
+import type { LinearProgram } from '@/math/optimize/linearProgram';
 import { computeDotProduct } from '@/math/optimize/solvePlanarProgram';
 
-import type { Coordinates, Mark } from '../../model/marks';
+import type { Coordinates, Handle, Mark } from '../../model/marks';
 import type { View } from '../../model/view';
 import { formatIndexedName } from '../formatProgram';
-import { buildRegionMarks, traceFeasibleSegment, traceLevelLine } from '../regionScene';
+import {
+  buildLineLabels,
+  buildRegionShapes,
+  listConstraintHandles,
+  measurePixels,
+  traceFeasibleSegment,
+  traceLevelLine,
+} from '../regionScene';
 import { getCurrentTableau, type SimplexProblem } from './prepareSimplex';
 
 const CORNER_RADIUS_PX = 6;
 const MIN_ARROW_LENGTH_PX = 12;
 const RAY_LENGTH_PX = 64;
+const MIN_HEIGHT_PER_HANDLE_PX = 30;
 
-function measurePixels(start: number[], end: number[], view: View): number {
+/** On a short panel, many handles would hide the walk. The sliders still move the lines. */
+export function listLineHandles(program: LinearProgram, view: View): Handle[] {
   'worklet';
-  return Math.hypot((end[0] - start[0]) * view.xScale, (end[1] - start[1]) * view.yScale);
+  const hasRoom = view.height >= program.constraints.length * MIN_HEIGHT_PER_HANDLE_PX;
+  const hasDial = false;
+  return hasRoom ? listConstraintHandles(program, view, hasDial) : [];
 }
 
 /** Returns an arrow from `start` that covers `share` of the way to `end`. */
@@ -51,6 +63,7 @@ function buildPathMarks(problem: SimplexProblem, view: View): Mark[] {
       coordinates: visited.flatMap(({ point }) => point),
       color: 'ink',
       radius: 3.5,
+      repelsLabels: true,
     },
   ];
 }
@@ -67,8 +80,10 @@ export function buildCornerWalk(problem: SimplexProblem, view: View): Mark[] {
     ({ relation }, index) => `${formatIndexedName(relation === '=' ? 'a' : 's', index)} = 0`,
   );
   const marks: Mark[] = [
+    { kind: 'axes', x: { label: 'x₁' }, y: { label: 'x₂' } },
     { kind: 'label', text: pointText, x, y, color: 'ink', side: 'aboveRight' },
-    ...buildRegionMarks(program, view, labels),
+    ...buildRegionShapes(program, view),
+    ...buildLineLabels(listLineHandles(program, view), labels),
   ];
   if (phase === 2) {
     const pieces = traceLevelLine(program.objective, [x, y], view);
@@ -85,6 +100,5 @@ export function buildCornerWalk(problem: SimplexProblem, view: View): Mark[] {
     color: 'yellow',
     radius: CORNER_RADIUS_PX,
     open: phase === 1 && kind !== 'feasible',
-    repelsLabels: true,
   });
 }

@@ -2,8 +2,8 @@ import type { Handle, Mark } from '../../model/marks';
 import { setValues, type State } from '../../model/state';
 import type { Frame, View, ViewFit } from '../../model/view';
 import type { CanvasTap, HandleMove, Panel } from '../../model/visualizer';
-import { fitRegion, listConstraintHandles, moveConstraint } from '../regionScene';
-import { buildCornerWalk } from './cornerWalk';
+import { CLOSE_INTERCEPT_RATIO, fitRegion, moveConstraint } from '../regionScene';
+import { buildCornerWalk, listLineHandles } from './cornerWalk';
 import type { PreparedSimplex, SimplexData, SimplexProblem } from './prepareSimplex';
 import { buildProgressChart, fitProgressChart, listProgressHandles } from './progressChart';
 import { getTableauShare } from './tableauLayout';
@@ -25,7 +25,7 @@ function fitView(problem: SimplexProblem): ViewFit {
   if (!isPlanar(problem)) {
     return fitProgressChart(problem.prepared.tableaux);
   }
-  const fit = fitRegion(problem.state.data);
+  const fit = fitRegion(problem.state.data, CLOSE_INTERCEPT_RATIO);
   return { ...fit, yMin: fit.yMin - (fit.yMax - fit.yMin) * TICK_MARGIN_SHARE };
 }
 
@@ -36,9 +36,10 @@ function buildMarks(problem: SimplexProblem, view: View): Mark[] {
 
 function listHandles(problem: SimplexProblem, view: View): Handle[] {
   'worklet';
+  const { state, prepared } = problem;
   return isPlanar(problem)
-    ? listConstraintHandles(problem.state.data, view)
-    : listProgressHandles(problem.prepared.tableaux);
+    ? listLineHandles(state.data, view)
+    : listProgressHandles(prepared.tableaux);
 }
 
 function moveHandle({ state }: SimplexProblem, move: HandleMove, view: View): State<SimplexData> {

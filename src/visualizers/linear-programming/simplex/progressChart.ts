@@ -4,17 +4,18 @@ import { fitInterval } from '../../parts/fitting';
 import { getCurrentTableau, type PreparedTableau, type SimplexProblem } from './prepareSimplex';
 
 const SIDE_MARGIN_SHARE = 0.16;
-const VERTICAL_MARGIN_SHARE = 0.2;
+const TOP_MARGIN_SHARE = 0.25;
+const BOTTOM_MARGIN_SHARE = 0.3;
 
 export function fitProgressChart(tableaux: PreparedTableau[]): ViewFit {
   const pivotSpan = Math.max(1, tableaux[tableaux.length - 1].pivotCount);
   const [yMin, yMax] = fitInterval([0, ...tableaux.map(({ value }) => value)]);
-  const yMargin = (yMax - yMin) * VERTICAL_MARGIN_SHARE;
+  const ySpan = yMax - yMin;
   return {
     xMin: -pivotSpan * SIDE_MARGIN_SHARE,
     xMax: pivotSpan * (1 + 2 * SIDE_MARGIN_SHARE),
-    yMin: yMin - yMargin,
-    yMax: yMax + yMargin,
+    yMin: yMin - ySpan * BOTTOM_MARGIN_SHARE,
+    yMax: yMax + ySpan * TOP_MARGIN_SHARE,
   };
 }
 
@@ -35,7 +36,7 @@ export function buildProgressChart(problem: SimplexProblem): Mark[] {
     { kind: 'curve', pieces: [allValues], color: 'quiet', dashed: true, width: 1 },
     { kind: 'region', pieces: [visitedValues.concat(x, 0)], color: 'accent' },
     { kind: 'curve', pieces: [visitedValues], color: 'accent', width: 2.5 },
-    { kind: 'points', coordinates: allValues, color: 'ink', repelsLabels: true },
+    { kind: 'points', coordinates: allValues, color: 'ink', radius: 3, repelsLabels: true },
     { kind: 'points', coordinates: [x, y], color: 'yellow', radius: 6 },
     { kind: 'label', text: pointText, x, y, color: 'ink', side: 'above' },
   ];

@@ -60,8 +60,8 @@ function createLoopStep(
   return {
     ...pricingStep,
     sentence: leaving.amount.equals(ZERO)
-      ? `A − corner ships 0, so θ = 0: this step is degenerate. Nothing moves, but ${formatRoute(leaving)} leaves and the prices change.`
-      : `Adding and subtracting round this loop keeps every total. Move θ = ${theta}, the least at a − corner, which empties ${formatRoute(leaving)}.`,
+      ? `A minus corner ships 0, so θ = 0: this step is degenerate. Nothing moves, but ${formatRoute(leaving)} leaves and the prices change.`
+      : `Adding and subtracting round this loop keeps every total. Move θ = ${theta}, the least at a minus corner, which empties ${formatRoute(leaving)}.`,
     caption: `New cost: ${formatAmount(cost)} − ${formatAmount(unitSaving)} × ${theta} = ${formatAmount(nextCost)}`,
     shipments: [...pricingStep.shipments, { ...loop[0], text: 'θ' }],
     reducedCosts: [],
