@@ -16,8 +16,11 @@ export function chooseLevels(values: number[], levelCount: number): number[] {
     }
   }
   samples.sort((first, second) => first - second);
+  if (samples[0] === samples[samples.length - 1]) {
+    return [];
+  }
   const levels: number[] = [];
-  let previousLevel = samples[0];
+  let previousLevel = -Infinity;
   for (let index = 1; index <= levelCount; index += 1) {
     const quantile = (1 - Math.cos((Math.PI * index) / (levelCount + 1))) / 2;
     const level = samples[Math.floor(quantile * samples.length)];

@@ -63,7 +63,7 @@ function moveStart({ state }: DescentProblem, point: Point, view: View): State<D
 
 export const descent: Visualizer<DescentData, PreparedSurface> = {
   id: 'descent',
-  hint: 'Drag the start, or tap anywhere on the map to begin there.',
+  hint: 'Drag the start, or tap the map to begin there. The colour deepens as f falls.',
   detailsLabel: 'Hessian',
   data: {
     schema: z.strictObject({

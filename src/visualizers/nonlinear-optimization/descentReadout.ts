@@ -43,8 +43,7 @@ function describeStep(problem: DescentProblem, from: Iterate, to: Iterate): Read
 function listSteps(problem: DescentProblem, { iterates, outcome }: DescentRun): ReadoutValue[] {
   const steps = iterates.slice(1).map((to, index) => describeStep(problem, iterates[index], to));
   if (outcome === 'level' && steps.length > 1) {
-    steps[steps.length - 1] =
-      'This step leaves ∇f shorter than 10⁻⁵. With no slope to follow, the method stops.';
+    steps[steps.length - 1] = '∇f is now shorter than 10⁻⁵. With no slope left, the method stops.';
   }
   return steps;
 }

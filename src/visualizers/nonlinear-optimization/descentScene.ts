@@ -91,14 +91,15 @@ function buildPathMarks(iterates: Iterate[], view: View): Mark[] {
   ];
 }
 
-function buildStationaryMarks(points: StationaryPoint[]): Mark[] {
+function buildStationaryMarks(points: StationaryPoint[], startX: number): Mark[] {
   'worklet';
   return points.flatMap(({ x, y, kind }, index): Mark[] => {
     const { text, color } = STATIONARY_STYLES[kind];
     const dot: Mark = { kind: 'points', coordinates: [x, y], color, radius: 5, repelsLabels: true };
     const isFirstOfKind = points.findIndex((point) => point.kind === kind) === index;
     const isLabelled = isFirstOfKind || points.length <= MAX_LABEL_COUNT;
-    return isLabelled ? [dot, { kind: 'label', text, x, y, color }] : [dot];
+    const side = startX > x ? 'aboveLeft' : 'aboveRight';
+    return isLabelled ? [dot, { kind: 'label', text, x, y, color, side }] : [dot];
   });
 }
 
@@ -110,15 +111,16 @@ export function buildDescentMarks(problem: DescentProblem, view: View): Mark[] {
   const { iterates } = runProblem(problem, isShortened ? DRAGGING_LINE_SEARCH_SHARE : 1);
   const shownIterates = values.step === undefined ? iterates : iterates.slice(0, values.step + 2);
   // The contour through a saddle crosses itself there, even when the Hessian test is undecided.
-  const saddle = stationaryPoints.find(({ kind }) => kind === 'saddle' || kind === 'undecided');
+  const saddle = stationaryPoints
+    .filter(({ kind }) => kind === 'saddle' || kind === 'undecided')
+    .sort((first, second) => first.value - second.value)[0];
   return [
     ...buildContourMap(surface.value, createViewGrid(view, MAP_DRAGGING_CELL_PX), view, {
       baseLevel: getBaseLevel(stationaryPoints),
       highlight: saddle && { level: saddle.value, color: 'coral' },
     }),
     ...buildPathMarks(trimToView(shownIterates, view), view),
-    ...buildStationaryMarks(stationaryPoints),
+    ...buildStationaryMarks(stationaryPoints, values.x0),
     { kind: 'label', text: 'start', x: values.x0, y: values.y0, color: 'yellow', side: 'above' },
-    { kind: 'legend', entries: [{ text: 'more colour, lower f', color: 'accent' }] },
   ];
 }

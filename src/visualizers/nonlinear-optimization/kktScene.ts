@@ -118,7 +118,7 @@ export function buildKktMarks({ state }: KktProblem, view: View): Mark[] {
   const text = isRejected ? `${formatPoint(x, y)} fails` : formatPoint(x, y);
   return [
     { kind: 'axes', hidesGrid: true },
-    ...buildWallMarks(region, view),
+    ...buildWallMarks(region, guesses[guesses.length - 1].rejection === null, view),
     ...buildContourMarks(program, guess, view),
     ...(guess.rejection?.reason === 'infeasible' ? [] : buildForceMarks(program, guess, view)),
     {

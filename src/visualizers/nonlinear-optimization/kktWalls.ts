@@ -28,14 +28,16 @@ function clipWallToView({ coefficients, limit }: Constraint, view: View): Edge |
 }
 
 /** Picks the end of `edge` nearer the feasible set, which leaves the middle free for the forces. */
-function getHandlePoint(edge: Edge, halfPlanes: HalfPlane[], view: View): Point {
+function getHandlePoint(edge: Edge, index: number, halfPlanes: HalfPlane[], view: View): Point {
   'worklet';
   const inset = Math.min(HANDLE_INSET_PX / view.xScale, (edge.tMax - edge.tMin) / 2);
   const ends = [getEdgePoint(edge, edge.tMin + inset), getEdgePoint(edge, edge.tMax - inset)];
   const violations = ends.map((end) =>
     Math.max(...halfPlanes.map(({ a, b, limit }) => a * end[0] + b * end[1] - limit)),
   );
-  const end = (violations[0] - violations[1]) * view.xScale > 1 ? ends[1] : ends[0];
+  const isTie = Math.abs(violations[0] - violations[1]) * view.xScale < 1;
+  // Parallel walls tie, and take opposite ends so that their labels both fit.
+  const end = ends[isTie ? index % 2 : violations.indexOf(Math.min(...violations))];
   return { x: end[0], y: end[1] };
 }
 
@@ -48,7 +50,7 @@ export function listWallHandles(program: LinearProgram, view: View): Handle[] {
     if (!edge) {
       return [];
     }
-    const { x, y } = getHandlePoint(edge, halfPlanes, view);
+    const { x, y } = getHandlePoint(edge, index, halfPlanes, view);
     return [
       { id: String(index), label: `Constraint ${index + 1}`, x, y, color: getSeriesColor(index) },
     ];
@@ -68,12 +70,22 @@ export function listWallLabels(program: LinearProgram, view: View): Mark[] {
   });
 }
 
-/** Shades the feasible set, and draws each line thickly where it bounds that set. */
-export function buildWallMarks(program: LinearProgram, view: View): Mark[] {
+/** Shades the feasible set. If it is empty, shades the side that each wall allows. */
+function buildShading(program: LinearProgram, isFeasible: boolean, view: View): Mark[] {
   'worklet';
-  const marks: Mark[] = [
-    { kind: 'region', pieces: [clipRegionToView(program, view).flat()], color: 'accent' },
-  ];
+  if (isFeasible) {
+    return [{ kind: 'region', pieces: [clipRegionToView(program, view).flat()], color: 'accent' }];
+  }
+  return program.constraints.map((constraint, index) => {
+    const side = clipRegionToView({ ...program, constraints: [constraint] }, view);
+    return { kind: 'region', pieces: [side.flat()], color: getSeriesColor(index), opacity: 0.14 };
+  });
+}
+
+/** Draws each line thickly where it bounds the feasible set. */
+export function buildWallMarks(program: LinearProgram, isFeasible: boolean, view: View): Mark[] {
+  'worklet';
+  const marks = buildShading(program, isFeasible, view);
   program.constraints.forEach((constraint, index) => {
     const color = getSeriesColor(index);
     const line = traceEdge(clipWallToView(constraint, view));

@@ -2,7 +2,7 @@ import { traceLevelCurve } from '@/math/contours/traceContours';
 import { evaluateExpression } from '@/math/expression/evaluateExpression';
 import { formatCompact } from '@/math/formatNumber';
 import type { Candidate } from '@/math/nonlinear/lagrangeCandidates';
-import { evaluateGradient, measureLength } from '@/math/nonlinear/surface';
+import { evaluateGradient, measureDistance, measureLength } from '@/math/nonlinear/surface';
 import { roundToStep } from '@/math/scalars';
 
 import type { Mark, Point } from '../model/marks';
@@ -21,6 +21,8 @@ const MAX_REACH_RATIO = 1.5;
 const OBJECTIVE_ARROW_SHARE = 0.21;
 const CONSTRAINT_ARROW_SHARE = 0.14;
 const MAX_LABEL_COUNT = 4;
+/** A label nearer the sliding point than this would cover its arrows. */
+const LABEL_CLEARANCE_PX = 16;
 const LABEL_PRECISION = 1e-10;
 
 export function fitLagrangeView(problem: LagrangeProblem): ViewFit {
@@ -63,6 +65,11 @@ export function buildLagrangeMarks(problem: LagrangeProblem, view: View): Mark[]
   const candidates = problem.prepared.candidates.filter(({ kind }) => kind !== 'constant');
   const point = getSlidingPoint(problem);
   const level = point ? evaluateExpression(f.value, point) : NaN;
+  const labelledCandidates = candidates
+    .slice(0, MAX_LABEL_COUNT)
+    .filter(
+      (candidate) => !point || measureDistance(candidate, point) * view.xScale > LABEL_CLEARANCE_PX,
+    );
   const grid = createViewGrid(view, MAP_DRAGGING_CELL_PX);
   const constraintPieces = traceLevelCurve(grid, sampleGrid(g.value, grid), problem.state.values.c);
   return [
@@ -76,7 +83,7 @@ export function buildLagrangeMarks(problem: LagrangeProblem, view: View): Mark[]
       repelsLabels: true,
     },
     ...(point && Number.isFinite(level) ? buildGradientMarks(problem, point, view) : []),
-    ...candidates.slice(0, MAX_LABEL_COUNT).map((candidate) => buildCandidateLabel(candidate)),
+    ...labelledCandidates.map((candidate) => buildCandidateLabel(candidate)),
     {
       kind: 'legend',
       entries: [
