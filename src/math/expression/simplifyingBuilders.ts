@@ -35,9 +35,25 @@ export function buildDifference(left: Expression, right: Expression): Expression
   return hasValue(right, 0) ? left : createBinary('-', left, right);
 }
 
+/** Multiplies two numbers, unless that would turn π or e into digits. */
+function foldProduct(left: number, right: number): Expression {
+  const factors = [Math.abs(left), Math.abs(right)];
+  const hasNamedConstant = factors.includes(Math.PI) || factors.includes(Math.E);
+  if (hasNamedConstant && !factors.includes(1)) {
+    return createBinary('*', createNumber(left), createNumber(right));
+  }
+  return createNumber(left * right);
+}
+
 export function buildProduct(left: Expression, right: Expression): Expression {
   if (hasValue(left, 0) || hasValue(right, 0)) {
     return ZERO;
+  }
+  if (left.kind === 'number' && right.kind === 'number') {
+    return foldProduct(left.value, right.value);
+  }
+  if (left.kind === 'number' && right.kind === 'binary' && right.operator === '*') {
+    return buildProduct(buildProduct(left, right.left), right.right);
   }
   if (right.kind === 'negate') {
     return buildNegation(buildProduct(left, right.operand));

@@ -6,7 +6,8 @@ interface Sample {
   y: number;
 }
 
-const MAX_SEARCH_STEPS = 36;
+const MAX_JUMP_STEPS = 14;
+const MAX_PEAK_STEPS = 36;
 const MIN_JUMP_PX = 0.5;
 const PEAK_TOLERANCE_PX = 0.1;
 const MAX_CUSP_SLOPE_RATIO = 1.1;
@@ -32,7 +33,7 @@ function locateJump(f: RealFunction, start: Sample, end: Sample, plotWindow: Plo
   const initialRise = Math.abs(end.y - start.y);
   let left = start;
   let right = end;
-  for (let step = 0; step < MAX_SEARCH_STEPS; step += 1) {
+  for (let step = 0; step < MAX_JUMP_STEPS; step += 1) {
     const middle = sampleMidpoint(f, left, right);
     if (!Number.isFinite(middle.y)) {
       break;
@@ -74,7 +75,7 @@ function locatePeak(
     Math.abs(2 * peak.y - left.y - right.y) / 3,
   );
   const probes: Sample[] = [];
-  for (let step = 0; step < MAX_SEARCH_STEPS; step += 1) {
+  for (let step = 0; step < MAX_PEAK_STEPS; step += 1) {
     if (direction * (left.y - windowEdge) > 0 && direction * (right.y - windowEdge) > 0) {
       return [...probes, { x: peak.x, y: NaN }];
     }

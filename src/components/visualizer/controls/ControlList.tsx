@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { clamp } from '@/math/scalars';
 import type { ResolvedControl } from '@/visualizers/model/fields';
 
@@ -54,12 +55,12 @@ export function ControlList({
         return <TableEditor key={index} table={control} context={context} />;
       case 'actions':
         return (
-          <ActionRow
-            key={index}
-            label={control.label}
-            actions={control.actions}
-            context={context}
-          />
+          <View key={index} className="gap-1">
+            <AppText aria-hidden variant="caption" color="quiet" className="px-1">
+              {control.label}
+            </AppText>
+            <ActionRow label={control.label} actions={control.actions} context={context} />
+          </View>
         );
     }
   }
