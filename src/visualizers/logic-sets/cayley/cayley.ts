@@ -7,6 +7,7 @@ import { getAxiomReadout } from './axiomReadout';
 import { listCayleyControls } from './cayleyControls';
 import {
   cayleySchema,
+  formatGroupName,
   getOperatorSymbol,
   getPicture,
   prepareStructure,
@@ -15,7 +16,7 @@ import {
   type CayleyState,
   type Structure,
 } from './cayleyModel';
-import { buildCycleMarks, layOutRing } from './cycleScene';
+import { buildCycleMarks, layOutRings } from './cycleScene';
 import { getGroupReadout } from './groupReadout';
 import { buildTableMarks, findTableElement, listHeaderPoints } from './tableScene';
 
@@ -44,7 +45,7 @@ function listHandles(problem: CayleyProblem, view: View): Handle[] {
   }
   const points =
     getPicture(problem) === 'cycles'
-      ? layOutRing(names.length, view).points
+      ? layOutRings(problem.state, names.length, view).points
       : listHeaderPoints(problem, view);
   return names.map((name, element) => ({
     id: name,
@@ -77,7 +78,9 @@ function handleTap(problem: CayleyProblem, tap: CanvasTap, view: View): CayleySt
 
 function getReadout({ state, prepared }: CayleyProblem): Readout {
   const symbol = getOperatorSymbol(state.data);
-  return prepared.failure ? getAxiomReadout(prepared, symbol) : getGroupReadout(prepared, symbol);
+  return prepared.failure
+    ? getAxiomReadout(prepared, symbol)
+    : getGroupReadout(prepared, formatGroupName(state), symbol);
 }
 
 export const cayley: Visualizer<CayleyData, Structure> = {

@@ -47,7 +47,7 @@ const EXAMPLES: Example<CayleyData>[] = [
 ];
 
 function buildFamilyControl(state: CayleyState): ChoiceControl<CayleyData> {
-  const labels = { cyclic: 'Zₙ', units: 'U(n)', dihedral: 'Dₙ', product: 'Z×Z', custom: 'Own' };
+  const labels = { cyclic: 'Zₙ', units: 'U(n)', dihedral: 'Dₙ', product: 'Product', custom: 'Own' };
   function selectFamily(family: Family): CayleyState {
     const { n, generatorName } = FAMILY_DEFAULTS[family];
     return setData(setValues(state, { n }), { family, generatorNames: [generatorName] });
@@ -66,7 +66,7 @@ function listDefinitionControls(state: CayleyState): Control<CayleyData>[] {
     case 'product':
       return [
         buildSymbolControl(state, {
-          label: 'Product',
+          label: 'G',
           path: ['data', 'moduli'],
           keyRows: ['789', '456', '123', '0×'],
           interpret: (text) =>

@@ -15,6 +15,7 @@ import { InputError } from '@/math/InputError';
 import { parseIntegerElements } from '@/math/relations/parseElements';
 import { evaluateInteger } from '@/math/relations/parseRelation';
 import { listIndices } from '@/math/scalars';
+import { formatSubscript } from '@/math/unicodeScripts';
 
 import type { State } from '../../model/state';
 import type { Problem } from '../../model/visualizer';
@@ -120,6 +121,18 @@ export function prepareStructure(state: CayleyState): Structure {
     subgroup,
     cosets: listLeftCosets(table.products, subgroup),
   };
+}
+
+export function formatGroupName({ values: { n }, data }: CayleyState): string {
+  const subscript = formatSubscript(n);
+  const nameByFamily = {
+    cyclic: `Z${subscript}`,
+    units: `U(${n})`,
+    dihedral: `D${subscript}`,
+    product: 'G',
+    custom: 'G',
+  };
+  return nameByFamily[data.family];
 }
 
 export function getPicture({ state, prepared }: CayleyProblem): CayleyData['picture'] {

@@ -36,7 +36,7 @@ function listSteps(group: Group, symbol: string): string[] {
         (coset) =>
           `${names[coset[0]]} is in no coset yet, so it starts one: ${formatCosetName(group, coset, symbol)} = ${formatSubset(names, coset)}.`,
       ),
-    `The cosets are equal in size and fill the group: ${cosets.length} × ${elements.length} = ${names.length}. That is Lagrange’s theorem.`,
+    `Lagrange’s theorem: cosets of equal size fill the group, so ${cosets.length} × ${elements.length} = ${names.length}.`,
   ];
 }
 
@@ -57,7 +57,7 @@ function getMessage(
   const element = findNonNormalizingElement(products, subgroup);
   const subgroupText = `H = ${formatSubset(names, subgroup.elements)}`;
   if (element === null) {
-    return { tone: 'info', title: 'Normal subgroup', detail: subgroupText };
+    return { tone: 'info', title: 'Subgroup', detail: subgroupText };
   }
   const name = names[element];
   return {
@@ -108,7 +108,7 @@ function listTables(group: Group, orders: number[], symbol: string): ReadoutTabl
   ];
 }
 
-export function getGroupReadout(group: Group, symbol: string): Readout {
+export function getGroupReadout(group: Group, groupName: string, symbol: string): Readout {
   const { names, products, identity, generators, subgroup, cosets } = group;
   const orders = listElementOrders(products, identity);
   return {
@@ -119,7 +119,7 @@ export function getGroupReadout(group: Group, symbol: string): Readout {
         color: 'teal',
       },
       { label: 'Cosets', value: String(cosets.length), color: 'accent' },
-      { label: 'Group order', value: String(names.length) },
+      { label: `Order of ${groupName}`, value: String(names.length) },
     ],
     message: getMessage(group, symbol),
     details: listDetails(group, orders),

@@ -48,7 +48,7 @@ function buildSourceControl(state: HasseState): Control<HasseData> {
       return { kind: 'param', key: 'letterCount', color: 'blue' };
     case 'numbers':
       return buildSymbolControl(state, {
-        label: 'Divisibility on',
+        label: 'Numbers',
         path: ['data', 'numbers'],
         keyRows: INTEGER_LIST_KEY_ROWS,
         interpret: (text) => formatSet(parsePositiveIntegers(text)),
@@ -87,7 +87,7 @@ function handleTap({ state, prepared }: HasseProblem, { handleId }: CanvasTap): 
 
 export const hasse: Visualizer<HasseData, HasseDiagram> = {
   id: 'hasse',
-  hint: 'Tap two elements to see their meet and join, and the complement of the second.',
+  hint: 'Tap two elements to see their meet and join, and the complement of the second. A list of numbers is ordered by divisibility.',
   detailsLabel: 'Facts',
   data: { schema: hasseSchema, defaults: DEFAULTS },
   valueLimits: { n: { min: 1, isInteger: true }, letterCount: { min: 0, max: 4, isInteger: true } },

@@ -8,8 +8,14 @@ export interface Position {
   offset: number;
 }
 
+interface LayeredGraph {
+  levels: number[];
+  covers: Pair[];
+}
+
 const MAX_LEVEL_COUNT = 10;
 const MAX_LEVEL_SIZE = 10;
+const MAX_SUBDIVIDED_LEVEL_SIZE = 7;
 const ORDERING_PASS_COUNT = 3;
 /** By number of prime factors: the horizontal step for multiplying by each prime. */
 const PRIME_DIRECTIONS = [[], [0], [-0.5, 0.5], [-1, 1, 0]];
@@ -25,19 +31,34 @@ function listLevels(elementCount: number, covers: Pair[]): number[] {
   return levels;
 }
 
-/** Reduces crossings by sorting each level by the mean offset of its elements' neighbours. */
-export function layOutByLevels(elementCount: number, covers: Pair[]): Position[] {
-  const levels = listLevels(elementCount, covers);
-  const elements = listIndices(elementCount);
-  const rows = listIndices(Math.max(...levels) + 1).map((level) =>
+function groupByLevel(levels: number[]): number[][] {
+  const elements = listIndices(levels.length);
+  return listIndices(Math.max(...levels) + 1).map((level) =>
     elements.filter((element) => levels[element] === level),
   );
-  if (rows.length > MAX_LEVEL_COUNT || rows.some((row) => row.length > MAX_LEVEL_SIZE)) {
-    throw new InputError(
-      `The diagram can be up to ${MAX_LEVEL_COUNT} elements tall and ${MAX_LEVEL_SIZE} wide`,
-    );
+}
+
+/** Adds a dummy vertex on each level that an edge skips, which reserves space for that edge. */
+function subdivideEdges(graph: LayeredGraph): LayeredGraph {
+  const levels = [...graph.levels];
+  const covers: Pair[] = [];
+  for (const [lower, upper] of graph.covers) {
+    let previous = lower;
+    for (let level = levels[lower] + 1; level < levels[upper]; level += 1) {
+      const dummy = levels.length;
+      levels.push(level);
+      covers.push([previous, dummy]);
+      previous = dummy;
+    }
+    covers.push([previous, upper]);
   }
-  const offsets = new Array<number>(elementCount);
+  return { levels, covers };
+}
+
+/** Reduces crossings by sorting each level by the mean offset of its elements' neighbours. */
+function listOffsets({ levels, covers }: LayeredGraph): number[] {
+  const rows = groupByLevel(levels);
+  const offsets = new Array<number>(levels.length);
   function centerRow(row: number[]): void {
     row.forEach((element, index) => {
       offsets[element] = index - (row.length - 1) / 2;
@@ -57,7 +78,24 @@ export function layOutByLevels(elementCount: number, covers: Pair[]): Position[]
       centerRow(row.sort((first, second) => getBarycenter(first) - getBarycenter(second)));
     }
   }
-  return elements.map((element) => ({ level: levels[element], offset: offsets[element] }));
+  return offsets;
+}
+
+function getMaxLevelSize(levels: number[]): number {
+  return Math.max(...groupByLevel(levels).map((row) => row.length));
+}
+
+export function layOutByLevels(elementCount: number, covers: Pair[]): Position[] {
+  const levels = listLevels(elementCount, covers);
+  if (Math.max(...levels) >= MAX_LEVEL_COUNT || getMaxLevelSize(levels) > MAX_LEVEL_SIZE) {
+    throw new InputError(
+      `The diagram can be up to ${MAX_LEVEL_COUNT} elements tall and ${MAX_LEVEL_SIZE} wide`,
+    );
+  }
+  const subdivided = subdivideEdges({ levels, covers });
+  const canSubdivide = getMaxLevelSize(subdivided.levels) <= MAX_SUBDIVIDED_LEVEL_SIZE;
+  const offsets = listOffsets(canSubdivide ? subdivided : { levels, covers });
+  return levels.map((level, element) => ({ level, offset: offsets[element] }));
 }
 
 function getExponent(integer: number, prime: number): number {

@@ -9,6 +9,15 @@ function formatUniqueElement(names: string[], candidates: number[]): string {
   return candidates.length === 1 ? names[candidates[0]] : 'none';
 }
 
+function formatComplements({ names, complements }: HasseDiagram, element: number): string {
+  const name = names[element];
+  // Without brackets, the prime would seem to apply to a subset's last letter only.
+  const symbol = /[a-z]{2}/.test(name) ? `(${name})′` : `${name}′`;
+  return complements[element].length === 0
+    ? `no ${symbol}`
+    : `${symbol} = ${formatNames(names, complements[element])}`;
+}
+
 /** Returns null if `pair` has both a join and a meet. */
 function explainMissingBound(
   { names, order, joins, meets }: HasseDiagram,
@@ -87,15 +96,14 @@ function listComplementTables({ names, complements }: HasseDiagram): ReadoutTabl
 }
 
 export function getHasseReadout({ prepared }: HasseProblem): Readout {
-  const { names, complements, selectedPair, upperBounds, lowerBounds } = prepared;
-  const latest = selectedPair[1];
+  const { names, selectedPair, upperBounds, lowerBounds } = prepared;
   return {
     figures: [
       { label: 'Meet', value: formatUniqueElement(names, lowerBounds.closest), color: 'accent' },
       { label: 'Join', value: formatUniqueElement(names, upperBounds.closest), color: 'teal' },
       {
         label: 'Complement',
-        value: `${names[latest]}: ${formatNames(names, complements[latest])}`,
+        value: formatComplements(prepared, selectedPair[1]),
         color: 'yellow',
       },
     ],

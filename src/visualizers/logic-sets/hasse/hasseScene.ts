@@ -7,19 +7,25 @@ import type { NetworkEdge, NetworkVertex } from '../../parts/network';
 import { buildNetworkMarks } from '../../parts/networkMarks';
 import type { HasseDiagram, HasseProblem, PairBounds } from './hasseModel';
 
+interface VertexLayout {
+  points: Point[];
+  radius: number;
+}
+
 const UPPER_COLOR: ColorRole = 'teal';
 const LOWER_COLOR: ColorRole = 'accent';
 const PAIR_COLOR: ColorRole = 'yellow';
+const AMBIGUOUS_COLOR: ColorRole = 'coral';
+const CAPTION_SIZE_PX = 12;
+const CAPTION_HALF_WIDTH_PX = 23;
+const CAPTION_CLEARANCE_PX = 4;
 const INSETS_PX = { top: 30, bottom: 8 };
 const MAX_COLUMN_SPACING_PX = 96;
 const MAX_LEVEL_SPACING_PX = 96;
 const MAX_VERTEX_RADIUS_PX = 17;
 const VERTEX_RADIUS_SHARE = 0.39;
 
-function placeVertices(
-  { positions }: HasseDiagram,
-  view: View,
-): { points: Point[]; radius: number } {
+function placeVertices({ positions }: HasseDiagram, view: View): VertexLayout {
   'worklet';
   const area = getGridArea(view, INSETS_PX);
   const offsets = positions.map(({ offset }) => offset);
@@ -54,7 +60,7 @@ function getVertexStyle(diagram: HasseDiagram, element: number): Partial<Network
   return {
     color: isUpperBound ? UPPER_COLOR : LOWER_COLOR,
     isFilled: isClosest && closest.length === 1,
-    haloColor: isClosest && closest.length > 1 ? 'coral' : undefined,
+    haloColor: isClosest && closest.length > 1 ? AMBIGUOUS_COLOR : undefined,
   };
 }
 
@@ -79,21 +85,44 @@ function createEdge(
   return { from, to, width: 1.25, opacity: 0.6 };
 }
 
-function buildBoundLabels(
-  points: Point[],
-  { closest }: PairBounds,
-  { text, color }: { text: string; color: ColorRole },
+/** Unlike a `label` mark, this never moves to where it could seem to name another vertex. */
+function findCaptionPoint(
+  { points, radius }: VertexLayout,
+  element: number,
   view: View,
-): Mark[] {
+): Point | null {
   'worklet';
-  const isUnique = closest.length === 1;
-  return closest.map((element) => ({
-    kind: 'label',
-    ...points[element],
-    text: isUnique ? text : `${text}?`,
-    color: isUnique ? color : 'coral',
-    side: points[element].x < view.width / 2 ? 'left' : 'right',
-  }));
+  const { x, y } = points[element];
+  const distance = radius + CAPTION_HALF_WIDTH_PX;
+  const candidates =
+    x < view.width / 2 ? [x - distance, x + distance] : [x + distance, x - distance];
+  const captionX = candidates.find((candidate) => {
+    const isInFrame = Math.min(candidate, view.width - candidate) > CAPTION_HALF_WIDTH_PX;
+    const isCrowded = points.some(
+      (other, index) =>
+        index !== element &&
+        other.y === y &&
+        Math.abs(other.x - candidate) < distance + CAPTION_CLEARANCE_PX,
+    );
+    return isInFrame && !isCrowded;
+  });
+  return captionX === undefined ? null : { x: captionX, y };
+}
+
+function buildBoundCaptions(diagram: HasseDiagram, layout: VertexLayout, view: View): Mark[] {
+  'worklet';
+  function buildCaptions({ closest }: PairBounds, name: string, color: ColorRole): Mark[] {
+    const caption =
+      closest.length === 1 ? { text: name, color } : { text: `${name}?`, color: AMBIGUOUS_COLOR };
+    return closest.flatMap((element): Mark[] => {
+      const point = findCaptionPoint(layout, element, view);
+      return point ? [{ kind: 'text', ...point, ...caption, size: CAPTION_SIZE_PX }] : [];
+    });
+  }
+  return [
+    ...buildCaptions(diagram.upperBounds, 'join', UPPER_COLOR),
+    ...buildCaptions(diagram.lowerBounds, 'meet', LOWER_COLOR),
+  ];
 }
 
 export function buildHasseMarks({ prepared }: HasseProblem, view: View): Mark[] {
@@ -105,25 +134,11 @@ export function buildHasseMarks({ prepared }: HasseProblem, view: View): Mark[] 
     ...getVertexStyle(prepared, element),
   }));
   const edges = prepared.covers.map((cover) => createEdge(prepared, cover));
-  // Labels start at the rim of a disc, on the side that faces away from the middle.
-  const rimPoints = points.map(({ x, y }) => ({
-    x: x < view.width / 2 ? x - radius : x + radius,
-    y,
-  }));
+  // A single element is its own join and meet, and the two captions would coincide.
+  const captions = points.length > 1 ? buildBoundCaptions(prepared, { points, radius }, view) : [];
   return [
     ...buildNetworkMarks({ vertices, edges, vertexRadius: radius }),
-    ...buildBoundLabels(
-      rimPoints,
-      prepared.upperBounds,
-      { text: 'join', color: UPPER_COLOR },
-      view,
-    ),
-    ...buildBoundLabels(
-      rimPoints,
-      prepared.lowerBounds,
-      { text: 'meet', color: LOWER_COLOR },
-      view,
-    ),
+    ...captions,
     {
       kind: 'legend',
       entries: [

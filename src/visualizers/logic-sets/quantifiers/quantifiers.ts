@@ -64,16 +64,16 @@ function listGridActions({ state, prepared }: QuantifiersProblem): Action<Quanti
   const [first, second] = prepared.sentences.map((sentence) => sentence.formula);
   const goalByLabel = second
     ? {
-        'A but not B': createBinary('difference', first, second),
-        'B but not A': createBinary('difference', second, first),
+        'Make only A true': createBinary('difference', first, second),
+        'Make only B true': createBinary('difference', second, first),
       }
-    : { 'A true': first, 'A false': createNegation(first) };
+    : { 'Make A true': first, 'Make A false': createNegation(first) };
   return [
     ...Object.entries(goalByLabel).map(([label, goal]) => ({
       label,
       apply: () => loadSmallestModel(state, goal),
     })),
-    { label: 'All false', apply: () => setData(state, { pairs: [], members: [] }) },
+    { label: 'Clear the grid', apply: () => setData(state, { pairs: [], members: [] }) },
   ];
 }
 

@@ -12,6 +12,7 @@ export interface RelationLayout {
   badges: Grid;
   vertices: Point[];
   vertexRadius: number;
+  captionPoint: Point;
 }
 
 const MATRIX_WIDTH_SHARE = 0.48;
@@ -24,9 +25,17 @@ const MIN_VERTEX_RADIUS_PX = 8;
 const MAX_VERTEX_RADIUS_PX = 18;
 const VERTEX_RADIUS_SHARE = 0.085;
 /** A vertex and its loop extend this many vertex radii beyond the ring. */
-const LOOP_EXTENT = 2.3;
+const LOOP_EXTENT = 2.45;
 /** Both halves are taller than wide, so the ring and the cells stretch to use the height. */
 const MAX_ASPECT_RATIO = 1.35;
+const MAX_SIZE_WITH_OPPOSITE_ARROWS = 5;
+const CAPTION_HEIGHT_PX = 12;
+
+/** In a larger digraph, one line stands for two opposite arrows, and a caption says so. */
+export function mergesOppositeArrows(elementCount: number): boolean {
+  'worklet';
+  return elementCount > MAX_SIZE_WITH_OPPOSITE_ARROWS;
+}
 
 export function layOutRelation(elementCount: number, size: Size): RelationLayout {
   'worklet';
@@ -59,16 +68,19 @@ export function layOutRelation(elementCount: number, size: Size): RelationLayout
     MIN_VERTEX_RADIUS_PX,
     MAX_VERTEX_RADIUS_PX,
   );
+  const graphHeight =
+    matrixArea.height - (mergesOppositeArrows(elementCount) ? CAPTION_HEIGHT_PX : 0);
   const xRadius = graphWidth / 2 - LOOP_EXTENT * vertexRadius;
   const yRadius = Math.min(
-    matrixArea.height / 2 - LOOP_EXTENT * vertexRadius,
+    graphHeight / 2 - LOOP_EXTENT * vertexRadius,
     xRadius * MAX_ASPECT_RATIO,
   );
-  const center = { x: size.width - graphWidth / 2, y: matrixArea.top + matrixArea.height / 2 };
+  const center = { x: size.width - graphWidth / 2, y: matrixArea.top + graphHeight / 2 };
   return {
     matrix,
     badges,
     vertices: listRingPoints(elementCount, center, xRadius, yRadius),
     vertexRadius,
+    captionPoint: { x: center.x, y: matrixArea.top + graphHeight + CAPTION_HEIGHT_PX / 2 },
   };
 }

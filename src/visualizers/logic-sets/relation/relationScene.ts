@@ -1,4 +1,4 @@
-import { PROPERTIES, type Pair } from '@/math/relations/relationMatrix';
+import { PROPERTIES } from '@/math/relations/relationMatrix';
 
 import type { ColorRole, Handle, Mark } from '../../model/marks';
 import type { View } from '../../model/view';
@@ -11,10 +11,10 @@ import {
   type CellTextStyle,
   type TileStyle,
 } from '../../parts/gridMarks';
-import type { NetworkEdge } from '../../parts/network';
-import { buildNetworkMarks } from '../../parts/networkMarks';
-import { getTintColor, TINT_COLORS } from '../tintColors';
-import { layOutRelation, type RelationLayout } from './relationLayout';
+import { TINT_COLORS } from '../tintColors';
+import { buildDigraphMarks } from './digraphMarks';
+import { getPairStyles, GIVEN_COLOR, MISSING_COLOR, type PairStyles } from './pairStyles';
+import { layOutRelation } from './relationLayout';
 import {
   getCurrentStage,
   getSelectedProperty,
@@ -22,41 +22,10 @@ import {
   type RelationProblem,
 } from './relationModel';
 
-const GIVEN_COLOR: ColorRole = 'teal';
-const ADDED_COLOR: ColorRole = 'accent';
-const HIGHLIGHT_COLOR: ColorRole = 'yellow';
-const MISSING_COLOR: ColorRole = 'coral';
-/** A larger matrix has cells too small for digits, and a digraph that needs thinner arrows. */
-const MAX_DETAILED_SIZE = 7;
+/** A larger matrix has cells too small for digits. */
+const MAX_SIZE_WITH_DIGITS = 7;
 const BADGE_LINE_OFFSET_PX = 9;
 const BADGE_RADIUS_PX = 16;
-
-/** Lists the related pairs and the counter-example's missing pair, coloured for both pictures. */
-function listStyledPairs(problem: RelationProblem): NetworkEdge[] {
-  'worklet';
-  const given = problem.prepared.stages[0].matrix;
-  const { matrix, addedPairs, counterExamples } = getCurrentStage(problem);
-  const property = getSelectedProperty(problem);
-  const counterExample = property && counterExamples[property];
-  const highlightedPairs: Pair[] = counterExample?.presentPairs ?? addedPairs;
-  const highlightedKeys = highlightedPairs.map((pair) => pair[0] * matrix.length + pair[1]);
-  const width = matrix.length > MAX_DETAILED_SIZE ? 1 : 1.6;
-  const edges: NetworkEdge[] = [];
-  for (let from = 0; from < matrix.length; from += 1) {
-    for (let to = 0; to < matrix.length; to += 1) {
-      if (highlightedKeys.includes(from * matrix.length + to)) {
-        edges.push({ from, to, color: HIGHLIGHT_COLOR, width: width + 0.6 });
-      } else if (matrix[from][to]) {
-        edges.push({ from, to, color: given[from][to] ? GIVEN_COLOR : ADDED_COLOR, width });
-      }
-    }
-  }
-  if (counterExample?.missingPair) {
-    const [from, to] = counterExample.missingPair;
-    edges.push({ from, to, color: MISSING_COLOR, width: 2, dashed: true });
-  }
-  return edges;
-}
 
 function buildMatrixTexts(problem: RelationProblem, grid: Grid, cells: GridCell[]): Mark[] {
   'worklet';
@@ -67,7 +36,7 @@ function buildMatrixTexts(problem: RelationProblem, grid: Grid, cells: GridCell[
     buildCellText(grid, { row: 0, column: index + 1 }, name, headerStyle),
     buildCellText(grid, { row: index + 1, column: 0 }, name, headerStyle),
   ]);
-  if (names.length > MAX_DETAILED_SIZE) {
+  if (names.length > MAX_SIZE_WITH_DIGITS) {
     return headers;
   }
   const size = Math.min(15, grid.cellWidth * 0.55);
@@ -79,19 +48,23 @@ function buildMatrixTexts(problem: RelationProblem, grid: Grid, cells: GridCell[
   return headers.concat(digits);
 }
 
-function buildMatrixMarks(problem: RelationProblem, grid: Grid, edges: NetworkEdge[]): Mark[] {
+function buildMatrixMarks(
+  problem: RelationProblem,
+  grid: Grid,
+  { pairColors, missingPair }: PairStyles,
+): Mark[] {
   'worklet';
   const size = problem.prepared.names.length;
   const { pivot } = getCurrentStage(problem);
   const cells = listBlockCells({ row: 1, column: 1 }, { row: size, column: size });
-  const listCells = (color: ColorRole): GridCell[] =>
-    edges.filter((edge) => edge.color === color).map((edge) => cells[edge.from * size + edge.to]);
+  const listCells = (color: ColorRole | null): GridCell[] =>
+    cells.filter(({ row, column }) => pairColors[row - 1][column - 1] === color);
+  const missingCells = missingPair ? [{ row: missingPair[0] + 1, column: missingPair[1] + 1 }] : [];
+  const inset = size > MAX_SIZE_WITH_DIGITS ? 0.75 : 1.5;
   const marks: Mark[] = [
-    buildCellTiles(grid, cells, { color: 'fill' }),
-    ...[GIVEN_COLOR, ADDED_COLOR, HIGHLIGHT_COLOR].map((color) =>
-      buildCellTiles(grid, listCells(color), { color }),
-    ),
-    buildCellTiles(grid, listCells(MISSING_COLOR), {
+    buildCellTiles(grid, listCells(null), { color: 'fill', inset }),
+    ...TINT_COLORS.map((color) => buildCellTiles(grid, listCells(color), { color, inset })),
+    buildCellTiles(grid, missingCells, {
       color: MISSING_COLOR,
       outlineWidth: 2,
       inset: 2,
@@ -105,29 +78,6 @@ function buildMatrixMarks(problem: RelationProblem, grid: Grid, edges: NetworkEd
     );
   }
   return marks.concat(buildMatrixTexts(problem, grid, cells));
-}
-
-function buildDigraphMarks(
-  problem: RelationProblem,
-  layout: RelationLayout,
-  edges: NetworkEdge[],
-): Mark[] {
-  'worklet';
-  const { classes } = getCurrentStage(problem);
-  const vertices = layout.vertices.map((point, index) => {
-    const vertex = { ...point, name: problem.prepared.names[index] };
-    if (!classes || classes.length > TINT_COLORS.length) {
-      return vertex;
-    }
-    const classIndex = classes.findIndex((members) => members.includes(index));
-    return { ...vertex, color: getTintColor(classIndex), isFilled: true };
-  });
-  return buildNetworkMarks({
-    vertices,
-    edges,
-    vertexRadius: layout.vertexRadius,
-    isDirected: true,
-  });
 }
 
 function buildBadgeMarks(problem: RelationProblem, badges: Grid): Mark[] {
@@ -162,9 +112,9 @@ function buildBadgeMarks(problem: RelationProblem, badges: Grid): Mark[] {
 export function buildRelationMarks(problem: RelationProblem, view: View): Mark[] {
   'worklet';
   const layout = layOutRelation(problem.prepared.names.length, view);
-  const edges = listStyledPairs(problem);
-  return buildMatrixMarks(problem, layout.matrix, edges).concat(
-    buildDigraphMarks(problem, layout, edges),
+  const styles = getPairStyles(problem);
+  return buildMatrixMarks(problem, layout.matrix, styles).concat(
+    buildDigraphMarks(problem.prepared.names, layout, styles),
     buildBadgeMarks(problem, layout.badges),
   );
 }

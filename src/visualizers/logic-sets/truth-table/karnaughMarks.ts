@@ -93,9 +93,11 @@ export function buildGroupMarks(
 ): Mark[] {
   'worklet';
   const cells = group.assignments.map((assignment) => getMapCell(assignment, variableCount));
+  // A group of one cell overlaps no other group.
+  const insetIndex = cells.length === 1 ? 0 : groupIndex % GROUP_INSETS_PX.length;
   const style = {
     color: getTintColor(groupIndex),
-    inset: GROUP_INSETS_PX[groupIndex % GROUP_INSETS_PX.length],
+    inset: GROUP_INSETS_PX[insetIndex],
   };
   const marks: Mark[] = [];
   for (const rows of listRuns(cells.map((cell) => cell.row))) {

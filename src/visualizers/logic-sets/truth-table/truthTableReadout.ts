@@ -21,12 +21,13 @@ import {
 } from './truthTableModel';
 
 const MAX_SUBFORMULA_COLUMNS = 8;
+const MAX_TERMS_IN_STEP = 3;
 
 function formatAssignment(assignment: number, variables: string[]): string {
   return variables
     .map(
       (name, index) =>
-        `${name} = ${formatTruthValue(isVariableTrue(assignment, index, variables.length))}`,
+        `${name}=${formatTruthValue(isVariableTrue(assignment, index, variables.length))}`,
     )
     .join(', ');
 }
@@ -95,10 +96,14 @@ function listSteps(prepared: TruthTable): string[] | undefined {
   if (prepared.groups.length === 0) {
     return undefined;
   }
+  const conclusion =
+    prepared.groups.length > MAX_TERMS_IN_STEP
+      ? `X is the “or” of these ${prepared.groups.length} terms`
+      : `X ≡ ${formatSimplestForm(prepared)}`;
   return [
     'Copy each row to the map, with 1 for true. Neighbours differ in one variable, so neighbouring 1s can merge.',
     ...prepared.groups.map((group) => describeGroup(group, prepared.variables)),
-    `The groups cover every 1 and no 0, so X ≡ ${formatSimplestForm(prepared)}.`,
+    `The groups cover every 1 and no 0, so ${conclusion}.`,
   ];
 }
 

@@ -67,7 +67,7 @@ const TWO_SETS: Arrangement = {
 
 const THREE_SETS: Arrangement = {
   outwardAngles: [210, 330, 90],
-  nameAngles: [228, 312, 145],
+  nameAngles: [236, 304, 145],
   centerDistance: 1 / Math.sqrt(3),
   height: 2 + Math.sqrt(3) / 2,
   centerShift: -1 / (4 * Math.sqrt(3)),

@@ -20,10 +20,11 @@ import {
 const SHADING_OPACITY = 0.36;
 const OVERCOUNT_OPACITY_STEP = 0.17;
 const NAME_SIZE_PX = 16;
+const TITLE_SIZE_PX = 19;
 const CORNER_INSET_PX = 22;
 const MAX_REGION_TEXT_PX = 19;
 /** As shares of the radius. */
-const REGION_TEXT_HEIGHT = 0.28;
+const REGION_TEXT_HEIGHT = 0.4;
 const REGION_TEXT_WIDTH = 0.5;
 
 function buildOutlineMarks(layout: VennLayout): Mark[] {
@@ -98,19 +99,31 @@ function buildRegionTexts({ state, prepared }: VennProblem, layout: VennLayout):
   });
 }
 
-function buildShadingMarks(
-  layout: VennLayout,
-  regions: string[],
-  { name, color, values }: Shading,
-): Mark[] {
+function buildShadingMark(layout: VennLayout, regions: string[], { color, values }: Shading): Mark {
   'worklet';
   const pieces = regions
     .filter((_, index) => values[index])
     .flatMap((region) => traceRegion(layout, region));
-  const x = layout.frame.left + CORNER_INSET_PX;
+  return { kind: 'region', pieces, color, opacity: SHADING_OPACITY };
+}
+
+/** Separates two diagrams that stand side by side, and names each. */
+function buildComparisonMarks(shadings: Shading[], { width, height }: View): Mark[] {
+  'worklet';
+  const halfWidth = width / 2;
+  const titles = shadings.map(({ name, color }, index): Mark => {
+    const x = (index + 0.5) * halfWidth;
+    return { kind: 'text', text: name, x, y: CORNER_INSET_PX, color, size: TITLE_SIZE_PX };
+  });
   return [
-    { kind: 'region', pieces, color, opacity: SHADING_OPACITY },
-    { kind: 'text', text: name, x, y: CORNER_INSET_PX, color, size: NAME_SIZE_PX },
+    ...titles,
+    {
+      kind: 'curve',
+      pieces: [[halfWidth, 0, halfWidth, height]],
+      color: 'quiet',
+      width: 1,
+      opacity: 0.45,
+    },
   ];
 }
 
@@ -124,16 +137,13 @@ export function buildVennMarks(problem: VennProblem, view: View): Mark[] {
   }
   const marks = shadings.flatMap((shading, index) => {
     const layout = layOutDiagram(view, setNames, index, shadings.length);
-    return buildShadingMarks(layout, regions, shading).concat(
-      buildOutlineMarks(layout),
-      buildRegionTexts(problem, layout),
-    );
+    return [
+      buildShadingMark(layout, regions, shading),
+      ...buildOutlineMarks(layout),
+      ...buildRegionTexts(problem, layout),
+    ];
   });
-  if (shadings.length > 1) {
-    const divider = [view.width / 2, 0, view.width / 2, view.height];
-    marks.push({ kind: 'curve', pieces: [divider], color: 'quiet', width: 1, opacity: 0.45 });
-  }
-  return marks;
+  return shadings.length > 1 ? marks.concat(buildComparisonMarks(shadings, view)) : marks;
 }
 
 export function listVennHandles(problem: VennProblem, view: View): Handle[] {
