@@ -11,6 +11,7 @@ const MAX_PEAK_STEPS = 36;
 const MIN_JUMP_PX = 0.5;
 const PEAK_TOLERANCE_PX = 0.1;
 const MAX_CUSP_SLOPE_RATIO = 1.1;
+const ROUNDING_NOISE = 1e-13;
 const OSCILLATION_RADIUS = 3;
 
 function getSample(samples: Samples, index: number): Sample {
@@ -128,8 +129,12 @@ function listSlopes({ xs, ys }: Samples): number[] {
   const count = xs.length - 1;
   const slopes = new Array<number>(count);
   for (let index = 0; index < count; index += 1) {
-    // An interval that touches a gap counts as flat.
-    slopes[index] = (ys[index + 1] - ys[index]) / (xs[index + 1] - xs[index]) || 0;
+    const y = ys[index];
+    const rise = ys[index + 1] - y;
+    const relativeRise = rise / y;
+    // An interval that touches a gap, or rises only by rounding error, counts as flat.
+    const isSloped = relativeRise > ROUNDING_NOISE || relativeRise < -ROUNDING_NOISE;
+    slopes[index] = isSloped ? rise / (xs[index + 1] - xs[index]) : 0;
   }
   return slopes;
 }
