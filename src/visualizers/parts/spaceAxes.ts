@@ -7,6 +7,8 @@ import { projectSpacePoint, type SpaceCamera } from './spaceCamera';
 const AXIS_NAMES = ['x', 'y', 'z'];
 /** How far an axis reaches past the box, as a share of the box's side. */
 const OVERHANG_SHARE = 0.16;
+/** The z-axis stops this far below the top of the panel, clear of a legend. */
+const MIN_Z_TIP_PX = 28;
 
 /** Draws the three named axes through the point of the camera's box nearest to the origin. */
 export function buildSpaceAxisMarks(camera: SpaceCamera): Mark[] {
@@ -21,6 +23,9 @@ export function buildSpaceAxisMarks(camera: SpaceCamera): Mark[] {
     end[axis] = max[axis] + OVERHANG_SHARE * (max[axis] - min[axis]);
     const tail = projectSpacePoint(camera, start);
     const tip = projectSpacePoint(camera, end);
+    if (text === 'z') {
+      tip.y = Math.max(tip.y, Math.min(tail.y, MIN_Z_TIP_PX));
+    }
     coordinates.push(tail.x, tail.y, tip.x, tip.y);
     return { kind: 'label', text, ...tip, color: 'quiet', side: tip.x < tail.x ? 'left' : 'right' };
   });

@@ -11,7 +11,7 @@ import { getReferenceMagnitude } from '../parts/fieldArrows';
 import type { SignColors } from './signedMarks';
 
 const RESTING_NODE_COUNT = 36;
-const DRAGGING_NODE_COUNT = 14;
+const DRAGGING_NODE_COUNT = 12;
 /** Where the bands begin, as decreasing shares of a typical large magnitude. */
 const BAND_SHARES = [0.72, 0.38, 0.04];
 const BAND_OPACITY = 0.055;

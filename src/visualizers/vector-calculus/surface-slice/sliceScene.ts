@@ -19,7 +19,7 @@ import { buildSignedTints } from '../signedMarks';
 import { MESH_VERTEX_COUNT, SURFACE_VARIABLES, type SliceProblem } from './sliceModel';
 
 /** A slice is sampled as finely as a plot of this width and height. */
-const SLICE_SIZE_PX = 120;
+const SLICE_SIZE_PX = 90;
 /** How far the tangent plane reaches from the point, as a share of each side of the box. */
 const TANGENT_REACH_SHARE = 0.17;
 const SURFACE_OPACITY = 0.45;
