@@ -20,38 +20,43 @@ function expectChoiceKeys(question, verdicts) {
   expect(verdicts).toEqual(Object.fromEntries(expectedEntries));
 }
 
-function expectBlindSolve(question) {
-  const answer = blindSolves[question.id];
-  if (answer === undefined) {
-    throw new Error(`${question.id} has no computed check and no entry in blindSolves.json`);
-  }
-  if (question.type === 'numeric') {
-    expectNumericKey(question, answer);
-  } else {
-    expect(answer).toEqual(question.answerKeys);
-  }
-}
-
 const questionGroups = [...catalog.topics, ...catalog.papers];
+const checks = Object.assign(
+  {},
+  ...questionGroups.map(({ id }) => jest.requireActual(`./keys/${id}`).checks),
+);
 
-for (const group of questionGroups) {
-  for (const question of group.questions) {
-    test(
-      `the key of ${question.id} agrees with its second check`,
-      async () => {
-        const { checks } = jest.requireActual(`./keys/${group.id}`);
-        const check = checks[question.id];
-        if (check === undefined) {
-          expectBlindSolve(question);
-        } else if (question.type === 'numeric') {
-          expectNumericKey(question, await check({ figure: question.figure }));
-        } else {
-          // A check receives the option texts but never the key.
-          const choices = question.choices.map(({ key, text }) => ({ key, text }));
-          expectChoiceKeys(question, await check({ choices, figure: question.figure }));
-        }
-      },
-      CHECK_TIMEOUT_MS,
-    );
-  }
-}
+test('every key has a computed check or a solve from its stem alone', () => {
+  const uncheckedQuestions = catalog.questions.filter(
+    ({ id }) => !(id in checks || id in blindSolves),
+  );
+  expect(uncheckedQuestions.map(({ id }) => id)).toEqual([]);
+});
+
+test.each(Object.keys(checks))(
+  'the key of %s agrees with a computation from its data',
+  async (id) => {
+    const question = catalog.questionById.get(id);
+    // A check receives the option texts and the figure, but never the key.
+    const choices = question.choices?.map(({ key, text }) => ({ key, text }));
+    const result = await checks[id]({ choices, figure: question.figure });
+    if (question.type === 'numeric') {
+      expectNumericKey(question, result);
+    } else {
+      expectChoiceKeys(question, result);
+    }
+  },
+  CHECK_TIMEOUT_MS,
+);
+
+test.each(Object.entries(blindSolves))(
+  'the key of %s agrees with a solve from its stem alone',
+  (id, answer) => {
+    const question = catalog.questionById.get(id);
+    if (question.type === 'numeric') {
+      expectNumericKey(question, answer);
+    } else {
+      expect(answer).toEqual(question.answerKeys);
+    }
+  },
+);
