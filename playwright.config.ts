@@ -22,6 +22,10 @@ export default defineConfig({
     baseURL: process.env.E2E_BASE_URL ?? BUILD_URL,
     viewport: { width: 390, height: 844 },
     screenshot: 'only-on-failure',
-    launchOptions,
+    // Just after a scroll, Chromium can route a click to where an out-of-process frame used to be.
+    launchOptions: {
+      ...launchOptions,
+      args: [...launchOptions.args, '--disable-site-isolation-trials'],
+    },
   },
 });

@@ -1,5 +1,11 @@
+import { createHash } from 'node:crypto';
+
+import { RADII } from '@/theme/tokens';
+
 import { expect } from './fixtures';
 import { pressButton } from './studyActions';
+
+const MAX_BLANK_IMAGE_BYTES = 3000;
 
 export async function openVisualizer(page, id, state) {
   const query = state ? `?state=${encodeURIComponent(JSON.stringify(state))}` : '';
@@ -35,13 +41,18 @@ export async function editField(page, label, text) {
   await pressButton(page, 'Apply');
 }
 
-/** Returns the canvas pixels once two successive screenshots agree. */
+/** Returns a hash of the canvas pixels, once they are drawn and two successive screenshots agree. */
 export async function captureCanvas(page) {
-  let image = '';
+  let hash = '';
   await expect(async () => {
-    const previousImage = image;
-    image = (await page.getByTestId('canvas').screenshot()).toString('base64');
-    expect(image === previousImage).toBe(true);
-  }).toPass();
-  return image;
+    const box = await page.getByTestId('canvas').boundingBox();
+    // The card's rounded corners are not antialiased the same way on every paint.
+    const clip = { ...box, x: box.x + RADII.card, width: box.width - 2 * RADII.card };
+    const image = await page.screenshot({ clip });
+    const previousHash = hash;
+    hash = createHash('sha1').update(image).digest('hex');
+    expect(image.length).toBeGreaterThan(MAX_BLANK_IMAGE_BYTES);
+    expect(hash).toBe(previousHash);
+  }).toPass({ intervals: [50] });
+  return hash;
 }

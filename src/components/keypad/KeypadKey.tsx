@@ -34,6 +34,13 @@ const SPOKEN_NAMES: Partial<Record<string, string>> = {
   '′': 'Complement',
   Δ: 'Symmetric difference',
   '∅': 'Empty set',
+  '∀': 'For all',
+  '∃': 'There exists',
+  '|': 'Divides',
+  '…': 'Up to',
+  '≠': 'Not equal to',
+  '≤': 'At most',
+  '≥': 'At least',
 };
 
 interface KeypadKeyProps {
