@@ -1,0 +1,37 @@
+import { toNumber } from '@/math/bigQuotient';
+import { parseExpression } from '@/math/expression/parseExpression';
+import { InputError } from '@/math/InputError';
+import { toRationalFunction } from '@/math/laplace/rationalFunction';
+import { findPolynomialRoots } from '@/math/polynomial/polynomialRoots';
+import { listIndices } from '@/math/scalars';
+
+import { formatPower, formatTerms } from '../../differential-equations/formatSolution';
+import type { Transform } from '../../differential-equations/laplace/transformProblem';
+import { formatTransform } from '../../differential-equations/laplace/transformText';
+
+/** Throws an InputError unless `source` is a rational function of z. It may be improper. */
+export function parseZTransform(source: string): Transform {
+  const { numerator, denominator } = toRationalFunction(parseExpression(source, ['z']), 'z');
+  if (numerator.length === 0) {
+    throw new InputError('X(z) = 0 has no sequence to show');
+  }
+  const upperRoots = findPolynomialRoots(denominator).filter(({ im }) => im >= 0);
+  return {
+    numerator: numerator.map((coefficient) => toNumber(coefficient.div(denominator[0]))),
+    poles: upperRoots.flatMap(({ re, im, multiplicity }) =>
+      listIndices(multiplicity).map(() => (im === 0 ? { re } : { re, im })),
+    ),
+  };
+}
+
+export function formatZTransform(transform: Transform, significantDigits: number): string {
+  const { numerator, poles } = transform;
+  if (poles.length > 0) {
+    return formatTransform(transform, significantDigits).replace(/s/g, 'z');
+  }
+  const terms = numerator.map((coefficient, index) => ({
+    coefficient,
+    factor: formatPower('z', numerator.length - 1 - index),
+  }));
+  return formatTerms(terms, significantDigits);
+}
