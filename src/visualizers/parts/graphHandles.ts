@@ -14,6 +14,13 @@ export function getReachableY(y: number, view: View): number {
   return clamp(Number.isFinite(y) ? y : 0, view.yMin + margin, view.yMax - margin);
 }
 
+/** Returns an x for a handle that stays at the frame when its value is out of view. */
+export function getReachableX(x: number, view: View): number {
+  'worklet';
+  const margin = FRAME_MARGIN_PX / view.xScale;
+  return clamp(x, view.xMin + margin, view.xMax - margin);
+}
+
 /** A `moveHandle` for handles whose id is the key of the value that holds their x. */
 export function moveAlongXAxis<Data>(
   { state }: { state: State<Data> },
