@@ -1,0 +1,48 @@
+import { InputError } from '@/math/InputError';
+import { clamp, getRoundStep, roundToStep } from '@/math/scalars';
+
+import type { ParamControl, SliderRange } from '../model/controls';
+import { MAX_MAGNITUDE } from '../model/loadProblem';
+import type { ColorRole } from '../model/marks';
+
+/** The least standard deviation, rate or interval width that a plot can resolve. */
+export const MIN_SCALE = 1e-6;
+
+const MAX_SLIDER_STEP_COUNT = 200;
+const UNIFORM_STEP = 0.1;
+const UNIFORM_SLIDER_SPAN = 10;
+
+/** Clamps a derived value to the range that a state accepts. */
+export function limitMagnitude(value: number): number {
+  'worklet';
+  return clamp(value, -MAX_MAGNITUDE, MAX_MAGNITUDE);
+}
+
+/** Spans [start, end] in round steps of at least `minStep`. */
+export function getRoundRange(start: number, end: number, minStep = 0): SliderRange {
+  const step = getRoundStep(Math.max(minStep, (end - start) / MAX_SLIDER_STEP_COUNT));
+  return {
+    min: limitMagnitude(roundToStep(start, step)),
+    max: limitMagnitude(roundToStep(end, step)),
+    step,
+  };
+}
+
+export function checkUniformEnds({ a, b }: Record<string, number>): void {
+  if (b - a < MIN_SCALE) {
+    throw new InputError('The end b must be greater than the start a');
+  }
+}
+
+/** Lists sliders for the ends of a uniform distribution, with ranges that keep a below b. */
+export function listUniformSliders(
+  { a, b }: Record<string, number>,
+  color: ColorRole,
+): ParamControl[] {
+  const startRange = getRoundRange(b - UNIFORM_SLIDER_SPAN, b - UNIFORM_STEP, UNIFORM_STEP);
+  const endRange = getRoundRange(a + UNIFORM_STEP, a + UNIFORM_SLIDER_SPAN, UNIFORM_STEP);
+  return [
+    { kind: 'param', key: 'a', color, ...startRange },
+    { kind: 'param', key: 'b', color, ...endRange },
+  ];
+}

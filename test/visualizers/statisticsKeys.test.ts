@@ -1,0 +1,58 @@
+import { catalog } from '@/services/catalog';
+
+import { openVisualizer } from './support/openVisualizer';
+
+test.each([
+  ['gate-2021-xe-q7', 'P(H₁ | E)', 0.375],
+  ['gate-2022-xe-q17', 'P(H₁ | E)', 1 / 15],
+  ['gate-2023-xe-q20', 'P(H₁ | E)', 2 / 7],
+  ['gate-2024-cs1-q63', 'P(H₁ | E)', 0.375],
+  ['gate-2024-da-q58', 'P(H₁ | E)', 0.25],
+  ['gate-2025-ce1-q63', 'P(E)', 0.625],
+  ['gate-2025-cs1-q32', 'P(H₁ | E)', 0.5],
+  ['gate-2025-da-q31', 'P(H₂ | E)', 0.25],
+  ['gate-2025-da-q35', 'P(H₂ | E)', 0.4],
+  ['gate-2025-ec-q13', 'P(E)', 2 / 3],
+  ['gate-2026-cs1-q11', 'P(E)', 1 / 3],
+  ['probability-01', 'P(E)', 0.54],
+  ['probability-02', 'P(H₂ | E)', 0.6],
+  ['probability-04', 'P(H₁ | E)', 3 / 7],
+  ['probability-06', 'P(H₁ | E)', 49 / 85],
+  ['probability-10', 'P(H₁ | E)', 1 / 3],
+  ['gate-2019-xe-q1', 'Probability', 17 / (24 * Math.E)],
+  ['gate-2023-ee-q45', 'Probability', 0.1875],
+  ['gate-2024-ce1-q47', 'Probability', 0.2211992],
+  ['gate-2025-ce1-q14', 'Variance', 20.81],
+  ['gate-2025-ce2-q51', 'Standard deviation', 2.8089144],
+  ['gate-2025-cs1-q56', 'Probability', 0.95099],
+  ['gate-2025-cs1-q58', 'Probability', 19 / 63],
+  ['gate-2025-da-q19', 'Median', 3],
+  ['gate-2025-da-q21', 'Probability', 0.25],
+  ['gate-2025-da-q39', 'Probability', 0.5],
+  ['gate-2025-da-q41', 'Probability', 0.1],
+  ['gate-2025-da-q45', 'Probability', 1 - (5 / 6) ** 100],
+  ['gate-2025-da-q61', 'Mean μ', 200 / 3],
+  ['gate-2025-ec-q58', 'Mean μ', 7],
+  ['gate-2025-me-q14', 'Probability', 0.75],
+  ['gate-2026-cs1-q58', 'Mean μ', 4.25],
+  ['distributions-01', 'Variance', 3],
+  ['distributions-02', 'Mean μ', 1.6],
+  ['distributions-03', 'Probability', 0.9104427],
+  ['distributions-08', 'Mean μ', 23 / 30],
+  ['gate-2025-da-q40', 'z-score of 90', 2],
+  ['distributions-07', 'Normal P', 0.0668],
+  ['hypothesis-testing-01', 'z', -2.3],
+  ['hypothesis-testing-02', 'p-value', 0.07186],
+  ['hypothesis-testing-04', 't', 2.8284271],
+  ['hypothesis-testing-06', 'Probability', 1 - 9 / 128],
+  ['hypothesis-testing-08', 'Type II, β', 0.14916],
+  ['gate-2023-ee-q35', 'Best b', 1],
+  ['gate-2025-da-q34', 'Best b', 2 / 7],
+  ['regression-04', 'Best b', 2.0612245],
+  ['regression-05', 'R²', 0.7],
+  ['regression-07', 'Best a', 1.866066],
+])('the state linked from %s gives %s as in its solution', (questionId, label, expected) => {
+  const question = catalog.questions.find(({ id }) => id === questionId);
+  const { values } = openVisualizer(question.relatedVisualizerId, question.visualizerState);
+  expect(values[label]).toBeCloseTo(expected, 4);
+});
