@@ -1,0 +1,129 @@
+import { differentiateExpression } from '../expression/differentiateExpression';
+import { dependsOn, type Expression } from '../expression/expressionTree';
+import { catchInputError } from '../InputError';
+import { toRationalFunction } from '../laplace/rationalFunction';
+import { findPolynomialRoots, type PolynomialRoot } from '../polynomial/polynomialRoots';
+import { listIndices } from '../scalars';
+import {
+  addComplex,
+  createFromPolar,
+  divideComplex,
+  getModulus,
+  multiplyComplex,
+  raiseToIntegerPower,
+  scaleComplex,
+  subtractComplex,
+  type Complex,
+} from './complexNumber';
+import { evaluateComplex } from './evaluateComplex';
+import { getDistance, samplePath, type Circle } from './planeShapes';
+
+export type Zero = PolynomialRoot;
+
+interface DifferentiatedFunction {
+  expression: Expression;
+  derivative: Expression;
+}
+
+const SEED_COUNT = 60;
+const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
+const MAX_NEWTON_STEP_COUNT = 50;
+const NEWTON_TOLERANCE = 1e-5;
+const ESCAPE_RADIUS_FACTOR = 4;
+const DUPLICATE_DISTANCE = 1e-4;
+const MOMENT_RADII = [0.1, 0.01, 0.001];
+const MOMENT_NODE_COUNT = 32;
+const MOMENT_TOLERANCE = 1e-8;
+const COORDINATE_NOISE = 1e-12;
+
+function listSeeds({ center, radius }: Circle): Complex[] {
+  return listIndices(SEED_COUNT).map((index) => {
+    const offset = createFromPolar((radius * (index + 0.5)) / SEED_COUNT, index * GOLDEN_ANGLE);
+    return addComplex(center, offset);
+  });
+}
+
+function runNewton(f: DifferentiatedFunction, seed: Complex, disc: Circle): Complex | null {
+  let z = seed;
+  for (let stepIndex = 0; stepIndex < MAX_NEWTON_STEP_COUNT; stepIndex += 1) {
+    const value = evaluateComplex(f.expression, z);
+    const step = divideComplex(value, evaluateComplex(f.derivative, z));
+    if (getModulus(value) === 0 || getModulus(step) < NEWTON_TOLERANCE) {
+      return z;
+    }
+    z = subtractComplex(z, step);
+    if (!(getDistance(z, disc.center) < ESCAPE_RADIUS_FACTOR * disc.radius)) {
+      return null;
+    }
+  }
+  return null;
+}
+
+/**
+ * Locates the zero inside `circle` by the argument principle, which stays accurate at a multiple
+ * zero. Returns null unless `circle` holds exactly one distinct zero.
+ */
+function isolateZero(f: DifferentiatedFunction, circle: Circle): Zero | null {
+  const nodes = samplePath(circle, MOMENT_NODE_COUNT).map((z) => ({
+    offset: subtractComplex(z, circle.center),
+    ratio: divideComplex(evaluateComplex(f.derivative, z), evaluateComplex(f.expression, z)),
+  }));
+  // Moment k is the sum of the k-th powers of the zeros' offsets from the centre.
+  const [count, offsetSum, squareSum] = [0, 1, 2].map((power) => {
+    const terms = nodes.map(({ offset, ratio }) =>
+      multiplyComplex(ratio, raiseToIntegerPower(offset, power + 1)),
+    );
+    return scaleComplex(terms.reduce(addComplex), 1 / MOMENT_NODE_COUNT);
+  });
+  const multiplicity = Math.round(count.re);
+  const meanOffset = scaleComplex(offsetSum, 1 / multiplicity);
+  const spread = getDistance(squareSum, multiplyComplex(offsetSum, meanOffset));
+  const isWholeCount = Math.hypot(count.re - multiplicity, count.im) < MOMENT_TOLERANCE;
+  if (!(multiplicity > 0 && isWholeCount && spread < MOMENT_TOLERANCE * circle.radius ** 2)) {
+    return null;
+  }
+  const { re, im } = addComplex(circle.center, meanOffset);
+  return {
+    re: Math.abs(re) < COORDINATE_NOISE ? 0 : re,
+    im: Math.abs(im) < COORDINATE_NOISE ? 0 : im,
+    multiplicity,
+  };
+}
+
+function refineZero(f: DifferentiatedFunction, estimate: Complex): Zero | null {
+  for (const radius of MOMENT_RADII) {
+    const zero = isolateZero(f, { kind: 'circle', center: estimate, radius });
+    if (zero) {
+      return zero;
+    }
+  }
+  return null;
+}
+
+/** Searches `disc` for zeros of an analytic `expression`. It can miss some where there are many. */
+export function searchForZeros(expression: Expression, disc: Circle): Zero[] {
+  const f = { expression, derivative: differentiateExpression(expression, 'z') };
+  const zeros: Zero[] = [];
+  const isNewInDisc = (z: Complex): boolean =>
+    getDistance(z, disc.center) <= disc.radius &&
+    zeros.every((zero) => getDistance(zero, z) > DUPLICATE_DISTANCE);
+  for (const seed of listSeeds(disc)) {
+    const estimate = runNewton(f, seed, disc);
+    const zero = estimate && isNewInDisc(estimate) ? refineZero(f, estimate) : null;
+    if (zero && isNewInDisc(zero)) {
+      zeros.push(zero);
+    }
+  }
+  return zeros;
+}
+
+/** Lists every zero of a rational function with real coefficients. Otherwise it searches `disc`. */
+export function findZeros(expression: Expression, disc: Circle): Zero[] {
+  if (!dependsOn(expression, 'i')) {
+    const rational = catchInputError(() => toRationalFunction(expression, 'z'));
+    if (rational.ok) {
+      return findPolynomialRoots(rational.value.numerator);
+    }
+  }
+  return searchForZeros(expression, disc);
+}

@@ -1,0 +1,39 @@
+import { dependsOn, type Expression } from '../expression/expressionTree';
+import { isRealInteger } from './complexFunctions';
+import { createComplex } from './complexNumber';
+import { evaluateComplex } from './evaluateComplex';
+
+export const BRANCHED_FUNCTION_NAMES = ['ln', 'log', 'sqrt'];
+
+/** Lists `expression` and all of its subexpressions. */
+export function listNodes(expression: Expression): Expression[] {
+  if (expression.kind === 'binary') {
+    return [expression, ...listNodes(expression.left), ...listNodes(expression.right)];
+  }
+  return 'operand' in expression ? [expression, ...listNodes(expression.operand)] : [expression];
+}
+
+/** Returns null unless `node` is a power whose exponent is an integer that does not depend on z. */
+export function matchIntegerPower(node: Expression): { base: Expression; exponent: number } | null {
+  if (node.kind !== 'binary' || node.operator !== '^' || dependsOn(node.right, 'z')) {
+    return null;
+  }
+  const exponent = evaluateComplex(node.right, createComplex(0));
+  return isRealInteger(exponent) ? { base: node.left, exponent: exponent.re } : null;
+}
+
+export function hasModulusOfZ(expression: Expression): boolean {
+  return listNodes(expression).some(
+    (node) => node.kind === 'call' && node.name === 'abs' && dependsOn(node, 'z'),
+  );
+}
+
+export function hasBranchCut(expression: Expression): boolean {
+  return listNodes(expression).some((node) => {
+    if (node.kind === 'call') {
+      return BRANCHED_FUNCTION_NAMES.includes(node.name) && dependsOn(node, 'z');
+    }
+    const isPowerOfZ = node.kind === 'binary' && node.operator === '^' && dependsOn(node.left, 'z');
+    return isPowerOfZ && matchIntegerPower(node) === null;
+  });
+}

@@ -1,0 +1,91 @@
+import { findCircleImage } from '@/math/complex/circleImage';
+import { createComplex, getArgument, getModulus, type Complex } from '@/math/complex/complexNumber';
+import { classifyDifferentiability, getPartialDerivative } from '@/math/complex/differentiability';
+import { evaluateDenoisedComplex } from '@/math/complex/directionalDerivative';
+import type { Zero } from '@/math/complex/findZeros';
+
+import type { Readout, ReadoutFigure, ReadoutMessage, ReadoutTable } from '../../model/readout';
+import { BASE_POINT_COLOR, getBasePoint } from '../basePoint';
+import { getShape, SHAPE_COLOR } from '../shapeEditing';
+import { findCriticalPointAt, type MapProblem, type PreparedMap } from './mapProblem';
+
+const DEGREES_PER_RADIAN = 180 / Math.PI;
+
+/** Returns NaN at a pole and on a branch cut. */
+function getDerivativeAt(prepared: PreparedMap, z: Complex): Complex {
+  if (classifyDifferentiability(prepared.map, z) === 'singular') {
+    return createComplex(NaN, NaN);
+  }
+  return findCriticalPointAt(prepared, z)
+    ? createComplex(0)
+    : getPartialDerivative(prepared.map, z, createComplex(1));
+}
+
+function getMessage(stretch: number, criticalPoint: Zero | undefined): ReadoutMessage | undefined {
+  if (Number.isNaN(stretch)) {
+    return {
+      tone: 'warning',
+      title: 'No derivative',
+      detail: 'The formula breaks down at z₀, as at a pole or a branch cut.',
+    };
+  }
+  if (stretch > 0) {
+    return undefined;
+  }
+  const effect = criticalPoint ? `multiplied by ${criticalPoint.multiplicity + 1}` : 'not kept';
+  return {
+    tone: 'warning',
+    title: 'Not conformal',
+    detail: `f′(z₀) = 0, so angles at z₀ are ${effect}.`,
+  };
+}
+
+function listCircleImageDetails({ state, prepared }: MapProblem): ReadoutFigure[] {
+  const shape = getShape(state);
+  const image = shape.kind === 'circle' ? findCircleImage(prepared.map, shape) : null;
+  if (image === null) {
+    return [];
+  }
+  if (image.kind === 'line') {
+    return [{ label: 'Image of the circle', value: 'on a straight line', color: SHAPE_COLOR }];
+  }
+  return [
+    { label: 'Image circle’s centre', value: image.center, color: SHAPE_COLOR },
+    { label: 'Image circle’s radius', value: image.radius, color: SHAPE_COLOR },
+  ];
+}
+
+function buildCriticalTable(criticalPoints: Zero[]): ReadoutTable {
+  return {
+    title: 'Critical points found nearby',
+    columnLabels: ['z', 'Angles'],
+    rows: criticalPoints.map(({ re, im, multiplicity }) => [{ re, im }, `× ${multiplicity + 1}`]),
+  };
+}
+
+export function getMapReadout(problem: MapProblem): Readout {
+  const { state, prepared } = problem;
+  const basePoint = getBasePoint(state);
+  const derivative = getDerivativeAt(prepared, basePoint);
+  const stretch = getModulus(derivative);
+  const turn = stretch > 0 ? getArgument(derivative) : NaN;
+  return {
+    figures: [
+      { label: 'Stretch |f′(z₀)|', value: stretch, color: BASE_POINT_COLOR },
+      {
+        label: 'Turn arg f′(z₀)',
+        value: stretch > 0 ? [turn * DEGREES_PER_RADIAN, '°'] : NaN,
+        color: BASE_POINT_COLOR,
+      },
+    ],
+    message: getMessage(stretch, findCriticalPointAt(prepared, basePoint)),
+    details: [
+      { label: 'w₀ = f(z₀)', value: evaluateDenoisedComplex(prepared.map, basePoint) },
+      { label: 'f′(z₀)', value: derivative },
+      { label: 'Turn in radians', value: turn },
+      { label: 'Area scale |f′(z₀)|²', value: stretch * stretch },
+      ...listCircleImageDetails(problem),
+    ],
+    tables: prepared.criticalPoints.length > 0 ? [buildCriticalTable(prepared.criticalPoints)] : [],
+  };
+}

@@ -1,0 +1,60 @@
+import { complex, derivative, evaluate } from 'mathjs';
+
+import { expectComplexCloseTo } from './support/expectComplex';
+import { openVisualizer } from './support/openVisualizer';
+
+const ANALYTIC_FORMULAS = [
+  'sin(z)*cosh(z)',
+  'tan(z)/(z+i)',
+  'sqrt(z)+sinh(z)',
+  'z^(1+i)',
+  'tanh(z)-cos(z)^3',
+  'exp(-z^2)',
+  'z^z',
+];
+
+function openAt(expr, x0, y0) {
+  return openVisualizer('cauchy-riemann', { expr, values: { x0, y0 } });
+}
+
+test.each(ANALYTIC_FORMULAS)('the value of %s matches mathjs', (expr) => {
+  const { re, im } = evaluate(expr, { z: complex(-0.7, 1.2) });
+  expectComplexCloseTo(openAt(expr, -0.7, 1.2).values['f(z₀) = u + iv'], re, im);
+});
+
+test.each(ANALYTIC_FORMULAS)('the derivative of %s matches mathjs', (expr) => {
+  const { re, im } = derivative(expr, 'z').evaluate({ z: complex(-0.7, 1.2) });
+  expectComplexCloseTo(openAt(expr, -0.7, 1.2).values['f′(z₀)'], re, im);
+});
+
+test.each([
+  ['x^3+y^2+i(3y-2x)', -1, 1, 3, -2],
+  ['(x^3-3xy^2+2y)+i(3x^2y-y^3-2x)', 1, 2, -9, 10],
+  ['z|z|', 0, 0, 0, 0],
+])('%s at (%d, %d) has the expected derivative', (expr, x0, y0, re, im) => {
+  expectComplexCloseTo(openAt(expr, x0, y0).values['f′(z₀)'], re, im);
+});
+
+test('the conjugate has the limit 1 along x and −1 along y', () => {
+  const { values } = openAt('x-iy', 0.3, 2);
+  expectComplexCloseTo(values['Limit along x'], 1, 0);
+  expectComplexCloseTo(values['Limit along y'], -1, 0);
+});
+
+test.each([
+  ['(2x-5y)+i(5x+2y)', 1, 1, 'Analytic'],
+  ['cosh(x)cos(y)+i·sinh(x)sin(y)', 0, 0, 'Analytic'],
+  ['(x-iy)/|z|^2', 0.3, 0.7, 'Analytic'],
+  ['|x|+i|y|', 0.1, 0.1, 'Differentiable'],
+  ['|z|^2', 0, 0, 'Differentiable, not analytic'],
+  ['x^2+iy^2', 0.35, 0.35, 'Differentiable, not analytic'],
+  ['(x-iy)exp(-|z|^2)', 0.6, 0.8, 'Differentiable, not analytic'],
+  ['(x-iy)exp(-|z|^2)', 6, 0, 'No derivative'],
+  ['|z|', 0, 0, 'No derivative'],
+  ['ln(z)', -1, 0, 'Cannot test here'],
+  ['1/z', 0, 0, 'Cannot test here'],
+  ['1/sin(pi·z)', 1, 0, 'Cannot test here'],
+  ['tan(z)', Math.PI / 2, 0, 'Cannot test here'],
+])('%s at (%d, %d) reads "%s"', (expr, x0, y0, expectedTitle) => {
+  expect(openAt(expr, x0, y0).readout.message.title).toBe(expectedTitle);
+});
