@@ -3,6 +3,7 @@ import { createElement } from 'react';
 
 import { App } from '@/app/App';
 import { DeviceWebFrame } from '@/components/formula/DeviceWebFrame';
+import { DevicePictureView } from '@/components/visualizer/canvas/DevicePictureView';
 import type { AppPlatform } from '@/contexts/PlatformContext';
 import { deviceStorage } from '@/services/deviceStorage';
 
@@ -10,6 +11,7 @@ const platform: AppPlatform = {
   storage: deviceStorage,
   getNow: Date.now,
   WebFrame: DeviceWebFrame,
+  PictureView: DevicePictureView,
 };
 
 registerRootComponent(() => createElement(App, { platform }));

@@ -3,10 +3,9 @@ import { beginDrag, getCenter, openVisualizer } from './visualizerActions';
 
 const WARM_UP_FRAME_COUNT = 200;
 const FRAME_COUNT = 2000;
-const FRAMES_PER_COLLECTION = 100;
 const PROBE_BYTES = 1024;
-/** An undisposed path or picture would cost several kilobytes a frame. */
-const MAX_GROWTH_BYTES = 256 * 1024;
+/** Allows for fragmentation. Even one undisposed paint a frame would cost 112 KB. */
+const MAX_GROWTH_BYTES = 32 * 1024;
 
 /** The heap starts far larger than it needs to be, so its free space is measured by filling it. */
 function measureUsedHeap(page) {
@@ -26,10 +25,6 @@ async function dragForFrames(page, center, frameCount) {
   for (let frame = 1; frame <= frameCount; frame += 1) {
     // Chromium delivers one pointer move a frame, and this call waits for its delivery.
     await page.mouse.move(center.x + 5 * (frame % 20), center.y);
-    if (frame % FRAMES_PER_COLLECTION === 0) {
-      // Skia's Canvas leaves its own wrapper picture to the garbage collector.
-      await page.requestGC();
-    }
   }
 }
 

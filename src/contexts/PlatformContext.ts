@@ -1,7 +1,15 @@
+import type { SkPicture } from '@shopify/react-native-skia';
 import { createContext, useContext, type ComponentType, type Ref } from 'react';
 import type { View } from 'react-native';
+import type { DerivedValue } from 'react-native-reanimated';
 
 import type { KeyValueStorage } from '@/services/storage';
+import type { Size } from '@/visualizers/model/view';
+
+export interface PictureViewProps {
+  picture: DerivedValue<SkPicture>;
+  size: Size;
+}
 
 export interface WheelZoom {
   /** The pointer position within the view, in pixels. */
@@ -29,6 +37,7 @@ export interface AppPlatform {
   getNow: () => number;
   /** Shows a self-contained HTML page and exchanges messages with it. */
   WebFrame: ComponentType<WebFrameProps>;
+  PictureView: ComponentType<PictureViewProps>;
   /** Present only where there is a mouse wheel. Returns a function that unsubscribes. */
   subscribeToWheel?: (view: View, listener: (zoom: WheelZoom) => void) => () => void;
 }

@@ -2,11 +2,18 @@ import { act, screen } from '@testing-library/react-native';
 import { WebView } from 'react-native-webview';
 
 import { DeviceWebFrame } from '@/components/formula/DeviceWebFrame';
+import { DevicePictureView } from '@/components/visualizer/canvas/DevicePictureView';
 
 import { MemoryStorage } from './MemoryStorage';
 
 export function createTestPlatform(overrides = {}) {
-  return { storage: new MemoryStorage(), getNow: Date.now, WebFrame: DeviceWebFrame, ...overrides };
+  return {
+    storage: new MemoryStorage(),
+    getNow: Date.now,
+    WebFrame: DeviceWebFrame,
+    PictureView: DevicePictureView,
+    ...overrides,
+  };
 }
 
 export function getWebView() {

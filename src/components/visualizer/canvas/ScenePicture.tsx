@@ -1,7 +1,8 @@
-import { Canvas, Picture, type SkPicture } from '@shopify/react-native-skia';
+import type { SkPicture } from '@shopify/react-native-skia';
 import { memo, type ReactNode } from 'react';
 import { useAnimatedReaction, useDerivedValue } from 'react-native-reanimated';
 
+import { usePlatform } from '@/contexts/PlatformContext';
 import { buildPictures, interpolateView, listViews } from '@/visualizers/model/scene';
 import type { Size } from '@/visualizers/model/view';
 
@@ -21,6 +22,7 @@ export const ScenePicture = memo(function ScenePicture({
   kit,
   size,
 }: ScenePictureProps): ReactNode {
+  const { PictureView } = usePlatform();
   const { panels, scene, transitionStart, transitionProgress } = live;
 
   const picture = useDerivedValue((): SkPicture => {
@@ -51,9 +53,5 @@ export const ScenePicture = memo(function ScenePicture({
     [picture],
   );
 
-  return (
-    <Canvas style={size} colorSpace="srgb">
-      <Picture picture={picture} />
-    </Canvas>
-  );
+  return <PictureView picture={picture} size={size} />;
 });
