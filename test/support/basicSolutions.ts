@@ -1,13 +1,9 @@
-import { Matrix, SingularValueDecomposition, solve } from 'ml-matrix';
+import { Matrix, solve } from 'ml-matrix';
 
 import { listCombinations, listIntegers } from './enumeration';
+import { computeRank } from './matrices';
 
 const ZERO_TOLERANCE = 1e-9;
-
-export function computeRank(rows) {
-  const { diagonal } = new SingularValueDecomposition(rows, { autoTranspose: true });
-  return diagonal.filter((singularValue) => singularValue > ZERO_TOLERANCE).length;
-}
 
 /** Lists the distinct basic feasible solutions of `rows`·x = `limits`, x ≥ 0, of full row rank. */
 export function listBasicFeasibleSolutions(rows, limits) {

@@ -7,8 +7,3 @@ export function satisfiesEquations(text, scope) {
     return sides.every((side) => isClose(side, sides[0]));
   });
 }
-
-/** Returns a verdict per choice from `predicate(text)`, for choices that are not plain values. */
-export function judgeChoiceTexts({ choices }, predicate) {
-  return Object.fromEntries(choices.map(({ key, text }) => [key, predicate(text)]));
-}

@@ -58,13 +58,14 @@ export function isClose(actual, expected, tolerance = 1e-6) {
   return abs(subtract(actual, expected)) <= tolerance * Math.max(1, abs(expected));
 }
 
+/** Returns a verdict per choice from `predicate(text)`, for choices that are not plain values. */
+export function judgeChoiceTexts({ choices }, predicate) {
+  return Object.fromEntries(choices.map(({ key, text }) => [key, predicate(text)]));
+}
+
 /** Returns a verdict per choice from `predicate(values, text)`. `scope` binds free variables. */
-export function judgeChoices({ choices }, predicate, scope = {}) {
-  const entries = choices.map(({ key, text }) => [
-    key,
-    predicate(readChoiceValues(text, scope), text),
-  ]);
-  return Object.fromEntries(entries);
+export function judgeChoices(question, predicate, scope = {}) {
+  return judgeChoiceTexts(question, (text) => predicate(readChoiceValues(text, scope), text));
 }
 
 /** Returns a verdict per choice: whether its text evaluates to `expected`, a number or an array. */

@@ -1,4 +1,4 @@
-import { compile, complex, divide, multiply, pow } from 'mathjs';
+import { abs, add, compile, complex, divide, multiply, pow, subtract } from 'mathjs';
 
 import { integrateOverCircle } from './numerics';
 
@@ -16,4 +16,12 @@ export function sumResidues(f, center, radius, nodeCount) {
 /** Returns the coefficient of z^`exponent` in the Laurent series of `f` valid at |z| = `radius`. */
 export function computeLaurentCoefficient(f, exponent, radius, nodeCount) {
   return sumResidues((z) => multiply(f(z), pow(z, -exponent - 1)), 0, radius, nodeCount);
+}
+
+/** Compares the real and imaginary difference quotients of `f` at the mathjs complex number `z`. */
+export function satisfiesCauchyRiemann(f, z) {
+  const [realQuotient, imaginaryQuotient] = [complex(1e-6, 0), complex(0, 1e-6)].map((step) =>
+    divide(subtract(f(add(z, step)), f(z)), step),
+  );
+  return abs(subtract(realQuotient, imaginaryQuotient)) < 1e-4;
 }

@@ -26,8 +26,8 @@ export function isDifferentiableAt(f, x) {
   return isContinuousAt(f, x) && Math.abs(rightSlope - leftSlope) < ONE_SIDED_TOLERANCE;
 }
 
-export function computeGradient(f, point) {
-  return point.map((_, index) => differentiatePartially(f, point, index, PARTIAL_DERIVATIVE_STEP));
+export function computeGradient(f, point, step = PARTIAL_DERIVATIVE_STEP) {
+  return point.map((_, index) => differentiatePartially(f, point, index, step));
 }
 
 /** Row `index` is the gradient of component `index` of `field(...point)`. */

@@ -43,3 +43,12 @@ export function listSubsets(items) {
 export function sumBy(items, getValue) {
   return items.reduce((total, item, index) => total + getValue(item, index), 0);
 }
+
+export function findMinimumBy(items, getValue) {
+  return items.reduce((best, item) => (getValue(item) < getValue(best) ? item : best));
+}
+
+/** A permutation is a digit string whose character at index i is the image of i. */
+export function composePermutations(outer, inner) {
+  return [...inner].map((image) => outer[image]).join('');
+}

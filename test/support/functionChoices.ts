@@ -1,5 +1,4 @@
-import { judgeChoiceTexts } from './choiceEquations';
-import { isClose, readChoiceValues } from './choices';
+import { isClose, judgeChoiceTexts, readChoiceValues } from './choices';
 
 /** Returns a verdict per choice from `predicate(f)`, where `f` takes `variableNames` in order. */
 export function judgeFunctionChoices(question, variableNames, predicate) {

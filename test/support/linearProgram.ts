@@ -1,6 +1,8 @@
 import loadHighs from 'highs';
+import { transpose } from 'mathjs';
 
 import { sumBy } from './enumeration';
+import { listCells } from './transportationStarts';
 
 const PRIMAL_SIMPLEX = 4;
 
@@ -55,10 +57,7 @@ export async function solveWithHighs(
 
 export function isFeasiblePoint(point, constraints) {
   return constraints.every(([coefficients, relation, limit]) => {
-    const total = coefficients.reduce(
-      (sum, coefficient, index) => sum + coefficient * point[index],
-      0,
-    );
+    const total = sumBy(coefficients, (coefficient, index) => coefficient * point[index]);
     const isBelowUpperLimit = relation === '>=' || total <= limit + 1e-9;
     const isAboveLowerLimit = relation === '<=' || total >= limit - 1e-9;
     return isBelowUpperLimit && isAboveLowerLimit;
@@ -92,7 +91,7 @@ export function listCorners(constraints) {
 
 /** Ships min(total supply, total demand) at least cost, so the problem may be unbalanced. */
 export function solveTransportationWithHighs(costs, supply, demand) {
-  const cells = costs.flatMap((rowCosts, row) => rowCosts.map((_, column) => ({ row, column })));
+  const cells = listCells(supply, demand);
   function selectCells(predicate) {
     return cells.map((cell) => (predicate(cell) ? 1 : 0));
   }
@@ -102,4 +101,13 @@ export function solveTransportationWithHighs(costs, supply, demand) {
     ...demand.map((limit, column) => [selectCells((cell) => cell.column === column), '<=', limit]),
     [selectCells(() => true), '=', shippedTotal],
   ]);
+}
+
+/** Builds the dual of a maximization whose `constraints` all have the relation "<=". */
+export function buildDual(objective, constraints) {
+  const columns = transpose(constraints.map(([coefficients]) => coefficients));
+  return {
+    objective: constraints.map(([, , limit]) => limit),
+    constraints: columns.map((column, index) => [column, '>=', objective[index]]),
+  };
 }

@@ -102,3 +102,11 @@ export function integrateOverCircle(f, center, radius, nodeCount = 400) {
   }
   return total;
 }
+
+/** Transforms a real `signal` that is zero or negligible outside [start, end]. */
+export function computeFourierIntegral(signal, frequency, start, end, panelCount) {
+  const [cosinePart, sinePart] = [Math.cos, Math.sin].map((basis) =>
+    integrate((t) => signal(t) * basis(frequency * t), start, end, panelCount),
+  );
+  return complex(cosinePart, -sinePart);
+}

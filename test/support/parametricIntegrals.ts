@@ -2,7 +2,6 @@ import { cross } from 'mathjs';
 
 import { sumBy } from './enumeration';
 import { differentiate, integrate } from './numerics';
-import { integrateAlongPath } from './planeCalculus';
 
 const PANEL_COUNT = 12;
 
@@ -42,6 +41,15 @@ export function computeFlux(field, getPoint, uRange, vRange) {
     return sumBy(field(...getPoint(u, v)), (component, axis) => component * areaVector[axis]);
   }
   return integrateOverRegion(evaluateIntegrand, uRange, () => vRange);
+}
+
+/** Integrates `field(...point)` along `getPoint(t)` for t in [start, end]. */
+export function integrateAlongPath(field, getPoint, start, end) {
+  function evaluateIntegrand(t) {
+    const tangent = computeTangent(getPoint, t);
+    return sumBy(field(...getPoint(t)), (component, axis) => component * tangent[axis]);
+  }
+  return integrate(evaluateIntegrand, start, end);
 }
 
 /** Integrates `field` along the straight segments that join `vertices` in order. */

@@ -138,3 +138,22 @@ export function findChromaticNumber(graph) {
   const colorCounts = listIntegers(1, graph.vertices.length);
   return colorCounts.find((colorCount) => canExtendColoring(graph, colorCount, []));
 }
+
+export function isMatching(edges) {
+  return new Set(edges.flatMap(({ from, to }) => [from, to])).size === 2 * edges.length;
+}
+
+export function isWalk(graph, walk) {
+  return walk.slice(1).every((vertex, index) => areAdjacent(graph, walk[index], vertex));
+}
+
+/** Replaces each undirected edge with two opposite arcs. */
+export function listArcs(edges, isDirected = false) {
+  return isDirected
+    ? edges
+    : edges.flatMap((edge) => [edge, { ...edge, from: edge.to, to: edge.from }]);
+}
+
+export function isVertexCover({ edges }, vertexSubset) {
+  return edges.every(({ from, to }) => vertexSubset.includes(from) || vertexSubset.includes(to));
+}

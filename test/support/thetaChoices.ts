@@ -1,4 +1,4 @@
-import { isClose, readChoiceValues } from './choices';
+import { isClose, judgeChoiceTexts, readChoiceValues } from './choices';
 
 const RATIO_TOLERANCE = 0.1;
 
@@ -20,12 +20,11 @@ function extractBound(text) {
 }
 
 /** Returns a verdict per "Θ(g(n))" choice: whether `computeTerm` has that order of growth. */
-export function matchThetaChoices({ choices }, computeTerm, inputSizes) {
-  const entries = choices.map(({ key, text }) => {
+export function matchThetaChoices(question, computeTerm, inputSizes) {
+  return judgeChoiceTexts(question, (text) => {
     function computeBound(n) {
       return readChoiceValues(extractBound(text), { n })[0];
     }
-    return [key, hasSameGrowth(computeTerm, computeBound, inputSizes)];
+    return hasSameGrowth(computeTerm, computeBound, inputSizes);
   });
-  return Object.fromEntries(entries);
 }

@@ -9,6 +9,8 @@ import {
   findChromaticNumber,
   isClique,
   isIndependentSet,
+  isMatching,
+  isWalk,
   listIncidentEdges,
 } from '../support/smallGraphs';
 import { createGraph, listRandomGraphs, parseWalk, toDrawing } from './support/graphFixtures';
@@ -25,20 +27,12 @@ function getMaxSize(sets) {
   return Math.max(...sets.map((set) => set.length));
 }
 
-function isMatching(edges) {
-  return new Set(edges.flatMap(({ from, to }) => [from, to])).size === 2 * edges.length;
-}
-
 function listMatchings({ edges }) {
   const matchings = [[]];
   for (const edge of edges) {
     matchings.push(...matchings.map((matching) => [...matching, edge]).filter(isMatching));
   }
   return matchings;
-}
-
-function isWalk(graph, walk) {
-  return walk.slice(1).every((vertex, index) => areAdjacent(graph, walk[index], vertex));
 }
 
 function canTraverseAllEdges(edges, vertex) {

@@ -1,10 +1,11 @@
 import { det, inv } from 'mathjs';
-import { EigenvalueDecomposition, SingularValueDecomposition } from 'ml-matrix';
+import { EigenvalueDecomposition } from 'ml-matrix';
 
 import { findEigenvalues } from '@/math/linear/eigenspaces';
 import { toExactMatrix } from '@/math/linear/exactMatrix';
 import { formatReadoutValue } from '@/visualizers/model/formatReadout';
 
+import { computeRank } from '../support/matrices';
 import { expectMatrixCloseTo, listRandomMatrices } from '../support/randomMatrices';
 import { dragHandle, findHandle, parseMatrix, readMatrixTable } from './support/matrixVisualizer';
 import { openVisualizer } from './support/openVisualizer';
@@ -66,9 +67,7 @@ test('inverses agree with mathjs', () => {
 
 test('ranks agree with ml-matrix', () => {
   for (const matrix of RANDOM_MATRICES) {
-    expect(openMatrix(matrix).values.Rank).toBe(
-      String(new SingularValueDecomposition(matrix).rank),
-    );
+    expect(openMatrix(matrix).values.Rank).toBe(String(computeRank(matrix)));
   }
 });
 
@@ -99,4 +98,9 @@ test.each([
   ['1', 'Use 2 to 4 rows and columns'],
 ])('[%s] is refused', (source, expectedMessage) => {
   expect(() => openMatrix(parseMatrix(source))).toThrow(expectedMessage);
+});
+
+test('a singular matrix with rounded entries shows no rounding error', () => {
+  const { message } = openMatrix(parseMatrix('sqrt(2) 2; 1 sqrt(2)')).readout;
+  expect(formatReadoutValue(message.detail, 2)).toBe('\nEigenvalues 2.83, 0.00');
 });

@@ -1,10 +1,10 @@
 import { multiply } from 'mathjs';
-import { SingularValueDecomposition } from 'ml-matrix';
 
 import { toExactMatrix, toNumberMatrix } from '@/math/linear/exactMatrix';
 import { findNullSpace } from '@/math/linear/linearSystems';
 import { formatReadoutValue } from '@/visualizers/model/formatReadout';
 
+import { computeRank } from '../support/matrices';
 import { expectMatrixCloseTo, listRandomMatrices } from '../support/randomMatrices';
 import { openQuestion, parseMatrix, readMatrixTable, tapHandle } from './support/matrixVisualizer';
 import { openVisualizer } from './support/openVisualizer';
@@ -15,17 +15,13 @@ function openSystem(matrix, rightSide = matrix.map(() => 0), form = 'reduced') {
   return openVisualizer('row-reduction', { data: { matrix, rightSide, form } });
 }
 
-function computeReferenceRank(matrix) {
-  return new SingularValueDecomposition(matrix, { autoTranspose: true }).rank;
-}
-
 test('both ranks agree with ml-matrix', () => {
   for (const matrix of RANDOM_MATRICES) {
     const rightSide = matrix.map((_, row) => row);
     const augmented = matrix.map((entries, row) => [...entries, rightSide[row]]);
     expect(openSystem(matrix, rightSide).values).toMatchObject({
-      'Rank of A': String(computeReferenceRank(matrix)),
-      'Rank of [A | b]': String(computeReferenceRank(augmented)),
+      'Rank of A': String(computeRank(matrix)),
+      'Rank of [A | b]': String(computeRank(augmented)),
     });
   }
 });
@@ -42,7 +38,7 @@ test('the solution satisfies the system at every step', () => {
 test('A sends every vector of the null space basis to 0', () => {
   for (const matrix of RANDOM_MATRICES) {
     const basis = toNumberMatrix(findNullSpace(toExactMatrix(matrix)));
-    expect(basis).toHaveLength(matrix[0].length - computeReferenceRank(matrix));
+    expect(basis).toHaveLength(matrix[0].length - computeRank(matrix));
     expect(Math.hypot(...basis.flatMap((vector) => multiply(matrix, vector)))).toBeLessThan(1e-9);
   }
 });

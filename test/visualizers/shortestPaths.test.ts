@@ -1,4 +1,5 @@
 import { sumBy } from '../support/enumeration';
+import { listArcs } from '../support/smallGraphs';
 import { createGraph, listRandomGraphs, parseWalk, toDrawing } from './support/graphFixtures';
 import { listShippedStates, openVisualizer } from './support/openVisualizer';
 
@@ -9,11 +10,6 @@ const TARGET = 2;
 function openGraph(graph, algorithm, isDirected) {
   const data = { ...toDrawing(graph), algorithm, isDirected, source: 'A', target: 'C' };
   return openVisualizer('shortest-paths', { data });
-}
-
-function listArcs({ edges }, isDirected) {
-  const reversed = edges.map(({ from, to, weight }) => ({ from: to, to: from, weight }));
-  return isDirected ? edges : [...edges, ...reversed];
 }
 
 /** Lists every path that extends `walk` without repeating a vertex. */
@@ -66,7 +62,7 @@ describe.each([
   ({ algorithm, weightRange, isDirected }) => {
     const cases = listRandomGraphs(algorithm, { ...SIZE_LIMITS, weightRange, isDirected }).map(
       (graph) => {
-        const arcs = listArcs(graph, isDirected);
+        const arcs = listArcs(graph.edges, isDirected);
         const distances = graph.vertices.map((vertex) => computeDistance(arcs, vertex));
         const shortestWalks = listPathsBetween(arcs, SOURCE, TARGET)
           .filter((path) => path.weight === distances[TARGET])

@@ -1,7 +1,11 @@
 import { abs, complex, evaluate, lusolve } from 'mathjs';
 
 import { isClose, judgeChoices, matchChoices } from '../../support/choices';
-import { compileComplexFunction, sumResidues } from '../../support/complexFunctions';
+import {
+  compileComplexFunction,
+  satisfiesCauchyRiemann,
+  sumResidues,
+} from '../../support/complexFunctions';
 import { listEvenlySpaced, listTuples } from '../../support/enumeration';
 import { judgeFunctionChoices } from '../../support/functionChoices';
 import {
@@ -11,7 +15,6 @@ import {
   findMaximum,
   integrate,
 } from '../../support/numerics';
-import { satisfiesCauchyRiemann } from '../../support/planeCalculus';
 
 const SAMPLE_POINTS = listTuples([-0.7, 0.4], 2);
 

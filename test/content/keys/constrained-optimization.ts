@@ -1,7 +1,7 @@
 import { lusolve } from 'mathjs';
 
-import { judgeChoiceTexts, satisfiesEquations } from '../../support/choiceEquations';
-import { isClose, judgeChoices, matchChoices } from '../../support/choices';
+import { satisfiesEquations } from '../../support/choiceEquations';
+import { isClose, judgeChoices, judgeChoiceTexts, matchChoices } from '../../support/choices';
 import { computeGradient } from '../../support/differentialCalculus';
 import { listTuples } from '../../support/enumeration';
 import { differentiate, findMaximum, findMinimum, findRoot } from '../../support/numerics';

@@ -1,7 +1,12 @@
 import { add, cross, divide, dot, multiply, norm, sum } from 'mathjs';
 
-import { judgeChoiceTexts } from '../../support/choiceEquations';
-import { isClose, judgeChoices, matchChoices, readChoiceValues } from '../../support/choices';
+import {
+  isClose,
+  judgeChoices,
+  judgeChoiceTexts,
+  matchChoices,
+  readChoiceValues,
+} from '../../support/choices';
 import {
   computeCurl,
   computeDivergence,
@@ -9,8 +14,7 @@ import {
 } from '../../support/differentialCalculus';
 import { listIntegers, listTuples } from '../../support/enumeration';
 import { findMinimum, integrate } from '../../support/numerics';
-import { computeCirculation } from '../../support/parametricIntegrals';
-import { integrateAlongPath } from '../../support/planeCalculus';
+import { computeCirculation, integrateAlongPath } from '../../support/parametricIntegrals';
 
 const SAMPLE_POINTS = [
   [1.2, 0.7, 1.1],

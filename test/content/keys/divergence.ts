@@ -1,7 +1,12 @@
 import { cross, dot, multiply, norm } from 'mathjs';
 
-import { judgeChoiceTexts } from '../../support/choiceEquations';
-import { isClose, judgeChoices, matchChoices, readChoiceValues } from '../../support/choices';
+import {
+  isClose,
+  judgeChoices,
+  judgeChoiceTexts,
+  matchChoices,
+  readChoiceValues,
+} from '../../support/choices';
 import { computeDivergence, computeGradient } from '../../support/differentialCalculus';
 import { differentiate, findRoot, integrate, solveOde } from '../../support/numerics';
 import { computeCirculation, integrateAlongPolyline } from '../../support/parametricIntegrals';

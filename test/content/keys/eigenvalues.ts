@@ -17,9 +17,9 @@ import {
 } from 'mathjs';
 import { EigenvalueDecomposition } from 'ml-matrix';
 
-import { computeRank } from '../../support/basicSolutions';
 import { isClose, judgeChoices, matchChoices } from '../../support/choices';
 import { listIntegers, listTuples, sumBy } from '../../support/enumeration';
+import { computeRank } from '../../support/matrices';
 import { findMaximum, findRoot } from '../../support/numerics';
 
 /** Lists the real parts of the eigenvalues in ascending order. */

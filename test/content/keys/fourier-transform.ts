@@ -3,17 +3,9 @@ import { abs, complex, divide, multiply } from 'mathjs';
 import { isClose, judgeChoices, matchChoices } from '../../support/choices';
 import { listEvenlySpaced } from '../../support/enumeration';
 import { judgeFunctionChoices, matchFunctionChoices } from '../../support/functionChoices';
-import { integrate } from '../../support/numerics';
+import { computeFourierIntegral, integrate } from '../../support/numerics';
 
 const FREQUENCIES = [0.5, 1, 2.5];
-
-/** Transforms a real `signal` that is zero or negligible outside [start, end]. */
-function computeTransform(signal, frequency, start, end, panelCount) {
-  const [cosinePart, sinePart] = [Math.cos, Math.sin].map((basis) =>
-    integrate((t) => signal(t) * basis(frequency * t), start, end, panelCount),
-  );
-  return complex(cosinePart, -sinePart);
-}
 
 export const checks = {
   'fourier-transform-01': () =>
@@ -21,13 +13,13 @@ export const checks = {
 
   'fourier-transform-02': (question) =>
     matchFunctionChoices(question, 'omega', FREQUENCIES, (frequency) =>
-      computeTransform((t) => Math.exp(-2 * t), frequency, 1, 15),
+      computeFourierIntegral((t) => Math.exp(-2 * t), frequency, 1, 15),
     ),
 
   'fourier-transform-03': (question) =>
     judgeFunctionChoices(question, ['t'], (signal) =>
       FREQUENCIES.every((frequency) =>
-        isClose(computeTransform(signal, frequency, -6, 6, 12).im, 0),
+        isClose(computeFourierIntegral(signal, frequency, -6, 6, 12).im, 0),
       ),
     ),
 
@@ -37,21 +29,21 @@ export const checks = {
     }
     return judgeChoices(question, ([a, b, c]) =>
       FREQUENCIES.every((frequency) => {
-        const expected = computeTransform((t) => evaluateSignal(2 * t - 6), frequency, -8, 8);
-        const scaledTransform = computeTransform(evaluateSignal, c * frequency, -8, 8);
+        const expected = computeFourierIntegral((t) => evaluateSignal(2 * t - 6), frequency, -8, 8);
+        const scaledTransform = computeFourierIntegral(evaluateSignal, c * frequency, -8, 8);
         return isClose(multiply(complex({ r: a, phi: -b * frequency }), scaledTransform), expected);
       }),
     );
   },
 
-  'fourier-transform-05': () => computeTransform((t) => 4 * Math.cos(3 * t), 3, -1, 1).re,
+  'fourier-transform-05': () => computeFourierIntegral((t) => 4 * Math.cos(3 * t), 3, -1, 1).re,
 
   'fourier-transform-06': (question) =>
     matchFunctionChoices(
       question,
       'omega',
       FREQUENCIES,
-      (frequency) => computeTransform((t) => 1 / (t * t + 4), frequency, -400, 400, 2000),
+      (frequency) => computeFourierIntegral((t) => 1 / (t * t + 4), frequency, -400, 400, 2000),
       { tolerance: 1e-4 },
     ),
 
@@ -76,7 +68,7 @@ export const checks = {
       return Math.min(2 * (t + 1), 2, 3 - t);
     }
     function evaluateIntegrand(frequency) {
-      return (frequency * abs(computeTransform(evaluateSignal, frequency, -1, 3, 160))) ** 2;
+      return (frequency * abs(computeFourierIntegral(evaluateSignal, frequency, -1, 3, 160))) ** 2;
     }
     // The integrand decays like 1/ω², so the tail beyond 2·limit equals the octave before it.
     const limit = 12 * Math.PI;
@@ -107,8 +99,13 @@ export const checks = {
         return isClose(output, Math.sin(2 * t));
       }),
       D: FREQUENCIES.every((frequency) => {
-        const input = computeTransform((t) => Math.exp(-2 * t), frequency, 0, 15);
-        const output = computeTransform((t) => (4 * t - 1) * Math.exp(-2 * t), frequency, 0, 15);
+        const input = computeFourierIntegral((t) => Math.exp(-2 * t), frequency, 0, 15);
+        const output = computeFourierIntegral(
+          (t) => (4 * t - 1) * Math.exp(-2 * t),
+          frequency,
+          0,
+          15,
+        );
         return isClose(output, multiply(evaluateResponse(frequency), input));
       }),
     };

@@ -1,10 +1,11 @@
 import { deepEqual, multiply, subtract, sum, transpose } from 'mathjs';
 
-import { computeRank, listBasicFeasibleSolutions } from '../../support/basicSolutions';
+import { listBasicFeasibleSolutions } from '../../support/basicSolutions';
 import { isClose } from '../../support/choices';
-import { classifyBySampling } from '../../support/classifyBySampling';
 import { listIntegers, listPermutations, listTuples, sumBy } from '../../support/enumeration';
 import { isFeasiblePoint, solveWithHighs } from '../../support/linearProgram';
+import { computeRank } from '../../support/matrices';
+import { classifyPoint } from '../../support/stationaryPoints';
 
 async function solvePrimalAndDual(beta) {
   const primalConstraints = [
@@ -53,12 +54,12 @@ export const checks = {
 
   'gate-2019-ma-q9': () => {
     const f = (x, y) => x ** 6 - 2 * x ** 2 * y - x ** 4 * y + 2 * y ** 2;
-    const kind = classifyBySampling(f, [0, 0]);
+    const kind = classifyPoint(f, [0, 0]);
     return {
       A: kind === 'maximum',
       B: kind === 'minimum',
       C: kind === 'saddle',
-      D: kind === 'not critical',
+      D: kind === 'non-stationary',
     };
   },
 

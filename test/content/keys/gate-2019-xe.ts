@@ -14,14 +14,11 @@ import {
 } from 'mathjs';
 
 import { judgeChoices, matchChoices } from '../../support/choices';
+import { satisfiesCauchyRiemann } from '../../support/complexFunctions';
 import { sumBy } from '../../support/enumeration';
 import { integrateOverCircle } from '../../support/numerics';
-import {
-  classifyPoint,
-  listStationaryPoints,
-  satisfiesCauchyRiemann,
-} from '../../support/planeCalculus';
 import { satisfiesCauchyCriterion } from '../../support/seriesConvergence';
+import { classifyPoint, listStationaryPoints } from '../../support/stationaryPoints';
 
 export const checks = {
   'gate-2019-xe-q1': (question) => {

@@ -1,12 +1,12 @@
 import { det, distance, lgamma, multiply, pinv } from 'mathjs';
 
-import { judgeChoiceTexts, satisfiesEquations } from '../../support/choiceEquations';
-import { isClose, readChoiceValues } from '../../support/choices';
+import { satisfiesEquations } from '../../support/choiceEquations';
+import { isClose, judgeChoiceTexts, readChoiceValues } from '../../support/choices';
 import { computeCurl } from '../../support/differentialCalculus';
 import { listCombinations, listIntegers, listTuples, sumBy } from '../../support/enumeration';
 import { integrate, solveOde } from '../../support/numerics';
-import { classifyPoint, listStationaryPoints } from '../../support/planeCalculus';
 import { satisfiesCauchyCriterion } from '../../support/seriesConvergence';
+import { classifyPoint, listStationaryPoints } from '../../support/stationaryPoints';
 
 /** Tests whether the solution of z'' = bz returns to (z, z') = (0, 1) between t = 1 and t = 15. */
 function hasClosedPhaseCurve(b) {

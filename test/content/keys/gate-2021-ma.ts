@@ -1,20 +1,23 @@
-import { sum, transpose } from 'mathjs';
+import { sum } from 'mathjs';
 
 import { listBasicFeasibleSolutions } from '../../support/basicSolutions';
 import { isClose } from '../../support/choices';
-import { classifyBySampling } from '../../support/classifyBySampling';
 import { listEvenlySpaced, listTuples } from '../../support/enumeration';
-import { solveWithHighs } from '../../support/linearProgram';
+import { buildDual, solveWithHighs } from '../../support/linearProgram';
+import { classifyPoint } from '../../support/stationaryPoints';
 
-/** Maximizes `objective`·x subject to `rows`·x ≤ `limits` and x ≥ 0. */
-function solvePrimal({ objective, rows, limits }) {
-  const constraints = rows.map((row, index) => [row, '<=', limits[index]]);
-  return solveWithHighs('max', objective, constraints);
+function listConstraints({ rows, limits }) {
+  return rows.map((row, index) => [row, '<=', limits[index]]);
 }
 
-function solveDual({ objective, rows, limits }) {
-  const constraints = transpose(rows).map((column, index) => [column, '>=', objective[index]]);
-  return solveWithHighs('min', limits, constraints);
+/** Maximizes `objective`·x subject to `rows`·x ≤ `limits` and x ≥ 0. */
+function solvePrimal(program) {
+  return solveWithHighs('max', program.objective, listConstraints(program));
+}
+
+function solveDual(program) {
+  const { objective, constraints } = buildDual(program.objective, listConstraints(program));
+  return solveWithHighs('min', objective, constraints);
 }
 
 export const checks = {
@@ -66,7 +69,7 @@ export const checks = {
   'gate-2021-ma-q39': () => {
     const f = (x, y) => 4 * x * y - 2 * x ** 2 - y ** 4;
     const kinds = listTuples(listEvenlySpaced(-3, 3, 25), 2).map((point) =>
-      classifyBySampling(f, point),
+      classifyPoint(f, point),
     );
     return {
       A: kinds.includes('maximum') && kinds.includes('saddle'),

@@ -1,9 +1,10 @@
 import { complex, det, evaluate, mean } from 'mathjs';
-import { Matrix, SingularValueDecomposition } from 'ml-matrix';
+import { Matrix } from 'ml-matrix';
 
-import { judgeChoiceTexts, satisfiesEquations } from '../../support/choiceEquations';
-import { isClose, matchChoices } from '../../support/choices';
+import { satisfiesEquations } from '../../support/choiceEquations';
+import { isClose, judgeChoiceTexts, matchChoices } from '../../support/choices';
 import { listIntegers, sumBy } from '../../support/enumeration';
+import { computeRank } from '../../support/matrices';
 import {
   differentiate,
   differentiatePartially,
@@ -11,7 +12,8 @@ import {
   findRoot,
   integrate,
 } from '../../support/numerics';
-import { classifyPoint, integrateAlongPath } from '../../support/planeCalculus';
+import { integrateAlongPath } from '../../support/parametricIntegrals';
+import { classifyPoint } from '../../support/stationaryPoints';
 
 function isHarmonicAt(f, x, y) {
   const laplacian = differentiateTwice((s) => f(s, y), x) + differentiateTwice((s) => f(x, s), y);
@@ -21,7 +23,7 @@ function isHarmonicAt(f, x, y) {
 /** Returns the rank of diag(eigenvalues) − shift·I. */
 function computeShiftedRank(eigenvalues, shift) {
   const matrix = Matrix.diag(eigenvalues.map((eigenvalue) => eigenvalue - shift));
-  return new SingularValueDecomposition(matrix).rank;
+  return computeRank(matrix);
 }
 
 export const checks = {

@@ -1,8 +1,8 @@
 import { add, det, diag, lusolve, multiply, pow, sum, trace, transpose } from 'mathjs';
 
-import { computeRank } from '../../support/basicSolutions';
 import { judgeChoices, matchChoices } from '../../support/choices';
 import {
+  composePermutations,
   listCombinations,
   listIntegers,
   listPermutations,
@@ -10,6 +10,7 @@ import {
   listTuples,
   sumBy,
 } from '../../support/enumeration';
+import { computeRank, listMatrices } from '../../support/matrices';
 import {
   areAdjacent,
   buildAdjacencyMatrix,
@@ -26,11 +27,6 @@ import {
   readFigureGraph,
   sortByWeight,
 } from '../../support/smallGraphs';
-
-/** A permutation is the string of its images, so "012" is the identity. */
-function composePermutations(outer, inner) {
-  return [...inner].map((image) => outer[image]).join('');
-}
 
 /** Backtracks for an ordering of `items` in which every item passes `canAppend(prefix, item)`. */
 function hasOrdering(items, canAppend, prefix = []) {
@@ -54,7 +50,7 @@ function listCuts(graph) {
 export const checks = {
   'gate-2022-cs-q20': () => {
     function haveEqualTraces(rowCount, columnCount) {
-      const matrices = listTuples(listTuples([-1, 2], columnCount), rowCount);
+      const matrices = listMatrices([-1, 2], rowCount, columnCount);
       const transposes = matrices.map((matrix) => transpose(matrix));
       return matrices.every((left) =>
         transposes.every((right) => trace(multiply(left, right)) === trace(multiply(right, left))),

@@ -1,22 +1,16 @@
 import { det } from 'mathjs';
-import { EigenvalueDecomposition, Matrix, SingularValueDecomposition } from 'ml-matrix';
+import { EigenvalueDecomposition, Matrix } from 'ml-matrix';
 
 import { isClose, judgeChoices, matchChoices } from '../../support/choices';
 import { computeJacobian } from '../../support/differentialCalculus';
 import { listIntegers, listTuples, sumBy } from '../../support/enumeration';
+import { computeRank } from '../../support/matrices';
 import { findRoot, integrate, solveOde } from '../../support/numerics';
-import {
-  classifyPoint,
-  integrateAlongPath,
-  listStationaryPoints,
-} from '../../support/planeCalculus';
+import { integrateAlongPath } from '../../support/parametricIntegrals';
+import { classifyPoint, listStationaryPoints } from '../../support/stationaryPoints';
 
 function countNonZero(values) {
   return values.filter((value) => Math.abs(value) > 1e-9).length;
-}
-
-function computeRank(matrix) {
-  return countNonZero(new SingularValueDecomposition(matrix).diagonal);
 }
 
 export const checks = {

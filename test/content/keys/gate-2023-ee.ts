@@ -11,7 +11,7 @@ import {
   integrateOverCircle,
   solveOde,
 } from '../../support/numerics';
-import { integrateAlongPath } from '../../support/planeCalculus';
+import { integrateAlongPath } from '../../support/parametricIntegrals';
 
 export const checks = {
   'gate-2023-ee-q11': (question) => {

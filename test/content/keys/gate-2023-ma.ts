@@ -1,5 +1,5 @@
-import { classifyBySampling } from '../../support/classifyBySampling';
 import { solveWithHighs } from '../../support/linearProgram';
+import { classifyPoint } from '../../support/stationaryPoints';
 import {
   computeLeastCostMethodCost,
   computeNorthWestCornerCost,
@@ -9,8 +9,8 @@ export const checks = {
   'gate-2023-ma-q11': () => {
     const f = (x, y) => x ** 2 - 1.5 * x * y ** 2;
     const g = (x, y) => 4 * x ** 4 - 5 * x ** 2 * y + y ** 2;
-    const isSaddleOfF = classifyBySampling(f, [0, 0]) === 'saddle';
-    const isSaddleOfG = classifyBySampling(g, [0, 0]) === 'saddle';
+    const isSaddleOfF = classifyPoint(f, [0, 0]) === 'saddle';
+    const isSaddleOfG = classifyPoint(g, [0, 0]) === 'saddle';
     return {
       A: isSaddleOfF && isSaddleOfG,
       B: !isSaddleOfF && isSaddleOfG,

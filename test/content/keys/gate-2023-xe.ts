@@ -15,8 +15,9 @@ import {
   subtract,
 } from 'mathjs';
 
-import { judgeChoiceTexts, satisfiesEquations } from '../../support/choiceEquations';
-import { isClose, matchChoices } from '../../support/choices';
+import { satisfiesEquations } from '../../support/choiceEquations';
+import { isClose, judgeChoiceTexts, matchChoices } from '../../support/choices';
+import { satisfiesCauchyRiemann } from '../../support/complexFunctions';
 import { simulateDiffusion } from '../../support/diffusion';
 import { listIntegers, listTuples } from '../../support/enumeration';
 import {
@@ -26,7 +27,7 @@ import {
   integrate,
   solveOde,
 } from '../../support/numerics';
-import { integrateAlongPath, satisfiesCauchyRiemann } from '../../support/planeCalculus';
+import { integrateAlongPath } from '../../support/parametricIntegrals';
 
 /** A matrix with eigenvalues 1 and 2 is diagonalizable exactly when (M − I)(M − 2I) = 0. */
 function isDiagonalizable(matrix) {

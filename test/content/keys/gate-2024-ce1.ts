@@ -1,7 +1,7 @@
 import { jStat } from 'jstat';
 import { eigs, lusolve, norm } from 'mathjs';
 
-import { isClose, matchChoices, readChoiceValues } from '../../support/choices';
+import { isClose, judgeChoiceTexts, matchChoices, readChoiceValues } from '../../support/choices';
 import {
   computeCurl,
   computeDivergence,
@@ -32,17 +32,15 @@ export const checks = {
     };
   },
 
-  'gate-2024-ce1-q12': ({ choices }) => {
+  'gate-2024-ce1-q12': (question) => {
     const sampleFunctions = { f: '\\sin', g: '\\exp', h: '\\cos' };
-    const verdicts = choices.map(({ key, text }) => {
+    return judgeChoiceTexts(question, (text) => {
       const formula = text.replace(/[fgh]/g, (name) => sampleFunctions[name]);
-      const solvesPde = listTuples([-0.6, 0.9], 2).every(([sampleX, y]) => {
+      return listTuples([-0.6, 0.9], 2).every(([sampleX, y]) => {
         const uxx = differentiateTwice((x) => readChoiceValues(formula, { x, y })[0], sampleX);
         return isClose(uxx, 2, 1e-4);
       });
-      return [key, solvesPde];
     });
-    return Object.fromEntries(verdicts);
   },
 
   'gate-2024-ce1-q13': (question) => {

@@ -1,7 +1,6 @@
 import { prod } from 'mathjs';
 import { EigenvalueDecomposition } from 'ml-matrix';
 
-import { computeRank } from '../../support/basicSolutions';
 import { isClose, matchChoices } from '../../support/choices';
 import { isDifferentiableAt } from '../../support/differentialCalculus';
 import {
@@ -12,6 +11,7 @@ import {
   listTuples,
   sumBy,
 } from '../../support/enumeration';
+import { computeRank, listMatrices } from '../../support/matrices';
 import {
   countComponents,
   findChromaticNumber,
@@ -28,7 +28,7 @@ import { areIndependent, computeProbability } from '../../support/uniformSampleS
 /** Lists the solutions in {-1, 0, 1}^m of Ax = 0, for each n × m matrix A of zeros and ones. */
 function listHomogeneousSystems(n, m) {
   const vectors = listTuples([-1, 0, 1], m);
-  return listTuples(listTuples([0, 1], m), n).map((rows) => {
+  return listMatrices([0, 1], n, m).map((rows) => {
     const solutions = vectors.filter((x) =>
       rows.every((row) => sumBy(row, (entry, index) => entry * x[index]) === 0),
     );

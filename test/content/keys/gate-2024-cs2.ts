@@ -2,6 +2,7 @@ import { deepEqual, det, diag, mean, pow, trace, transpose } from 'mathjs';
 
 import { isClose, matchChoices } from '../../support/choices';
 import { listIntegers, listPermutations, listTuples } from '../../support/enumeration';
+import { listMatrices } from '../../support/matrices';
 import { integrate } from '../../support/numerics';
 import {
   assignWeights,
@@ -82,7 +83,7 @@ export const checks = {
 
   'gate-2024-cs2-q44': () => {
     // Each joint distribution has two equally likely points (x, y).
-    const distributions = listTuples(listTuples([0, 0.5, 1], 2), 2);
+    const distributions = listMatrices([0, 0.5, 1], 2);
     const means = distributions.map((points) => ({
       x: mean(points.map(([x]) => x)),
       y: mean(points.map(([, y]) => y)),
@@ -97,7 +98,7 @@ export const checks = {
   },
 
   'gate-2024-cs2-q47': () => {
-    const matrices = listTuples(listTuples([-1, 0, 1, 2], 2), 2);
+    const matrices = listMatrices([-1, 0, 1, 2], 2);
     const isPreserved = (property) =>
       matrices.filter(property).every((matrix) => property(matrix.toReversed()));
     return {

@@ -1,6 +1,6 @@
 import { jStat } from 'jstat';
 import { add, det, distance, dot, inv, mean, multiply, pinv, sum, transpose } from 'mathjs';
-import { EVD, SVD } from 'ml-matrix';
+import { EVD } from 'ml-matrix';
 
 import { isClose, judgeChoices, matchChoices } from '../../support/choices';
 import {
@@ -9,6 +9,7 @@ import {
   isStrictLocalMinimum,
 } from '../../support/differentialCalculus';
 import { listEvenlySpaced, listIntegers, listTuples, sumBy } from '../../support/enumeration';
+import { countSolutions, listMatrices, listSingularValues } from '../../support/matrices';
 import {
   differentiate,
   findMaximum,
@@ -50,20 +51,10 @@ function sampleSolutionSet(isMember) {
   return { members: listTuples(listIntegers(-10, 10), 3).filter(isMember), isMember };
 }
 
-/** Returns 0, 1 or Infinity. */
-function countSolutions(matrix, rightSide) {
-  const augmentedRows = matrix.map((row, index) => [...row, rightSide[index]]);
-  const { rank } = new SVD(matrix, { autoTranspose: true });
-  if (new SVD(augmentedRows, { autoTranspose: true }).rank > rank) {
-    return 0;
-  }
-  return rank === matrix[0].length ? 1 : Infinity;
-}
-
 /** Searches 0/1 matrices for one whose systems attain every count in `expectedCounts`. */
 function canAttainSolutionCounts(rowCount, columnCount, expectedCounts) {
   const rightSides = listTuples([0, 1], rowCount);
-  const matrices = listTuples(listTuples([0, 1], columnCount), rowCount);
+  const matrices = listMatrices([0, 1], rowCount, columnCount);
   return matrices.some((matrix) =>
     expectedCounts.every((count) =>
       rightSides.some((rightSide) => countSolutions(matrix, rightSide) === count),
@@ -253,7 +244,7 @@ export const checks = {
   'gate-2024-da-q49': () => {
     const createProjection = (...basisVectors) => multiply(pinv(basisVectors), basisVectors);
     const computeNullity = (matrix) =>
-      new SVD(matrix).diagonal.filter((value) => isClose(value, 0)).length;
+      listSingularValues(matrix).filter((value) => isClose(value, 0)).length;
     const lineProjection = createProjection([1, 2, 3]);
     const planeProjection = createProjection([1, 2, 3], [0, 1, -1]);
     const projections = [lineProjection, planeProjection];
@@ -305,7 +296,7 @@ export const checks = {
 
   'gate-2024-da-q61': () => {
     const rowVector = [[1, 2, 3, 4, 5]];
-    return sum(new SVD(multiply(transpose(rowVector), rowVector)).diagonal);
+    return sum(listSingularValues(multiply(transpose(rowVector), rowVector)));
   },
 
   'gate-2024-da-q64': () => {

@@ -1,7 +1,7 @@
 import { abs, compile, complex, det, polynomialRoot } from 'mathjs';
 
-import { judgeChoiceTexts, satisfiesEquations } from '../../support/choiceEquations';
-import { isClose, matchChoices } from '../../support/choices';
+import { satisfiesEquations } from '../../support/choiceEquations';
+import { isClose, judgeChoiceTexts, matchChoices } from '../../support/choices';
 import { listCombinations, sumBy } from '../../support/enumeration';
 import {
   differentiate,

@@ -1,11 +1,16 @@
 import { abs, complex, det, multiply, reshape, subtract } from 'mathjs';
 
-import { judgeChoiceTexts } from '../../support/choiceEquations';
-import { isClose, judgeChoices, matchChoices, readChoiceValues } from '../../support/choices';
+import {
+  isClose,
+  judgeChoices,
+  judgeChoiceTexts,
+  matchChoices,
+  readChoiceValues,
+} from '../../support/choices';
+import { satisfiesCauchyRiemann } from '../../support/complexFunctions';
 import { isContinuousAt, isDifferentiableAt } from '../../support/differentialCalculus';
 import { listEvenlySpaced, listIntegers, sumBy } from '../../support/enumeration';
 import { differentiate, integrate } from '../../support/numerics';
-import { satisfiesCauchyRiemann } from '../../support/planeCalculus';
 
 /** Lists the values of `f` at its interior local minima on a grid over [-5, 5]. */
 function listLocalMinimumValues(f) {

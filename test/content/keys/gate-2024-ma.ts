@@ -1,9 +1,9 @@
 import { multiply, trace } from 'mathjs';
 
 import { matchChoices } from '../../support/choices';
-import { classifyBySampling } from '../../support/classifyBySampling';
 import { listEvenlySpaced, listTuples } from '../../support/enumeration';
 import { solveWithHighs } from '../../support/linearProgram';
+import { classifyPoint } from '../../support/stationaryPoints';
 
 export const checks = {
   'gate-2024-ma-q25': async (question) => {
@@ -31,12 +31,12 @@ export const checks = {
       ];
       return trace(multiply(matrix, matrix));
     }
-    const kind = classifyBySampling(computeTraceOfSquare, [0, 0, 0, 0]);
+    const kind = classifyPoint(computeTraceOfSquare, [0, 0, 0, 0]);
     return {
       A: kind === 'minimum',
       B: kind === 'maximum',
       C: kind === 'saddle',
-      D: kind === 'not critical',
+      D: kind === 'non-stationary',
     };
   },
 

@@ -1,7 +1,13 @@
 import { complex, dot, im, re } from 'mathjs';
-import { EVD, SVD } from 'ml-matrix';
+import { EVD } from 'ml-matrix';
 
-import { isClose, judgeChoices, matchChoices, readChoiceValues } from '../../support/choices';
+import {
+  isClose,
+  judgeChoices,
+  judgeChoiceTexts,
+  matchChoices,
+  readChoiceValues,
+} from '../../support/choices';
 import { computeGradient, computeJacobian } from '../../support/differentialCalculus';
 import { listTuples } from '../../support/enumeration';
 import {
@@ -9,6 +15,7 @@ import {
   NON_NEGATIVE_XY,
   solveTransportationWithHighs,
 } from '../../support/linearProgram';
+import { computeRank } from '../../support/matrices';
 import { findRoot, integrate, solveOde } from '../../support/numerics';
 
 export const checks = {
@@ -31,23 +38,21 @@ export const checks = {
     return matchChoices(question, integrate(computeBandFlux, 0, Math.PI), { scope: { R: radius } });
   },
 
-  'gate-2024-me-q13': ({ choices }) => {
+  'gate-2024-me-q13': (question) => {
     const points = listTuples([-0.8, 0.3, 1.1], 2);
-    const verdicts = choices.map(({ key, text }) => {
+    return judgeChoiceTexts(question, (text) => {
       function evaluateParts(x, y) {
         const [value] = readChoiceValues(text, { x, y, z: complex(x, y) });
         return [re(value), im(value)];
       }
-      const meetsConditions = points.every(([x, y]) => {
+      return points.every(([x, y]) => {
         const [[ux, uy], [vx, vy]] = computeJacobian(evaluateParts, [x, y]);
         const isAnalytic = isClose(ux, vy, 1e-4) && isClose(uy, -vx, 1e-4);
         const hasGivenRealPart = isClose(evaluateParts(x, y)[0], Math.cosh(x) * Math.cos(y));
         const isRealOnAxis = isClose(evaluateParts(x, 0)[1], 0);
         return isAnalytic && hasGivenRealPart && isRealOnAxis;
       });
-      return [key, meetsConditions];
     });
-    return Object.fromEntries(verdicts);
   },
 
   'gate-2024-me-q14': (question) =>
@@ -57,8 +62,8 @@ export const checks = {
         [2, a, 4, 12],
         [2, 4, 6, b],
       ];
-      const coefficientRank = new SVD(augmentedRows.map((row) => row.slice(0, 3))).rank;
-      const augmentedRank = new SVD(augmentedRows, { autoTranspose: true }).rank;
+      const coefficientRank = computeRank(augmentedRows.map((row) => row.slice(0, 3)));
+      const augmentedRank = computeRank(augmentedRows);
       return coefficientRank < 3 && augmentedRank === coefficientRank;
     }),
 
@@ -95,7 +100,7 @@ export const checks = {
     return matchChoices(question, findRoot(findSmallestEigenvalue, 0, 10));
   },
 
-  'gate-2024-me-q39': ({ choices }) => {
+  'gate-2024-me-q39': (question) => {
     const objective = [-1, -2];
     const constraints = [
       [[-2, 1], '<=', 2],
@@ -111,7 +116,7 @@ export const checks = {
       .filter((corner) => corner.includes(0))
       .sort((first, second) => dot(objective, first) - dot(objective, second));
     const cornerVariables = appendSlacks(bestCorner);
-    const verdicts = choices.map(({ key, text }) => {
+    return judgeChoiceTexts(question, (text) => {
       const subscripts = [...text.matchAll(/x_(\d)/g)].map((match) => Number(match[1]));
       const usesOnlyNonBasicVariables = subscripts.every(
         (subscript) => cornerVariables[subscript - 1] === 0,
@@ -121,9 +126,8 @@ export const checks = {
         const formula = text.replace(/x_(\d)/g, (_, subscript) => `(${variables[subscript - 1]})`);
         return isClose(readChoiceValues(formula)[0], dot(objective, point));
       });
-      return [key, usesOnlyNonBasicVariables && equalsObjective];
+      return usesOnlyNonBasicVariables && equalsObjective;
     });
-    return Object.fromEntries(verdicts);
   },
 
   'gate-2024-me-q42': () => {

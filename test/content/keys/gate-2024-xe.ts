@@ -9,7 +9,7 @@ import {
   findRoot,
   integrate,
 } from '../../support/numerics';
-import { integrateAlongPath } from '../../support/planeCalculus';
+import { integrateAlongPath } from '../../support/parametricIntegrals';
 
 export const checks = {
   'gate-2024-xe-q11': (question) => {

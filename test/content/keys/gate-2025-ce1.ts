@@ -1,9 +1,9 @@
 import { jStat } from 'jstat';
 import { add, diag, dot, eigs, multiply, subtract } from 'mathjs';
-import { SVD } from 'ml-matrix';
 
-import { isClose, matchChoices, readChoiceValues } from '../../support/choices';
+import { isClose, judgeChoiceTexts, matchChoices, readChoiceValues } from '../../support/choices';
 import { listIntegers, listTuples, sumBy } from '../../support/enumeration';
+import { computeRank } from '../../support/matrices';
 import { findMaximum, integrate, solveOde } from '../../support/numerics';
 
 export const checks = {
@@ -17,7 +17,7 @@ export const checks = {
     return matchChoices(question, dot(vector, image) / dot(vector, vector), { scope: { lambda } });
   },
 
-  'gate-2025-ce1-q12': ({ choices }) => {
+  'gate-2025-ce1-q12': (question) => {
     const matrix = [
       [1, 1],
       [1, 3],
@@ -25,17 +25,15 @@ export const checks = {
     ];
     function isConsistent(b) {
       const augmentedRows = matrix.map((row, index) => [...row, b[index]]);
-      return new SVD(augmentedRows).rank === new SVD(matrix).rank;
+      return computeRank(augmentedRows) === computeRank(matrix);
     }
-    const verdicts = choices.map(({ key, text }) => {
-      const matchesConsistency = listTuples(listIntegers(-2, 2), 3).every((b) => {
+    return judgeChoiceTexts(question, (text) => {
+      return listTuples(listIntegers(-2, 2), 3).every((b) => {
         const equation = text.replace(/b_(\d)/g, (_, subscript) => `(${b[subscript - 1]})`);
         const [leftSide, rightSide] = readChoiceValues(equation.replace('=', ','));
         return isClose(leftSide, rightSide) === isConsistent(b);
       });
-      return [key, matchesConsistency];
     });
-    return Object.fromEntries(verdicts);
   },
 
   'gate-2025-ce1-q13': ({ choices }) => {

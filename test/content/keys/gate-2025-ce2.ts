@@ -1,7 +1,13 @@
 import { jStat } from 'jstat';
 import { dot, eigs, transpose } from 'mathjs';
 
-import { isClose, judgeChoices, matchChoices, readChoiceValues } from '../../support/choices';
+import {
+  isClose,
+  judgeChoices,
+  judgeChoiceTexts,
+  matchChoices,
+  readChoiceValues,
+} from '../../support/choices';
 import { isStrictLocalMaximum, isStrictLocalMinimum } from '../../support/differentialCalculus';
 import { listSubsets, listTuples } from '../../support/enumeration';
 import { differentiate, integrate } from '../../support/numerics';
@@ -16,15 +22,11 @@ export const checks = {
     return matchChoices(question, transpose(matrix));
   },
 
-  'gate-2025-ce2-q12': ({ choices }) => {
-    const verdicts = choices.map(({ key, text }) => {
+  'gate-2025-ce2-q12': (question) => {
+    return judgeChoiceTexts(question, (text) => {
       const evaluateChoice = (x) => readChoiceValues(text, { x, C: 3 })[0];
-      const isAntiderivative = [0.5, 2, 7].every((x) =>
-        isClose(differentiate(evaluateChoice, x), Math.log(x)),
-      );
-      return [key, isAntiderivative];
+      return [0.5, 2, 7].every((x) => isClose(differentiate(evaluateChoice, x), Math.log(x)));
     });
-    return Object.fromEntries(verdicts);
   },
 
   'gate-2025-ce2-q21': () => {
@@ -70,18 +72,16 @@ export const checks = {
     };
   },
 
-  'gate-2025-ce2-q36': ({ choices }) => {
-    const verdicts = choices.map(({ key, text }) => {
-      const solvesOde = listTuples([0.3, 1.2], 2).every(([sampleX, C]) => {
+  'gate-2025-ce2-q36': (question) => {
+    return judgeChoiceTexts(question, (text) => {
+      return listTuples([0.3, 1.2], 2).every(([sampleX, C]) => {
         function evaluateY(x) {
           const [rightSide] = readChoiceValues(text, { x, C });
           return text.startsWith('$\\ln y=') ? Math.exp(rightSide) : rightSide;
         }
         return isClose(differentiate(evaluateY, sampleX), Math.exp(sampleX - evaluateY(sampleX)));
       });
-      return [key, solvesOde];
     });
-    return Object.fromEntries(verdicts);
   },
 
   'gate-2025-ce2-q44': () => {

@@ -1,9 +1,9 @@
 import { add, deepEqual, eigs, pow } from 'mathjs';
 
-import { computeRank } from '../../support/basicSolutions';
 import { matchChoices } from '../../support/choices';
 import { isDifferentiableAt } from '../../support/differentialCalculus';
 import { listEvenlySpaced, listIntegers, listTuples, sumBy } from '../../support/enumeration';
+import { computeRank } from '../../support/matrices';
 import { integrate } from '../../support/numerics';
 import { areAdjacent, listMinimumSpanningTrees, readFigureGraph } from '../../support/smallGraphs';
 import { matchThetaChoices } from '../../support/thetaChoices';

@@ -35,6 +35,7 @@ import {
   listTuples,
   sumBy,
 } from '../../support/enumeration';
+import { computeRank, listMatrices, listSingularValues } from '../../support/matrices';
 import {
   differentiate,
   findMaximum,
@@ -47,10 +48,6 @@ import {
 /** Computes E[f(Z)] for a standard normal Z. */
 function computeNormalExpectation(f) {
   return integrate((z) => f(z) * jStat.normal.pdf(z, 0, 1), -10, 10);
-}
-
-function listTwoByTwoMatrices(entries) {
-  return listTuples(listTuples(entries, 2), 2);
 }
 
 function isOrthonormalPair([first, second]) {
@@ -183,7 +180,7 @@ export const checks = {
       return add(identity, multiply(transpose(rowVector), rowVector));
     });
     return {
-      A: matrices.every((matrix) => new SVD(matrix).rank === matrix.length),
+      A: matrices.every((matrix) => computeRank(matrix) === matrix.length),
       B: matrices.every((matrix) => !isClose(det(matrix), 0)),
       C: matrices.every((matrix) => eigs(matrix).values.some((value) => isClose(value, 0))),
       D: matrices.every((matrix) => eigs(inv(matrix)).values.some((value) => value < 0)),
@@ -237,19 +234,19 @@ export const checks = {
   },
 
   'gate-2025-da-q37': () => {
-    const matrices = listTwoByTwoMatrices(listIntegers(-2, 2)).filter((matrix) =>
+    const matrices = listMatrices(listIntegers(-2, 2), 2).filter((matrix) =>
       deepEqual(pow(matrix, 3), matrix),
     );
     return {
       A: matrices.every((matrix) => det(matrix) !== 0),
       B: matrices.every((matrix) => det(matrix) === 0),
       C: matrices.every((matrix) => trace(matrix) === 1),
-      D: matrices.every((matrix) => new SVD(matrix).rank === new SVD(pow(matrix, 2)).rank),
+      D: matrices.every((matrix) => computeRank(matrix) === computeRank(pow(matrix, 2))),
     };
   },
 
   'gate-2025-da-q38': () => {
-    const gramMatrices = listTwoByTwoMatrices([-1, 0, 2])
+    const gramMatrices = listMatrices([-1, 0, 2], 2)
       .filter((vectors) => det(vectors) !== 0)
       .map((vectors) => vectors.map((first) => vectors.map((second) => dot(first, second))));
     function isDefinite(matrix) {
@@ -257,8 +254,8 @@ export const checks = {
       return first * second > 0;
     }
     return {
-      A: gramMatrices.every((matrix) => new SVD(matrix).rank === 2),
-      B: gramMatrices.every((matrix) => isClose(Math.min(...new SVD(matrix).diagonal), 0)),
+      A: gramMatrices.every((matrix) => computeRank(matrix) === 2),
+      B: gramMatrices.every((matrix) => isClose(Math.min(...listSingularValues(matrix)), 0)),
       C: gramMatrices.every((matrix) => det(matrix) === 0),
       D: gramMatrices.every((matrix) => !isDefinite(matrix)),
     };
@@ -333,7 +330,7 @@ export const checks = {
     );
     const orthonormalColumns = new QR(vandermondeRows).orthogonalMatrix.to2DArray();
     const matrix = multiply(orthonormalColumns, transpose(orthonormalColumns));
-    const singularValues = new SVD(matrix).diagonal;
+    const singularValues = listSingularValues(matrix);
     const eigenvalues = eigs(matrix).values.sort((first, second) => second - first);
     return {
       A: singularValues.every((value, index) => isClose(value, eigenvalues[index])),
@@ -367,7 +364,7 @@ export const checks = {
     const identity = diag([1, 1]);
     // A quadratic form in two variables is determined by its values on these vectors.
     const testVectors = listTuples([0, 1], 2);
-    const isometries = listTwoByTwoMatrices([-1, -0.6, 0, 0.6, 0.8, 1]).filter((matrix) =>
+    const isometries = listMatrices([-1, -0.6, 0, 0.6, 0.8, 1], 2).filter((matrix) =>
       testVectors.every((vector) => isClose(norm(multiply(matrix, vector)), norm(vector))),
     );
     const isPlusOrMinusOne = (value) => isClose(value, 1) || isClose(value, -1);
@@ -377,7 +374,7 @@ export const checks = {
       C: isometries.every((matrix) =>
         eigs(matrix, { eigenvectors: false }).values.every(isPlusOrMinusOne),
       ),
-      D: isometries.every((matrix) => new SVD(matrix).rank === 2),
+      D: isometries.every((matrix) => computeRank(matrix) === 2),
     };
   },
 

@@ -1,8 +1,6 @@
-import { complex, cos, divide, exp, lgamma, mean, pow, sec } from 'mathjs';
-import { SingularValueDecomposition } from 'ml-matrix';
+import { cos, divide, exp, lgamma, mean, pow, sec } from 'mathjs';
 
-import { judgeChoiceTexts } from '../../support/choiceEquations';
-import { isClose, matchChoices, readChoiceValues } from '../../support/choices';
+import { isClose, judgeChoiceTexts, matchChoices, readChoiceValues } from '../../support/choices';
 import {
   listCombinations,
   listEvenlySpaced,
@@ -10,7 +8,9 @@ import {
   listTuples,
   sumBy,
 } from '../../support/enumeration';
+import { computeRank } from '../../support/matrices';
 import {
+  computeFourierIntegral,
   findMaximum,
   findMinimum,
   findRoot,
@@ -29,14 +29,6 @@ function matchCaseLabels(question, verdicts) {
   );
 }
 
-/** Integrates f(t)·e^(−jωt) over [start, end]. */
-function computeFourierIntegral(f, omega, start, end) {
-  return complex(
-    integrate((t) => f(t) * Math.cos(omega * t), start, end),
-    integrate((t) => -f(t) * Math.sin(omega * t), start, end),
-  );
-}
-
 export const checks = {
   'gate-2025-ec-q11': (question) => {
     const cases = [
@@ -52,7 +44,7 @@ export const checks = {
         [0, 0, alpha, beta],
         [0, 0, 0, gamma],
       ];
-      return new SingularValueDecomposition(matrix).rank >= 3;
+      return computeRank(matrix) >= 3;
     });
     return matchCaseLabels(question, verdicts);
   },

@@ -1,18 +1,15 @@
 import { complex, lgamma, lusolve, variance } from 'mathjs';
-import { EigenvalueDecomposition, SingularValueDecomposition } from 'ml-matrix';
+import { EigenvalueDecomposition } from 'ml-matrix';
 
-import { judgeChoiceTexts, satisfiesEquations } from '../../support/choiceEquations';
-import { isClose, judgeChoices, matchChoices } from '../../support/choices';
+import { satisfiesEquations } from '../../support/choiceEquations';
+import { isClose, judgeChoices, judgeChoiceTexts, matchChoices } from '../../support/choices';
 import { simulateDiffusion } from '../../support/diffusion';
 import { listIntegers } from '../../support/enumeration';
+import { computeRank } from '../../support/matrices';
 import { differentiatePartially, integrate, solveOde } from '../../support/numerics';
-import { classifyPoint, integrateAlongPath } from '../../support/planeCalculus';
+import { integrateAlongPath } from '../../support/parametricIntegrals';
 import { satisfiesCauchyCriterion } from '../../support/seriesConvergence';
-
-function computeRank(rows) {
-  const { diagonal } = new SingularValueDecomposition(rows, { autoTranspose: true });
-  return diagonal.filter((singularValue) => singularValue > 1e-9).length;
-}
+import { classifyPoint } from '../../support/stationaryPoints';
 
 export const checks = {
   'gate-2025-xe-q11': (question) => {

@@ -1,6 +1,5 @@
 import { det, diag, mean, pow, subtract, sum } from 'mathjs';
 
-import { computeRank } from '../../support/basicSolutions';
 import { isClose, matchChoices } from '../../support/choices';
 import {
   isContinuousAt,
@@ -16,12 +15,14 @@ import {
   listTuples,
   sumBy,
 } from '../../support/enumeration';
+import { computeRank, listMatrices } from '../../support/matrices';
 import { differentiate } from '../../support/numerics';
 import {
-  areAdjacent,
   createCompleteGraph,
   getDegree,
   isClique,
+  isVertexCover,
+  isWalk,
   listCycles,
   listDistinctWeightings,
   listIncidentEdges,
@@ -34,9 +35,7 @@ import { matchThetaChoices } from '../../support/thetaChoices';
 import { computeProbability } from '../../support/uniformSampleSpace';
 
 function listMinimumVertexCovers({ vertices, edges }) {
-  const covers = listSubsets(vertices).filter((subset) =>
-    edges.every(({ from, to }) => subset.includes(from) || subset.includes(to)),
-  );
+  const covers = listSubsets(vertices).filter((subset) => isVertexCover({ edges }, subset));
   const minimumSize = Math.min(...covers.map((cover) => cover.length));
   return covers.filter((cover) => cover.length === minimumSize);
 }
@@ -45,9 +44,7 @@ function listMinimumVertexCovers({ vertices, edges }) {
 function listPaths(graph, edgeCount) {
   return listCombinations(graph.vertices, edgeCount + 1)
     .flatMap(listPermutations)
-    .filter((path) =>
-      path.slice(1).every((vertex, index) => areAdjacent(graph, path[index], vertex)),
-    );
+    .filter((path) => isWalk(graph, path));
 }
 
 export const checks = {
@@ -70,7 +67,7 @@ export const checks = {
   'gate-2026-cs1-q13': (question) => {
     const n = 3;
     // The algebraic multiplicity of the eigenvalue 1 is the nullity of (A - I)^n.
-    const multiplicities = listTuples(listTuples([0, 1], n), n).map(
+    const multiplicities = listMatrices([0, 1], n).map(
       (matrix) => n - computeRank(pow(subtract(matrix, diag([1, 1, 1])), n)),
     );
     return matchChoices(question, Math.max(...multiplicities), { scope: { n } });
@@ -85,9 +82,7 @@ export const checks = {
   'gate-2026-cs1-q20': () => {
     const isInNullSpace = (matrix, vector) =>
       matrix.every((row) => sumBy(row, (entry, index) => entry * vector[index]) === 0);
-    const matrices = listTuples(listTuples([0, 1], 3), 3).filter((matrix) =>
-      isInNullSpace(matrix, [0, 1, 0]),
-    );
+    const matrices = listMatrices([0, 1], 3).filter((matrix) => isInNullSpace(matrix, [0, 1, 0]));
     const nonZeroVectors = listTuples([-1, 0, 1], 3).filter((vector) => vector.some(Boolean));
     return {
       A: matrices.every((matrix) => isClose(det(matrix), 1)),

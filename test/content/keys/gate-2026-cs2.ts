@@ -1,10 +1,10 @@
 import { jStat } from 'jstat';
 import { det, multiply } from 'mathjs';
 
-import { computeRank } from '../../support/basicSolutions';
 import { isClose, matchChoices } from '../../support/choices';
 import { isContinuousAt } from '../../support/differentialCalculus';
 import { listCombinations, listIntegers, listTuples, sumBy } from '../../support/enumeration';
+import { computeRank, listMatrices } from '../../support/matrices';
 import { integrate } from '../../support/numerics';
 import { createCompleteGraph, listSpanningTrees } from '../../support/smallGraphs';
 import { hasSameGrowth } from '../../support/thetaChoices';
@@ -13,7 +13,7 @@ import { computeProbability } from '../../support/uniformSampleSpace';
 export const checks = {
   'gate-2026-cs2-q11': () => {
     const people = [0, 1, 2];
-    const relations = listTuples(listTuples([false, true], 3), 3).filter((knows) =>
+    const relations = listMatrices([false, true], 3).filter((knows) =>
       people.every((x) => !knows[x][x]),
     );
     function hasUniversalSink(knows) {

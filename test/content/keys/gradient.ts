@@ -1,7 +1,7 @@
 import { add, distance, divide, dot, lusolve, multiply, norm, subtract } from 'mathjs';
 
-import { satisfiesEquations, judgeChoiceTexts } from '../../support/choiceEquations';
-import { isClose, matchChoices } from '../../support/choices';
+import { satisfiesEquations } from '../../support/choiceEquations';
+import { isClose, judgeChoiceTexts, matchChoices } from '../../support/choices';
 import { computeGradient } from '../../support/differentialCalculus';
 import { listEvenlySpaced, listTuples } from '../../support/enumeration';
 import {

@@ -1,10 +1,10 @@
-import { judgeChoiceTexts } from '../../support/choiceEquations';
-import { matchChoices } from '../../support/choices';
-import { listCombinations, listPermutations } from '../../support/enumeration';
+import { judgeChoiceTexts, matchChoices } from '../../support/choices';
+import { findMinimumBy, listCombinations, listPermutations } from '../../support/enumeration';
 import {
   areAdjacent,
   assignWeights,
   createCompleteGraph,
+  listArcs,
   listMinimumSpanningTrees,
   listSpanningTrees,
   readFigureGraph,
@@ -22,11 +22,6 @@ function createWeightedCompleteGraph(vertexCount, getWeight) {
   const graph = createCompleteGraph(vertexCount);
   const weights = graph.edges.map(({ from, to }) => getWeight(from, to));
   return assignWeights(graph, weights);
-}
-
-/** Replaces each undirected edge with two opposite arcs. */
-function listArcs(edges) {
-  return edges.flatMap((edge) => [edge, { ...edge, from: edge.to, to: edge.from }]);
 }
 
 /** Lists each simple directed path as an array of arcs. */
@@ -84,7 +79,7 @@ function computeDijkstraLabels({ vertices, edges }, source) {
   labels[source] = 0;
   const unsettled = new Set(vertices);
   while (unsettled.size > 0) {
-    const nearest = [...unsettled].reduce((a, b) => (labels[b] < labels[a] ? b : a));
+    const nearest = findMinimumBy([...unsettled], (vertex) => labels[vertex]);
     unsettled.delete(nearest);
     for (const { from, to, weight } of edges) {
       if (from === nearest && unsettled.has(to)) {

@@ -1,7 +1,6 @@
 import { EigenvalueDecomposition, Matrix } from 'ml-matrix';
 
-import { judgeChoiceTexts } from '../../support/choiceEquations';
-import { isClose, judgeChoices, matchChoices } from '../../support/choices';
+import { isClose, judgeChoices, judgeChoiceTexts, matchChoices } from '../../support/choices';
 import {
   listCombinations,
   listIntegers,
@@ -20,6 +19,8 @@ import {
   isConnected,
   isCycleGraph,
   isIndependentSet,
+  isMatching,
+  isVertexCover,
   listCycles,
   listIncidentEdges,
   listSimpleGraphs,
@@ -83,17 +84,13 @@ function hasHamiltonianCycle(graph) {
 }
 
 function findMatchingNumber({ edges }) {
-  const matchings = listSubsets(edges).filter(
-    (subset) => new Set(subset.flatMap(({ from, to }) => [from, to])).size === 2 * subset.length,
-  );
+  const matchings = listSubsets(edges).filter(isMatching);
   return Math.max(...matchings.map((matching) => matching.length));
 }
 
 function findVertexCoverNumber({ vertices, edges }) {
   return listIntegers(0, vertices.length).find((size) =>
-    listCombinations(vertices, size).some((cover) =>
-      edges.every(({ from, to }) => cover.includes(from) || cover.includes(to)),
-    ),
+    listCombinations(vertices, size).some((cover) => isVertexCover({ edges }, cover)),
   );
 }
 

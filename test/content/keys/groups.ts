@@ -1,8 +1,12 @@
 import { gcd } from 'mathjs';
 
-import { judgeChoiceTexts } from '../../support/choiceEquations';
-import { judgeChoices, matchChoices } from '../../support/choices';
-import { listIntegers, listPermutations, listTuples } from '../../support/enumeration';
+import { judgeChoices, judgeChoiceTexts, matchChoices } from '../../support/choices';
+import {
+  composePermutations,
+  listIntegers,
+  listPermutations,
+  listTuples,
+} from '../../support/enumeration';
 
 // A structure is `{ elements, applyOperation }`. Elements are numbers or strings, so === compares them.
 function createAdditiveGroup(modulus) {
@@ -28,11 +32,6 @@ function createAdditiveProduct(firstModulus, secondModulus) {
       return `${(ax + bx) % firstModulus},${(ay + by) % secondModulus}`;
     },
   };
-}
-
-/** A permutation is a digit string whose character at index i is the image of i. */
-function composePermutations(outer, inner) {
-  return [...inner].map((image) => outer[image]).join('');
 }
 
 function createSymmetricGroup(degree) {

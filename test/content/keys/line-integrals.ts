@@ -1,13 +1,12 @@
-import { judgeChoiceTexts } from '../../support/choiceEquations';
-import { isClose, matchChoices, readChoiceValues } from '../../support/choices';
+import { isClose, judgeChoiceTexts, matchChoices, readChoiceValues } from '../../support/choices';
 import { computeGradient } from '../../support/differentialCalculus';
 import { differentiate, findRoot, integrate } from '../../support/numerics';
 import {
   computeCirculation,
   computeTangent,
+  integrateAlongPath,
   integrateAlongPolyline,
 } from '../../support/parametricIntegrals';
-import { integrateAlongPath } from '../../support/planeCalculus';
 
 export const checks = {
   'line-integrals-01': () => {

@@ -1,4 +1,10 @@
-import { isClose, judgeChoices, matchChoices, readChoiceValues } from '../../support/choices';
+import {
+  isClose,
+  judgeChoices,
+  judgeChoiceTexts,
+  matchChoices,
+  readChoiceValues,
+} from '../../support/choices';
 import { listEvenlySpaced, listIntegers, listTuples } from '../../support/enumeration';
 import {
   isFeasiblePoint,
@@ -31,19 +37,17 @@ export const checks = {
     return judgeChoices(question, (point) => isFeasiblePoint(point, constraints));
   },
 
-  'linear-programming-03': ({ choices }) => {
+  'linear-programming-03': (question) => {
     const blends = listTuples(listIntegers(1, 20), 2);
-    const verdicts = choices.map(({ key, text }) => {
+    return judgeChoiceTexts(question, (text) => {
       const [, leftSide, relation] = text.match(/\$(.+)\\([gl]e)0\$/);
-      const agreesWithRule = blends.every(([x, y]) => {
+      return blends.every(([x, y]) => {
         const [value] = readChoiceValues(`$${leftSide}$`, { x, y });
         const isAllowed = relation === 'ge' ? value >= 0 : value <= 0;
         const hasEnoughCopper = 100 * x >= 30 * (x + y);
         return isAllowed === hasEnoughCopper;
       });
-      return [key, agreesWithRule];
     });
-    return Object.fromEntries(verdicts);
   },
 
   'linear-programming-04': () => {

@@ -1,5 +1,4 @@
-import { judgeChoiceTexts } from '../../support/choiceEquations';
-import { matchChoices } from '../../support/choices';
+import { judgeChoiceTexts, matchChoices } from '../../support/choices';
 import { listCombinations, listIntegers, listSubsets, listTuples } from '../../support/enumeration';
 import { listAssignments, parseLogicFormula } from '../../support/logicFormula';
 

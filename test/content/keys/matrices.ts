@@ -12,23 +12,10 @@ import {
 } from 'mathjs';
 import { Matrix, solve } from 'ml-matrix';
 
-import { computeRank } from '../../support/basicSolutions';
 import { judgeChoices, matchChoices } from '../../support/choices';
 import { listCombinations, listTuples } from '../../support/enumeration';
+import { computeRank, countSolutions, listMatrices } from '../../support/matrices';
 import { findRoot } from '../../support/numerics';
-
-function listMatrices(entries, rowCount, columnCount) {
-  return listTuples(listTuples(entries, columnCount), rowCount);
-}
-
-/** Returns 0, 1 or Infinity: the number of solutions of `rows`·x = `rightSide`. */
-function countSolutions(rows, rightSide) {
-  const rank = computeRank(rows);
-  if (computeRank(rows.map((row, index) => [...row, rightSide[index]])) > rank) {
-    return 0;
-  }
-  return rank === rows[0].length ? 1 : Infinity;
-}
 
 /** Tests closure under linear combinations on the small 2 × 2 matrices that satisfy `isMember`. */
 function isSubspace(isMember) {

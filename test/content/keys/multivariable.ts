@@ -5,7 +5,7 @@ import { computeGradient } from '../../support/differentialCalculus';
 import { listEvenlySpaced, listIntegers, listTuples } from '../../support/enumeration';
 import { differentiate, differentiatePartially, integrate } from '../../support/numerics';
 import { integrateOverRegion } from '../../support/parametricIntegrals';
-import { classifyPoint, listStationaryPoints } from '../../support/planeCalculus';
+import { classifyPoint, listStationaryPoints } from '../../support/stationaryPoints';
 
 function computeClampedSqrt(value) {
   return Math.sqrt(Math.max(0, value));

@@ -1,7 +1,6 @@
 import { dot, lusolve } from 'mathjs';
 
-import { judgeChoiceTexts } from '../../support/choiceEquations';
-import { isClose, matchChoices, readChoiceValues } from '../../support/choices';
+import { isClose, judgeChoiceTexts, matchChoices, readChoiceValues } from '../../support/choices';
 import { listEvenlySpaced, listIntegers } from '../../support/enumeration';
 import { differentiateTwice, findMaximum, findRoot, integrate } from '../../support/numerics';
 import { createInterpolant } from '../../support/polynomialInterpolant';

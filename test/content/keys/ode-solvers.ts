@@ -1,7 +1,6 @@
 import { add, identity, multiply, pow } from 'mathjs';
 
-import { judgeChoiceTexts } from '../../support/choiceEquations';
-import { isClose, matchChoices, readChoiceValues } from '../../support/choices';
+import { isClose, judgeChoiceTexts, matchChoices, readChoiceValues } from '../../support/choices';
 import { findRoot, solveOde } from '../../support/numerics';
 
 // Contains exactly one root of every implicit step equation in this file.

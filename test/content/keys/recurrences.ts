@@ -1,5 +1,4 @@
-import { judgeChoiceTexts } from '../../support/choiceEquations';
-import { isClose, matchChoices, readChoiceValues } from '../../support/choices';
+import { isClose, judgeChoiceTexts, matchChoices, readChoiceValues } from '../../support/choices';
 import { listIntegers, listTuples, sumBy } from '../../support/enumeration';
 import { matchThetaChoices } from '../../support/thetaChoices';
 

@@ -1,7 +1,6 @@
 import { compile, complex, divide, factorial, lgamma, pow } from 'mathjs';
 
-import { judgeChoiceTexts } from '../../support/choiceEquations';
-import { matchChoices } from '../../support/choices';
+import { judgeChoiceTexts, matchChoices } from '../../support/choices';
 import { listEvenlySpaced, listIntegers, sumBy } from '../../support/enumeration';
 import { integrateOverCircle } from '../../support/numerics';
 import { satisfiesCauchyCriterion } from '../../support/seriesConvergence';

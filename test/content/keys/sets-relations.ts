@@ -1,7 +1,11 @@
 import { gcd, lcm } from 'mathjs';
 
-import { judgeChoiceTexts } from '../../support/choiceEquations';
-import { judgeChoices, matchChoices, readChoiceValues } from '../../support/choices';
+import {
+  judgeChoices,
+  judgeChoiceTexts,
+  matchChoices,
+  readChoiceValues,
+} from '../../support/choices';
 import { listIntegers, listSubsets, listTuples } from '../../support/enumeration';
 import { solveWithHighs } from '../../support/linearProgram';
 import { listAssignments, parseLogicFormula } from '../../support/logicFormula';

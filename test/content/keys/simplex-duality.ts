@@ -1,24 +1,16 @@
 import { dot, inv, multiply, transpose } from 'mathjs';
 
 import { listBasicFeasibleSolutions } from '../../support/basicSolutions';
-import { judgeChoiceTexts, satisfiesEquations } from '../../support/choiceEquations';
-import { isClose, judgeChoices, matchChoices } from '../../support/choices';
+import { satisfiesEquations } from '../../support/choiceEquations';
+import { isClose, judgeChoices, judgeChoiceTexts, matchChoices } from '../../support/choices';
 import { listEvenlySpaced, listIntegers, listTuples } from '../../support/enumeration';
 import {
+  buildDual,
   isFeasiblePoint,
   listCorners,
   NON_NEGATIVE_XY,
   solveWithHighs,
 } from '../../support/linearProgram';
-
-/** Builds the dual of a maximization whose `constraints` all have the relation "<=". */
-function buildDual(objective, constraints) {
-  const columns = transpose(constraints.map(([coefficients]) => coefficients));
-  return {
-    objective: constraints.map(([, , limit]) => limit),
-    constraints: columns.map((column, index) => [column, '>=', objective[index]]),
-  };
-}
 
 function listOptimalCorners(sense, objective, constraints) {
   const corners = listCorners([...constraints, ...NON_NEGATIVE_XY]);

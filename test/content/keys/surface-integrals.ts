@@ -1,11 +1,13 @@
 import { dot } from 'mathjs';
 
-import { judgeChoiceTexts } from '../../support/choiceEquations';
-import { isClose, matchChoices, readChoiceValues } from '../../support/choices';
+import { isClose, judgeChoiceTexts, matchChoices, readChoiceValues } from '../../support/choices';
 import { computeCurl } from '../../support/differentialCalculus';
 import { integrate } from '../../support/numerics';
-import { computeFlux, integrateOverSurface } from '../../support/parametricIntegrals';
-import { integrateAlongPath } from '../../support/planeCalculus';
+import {
+  computeFlux,
+  integrateAlongPath,
+  integrateOverSurface,
+} from '../../support/parametricIntegrals';
 
 const FULL_TURN = [0, 2 * Math.PI];
 

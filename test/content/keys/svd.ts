@@ -13,16 +13,12 @@ import {
   trace,
   transpose,
 } from 'mathjs';
-import { Matrix, pseudoInverse, SingularValueDecomposition } from 'ml-matrix';
+import { Matrix, pseudoInverse } from 'ml-matrix';
 
-import { computeRank } from '../../support/basicSolutions';
 import { isClose, judgeChoices, matchChoices } from '../../support/choices';
-import { listIntegers, listTuples, sumBy } from '../../support/enumeration';
+import { listIntegers, sumBy } from '../../support/enumeration';
+import { computeRank, listMatrices, listSingularValues } from '../../support/matrices';
 import { findMaximum, findMinimum } from '../../support/numerics';
-
-function listSingularValues(matrix) {
-  return new SingularValueDecomposition(matrix, { autoTranspose: true }).diagonal;
-}
 
 function buildHouseholderMatrix(size) {
   const normal = Matrix.columnVector(listIntegers(1, size));
@@ -95,7 +91,7 @@ export const checks = {
   },
 
   'svd-06': () => {
-    const samples = listTuples(listTuples([-1, 0, 2], 2), 2).filter((matrix) => det(matrix) !== 0);
+    const samples = listMatrices([-1, 0, 2], 2).filter((matrix) => det(matrix) !== 0);
     function holdsForSamples(transformMatrix, transformValue) {
       return samples.every((matrix) => {
         const expected = listSingularValues(matrix)

@@ -1,70 +1,24 @@
 import { dot, sum, transpose } from 'mathjs';
 
-import { computeRank } from '../../support/basicSolutions';
-import { judgeChoiceTexts } from '../../support/choiceEquations';
-import { isClose, judgeChoices, matchChoices } from '../../support/choices';
+import { isClose, judgeChoices, judgeChoiceTexts, matchChoices } from '../../support/choices';
 import {
+  findMinimumBy,
   listEvenlySpaced,
   listIntegers,
   listPermutations,
-  listTuples,
   sumBy,
 } from '../../support/enumeration';
 import { solveTransportationWithHighs } from '../../support/linearProgram';
+import { computeRank, listMatrices } from '../../support/matrices';
+import {
+  buildLeastCostPlan,
+  buildNorthWestPlan,
+  buildVogelPlan,
+  computePlanCost,
+  listCells,
+} from '../../support/transportationStarts';
 
 const FORBIDDEN_COST = 10_000;
-
-function findMinimumBy(items, getValue) {
-  return items.reduce((best, item) => (getValue(item) < getValue(best) ? item : best));
-}
-
-function listCells(supply, demand) {
-  return supply.flatMap((_, row) => demand.map((__, column) => ({ row, column })));
-}
-
-/** Fills the cell returned by `selectCell(openCells)` until no supply or demand remains. */
-function buildStartingPlan(supply, demand, selectCell) {
-  const plan = supply.map(() => demand.map(() => 0));
-  const remainingSupply = [...supply];
-  const remainingDemand = [...demand];
-  let openCells = listCells(supply, demand);
-  while (openCells.length > 0) {
-    const { row, column } = selectCell(openCells);
-    const quantity = Math.min(remainingSupply[row], remainingDemand[column]);
-    plan[row][column] = quantity;
-    remainingSupply[row] -= quantity;
-    remainingDemand[column] -= quantity;
-    openCells = openCells.filter(
-      (cell) => remainingSupply[cell.row] > 0 && remainingDemand[cell.column] > 0,
-    );
-  }
-  return plan;
-}
-
-function buildNorthWestPlan(supply, demand) {
-  return buildStartingPlan(supply, demand, (openCells) => openCells[0]);
-}
-
-function selectCheapestCell(costs, cells) {
-  return findMinimumBy(cells, ({ row, column }) => costs[row][column]);
-}
-
-function selectVogelCell(costs, cells) {
-  function computePenalty(line) {
-    const lineCosts = line.map(({ row, column }) => costs[row][column]).sort((a, b) => a - b);
-    return lineCosts.length > 1 ? lineCosts[1] - lineCosts[0] : 0;
-  }
-  const lines = cells.flatMap(({ row, column }) => [
-    cells.filter((cell) => cell.row === row),
-    cells.filter((cell) => cell.column === column),
-  ]);
-  const largestPenaltyLine = findMinimumBy(lines, (line) => -computePenalty(line));
-  return selectCheapestCell(costs, largestPenaltyLine);
-}
-
-function computePlanCost(costs, plan) {
-  return dot(costs.flat(), plan.flat());
-}
 
 function computePlanTotals(plan) {
   return {
@@ -137,9 +91,7 @@ export const checks = {
       [6, 2, 7],
       [3, 4, 11],
     ];
-    const plan = buildStartingPlan([30, 40], [25, 20, 25], (cells) =>
-      selectCheapestCell(costs, cells),
-    );
+    const plan = buildLeastCostPlan(costs, [30, 40], [25, 20, 25]);
     return matchChoices(question, computePlanCost(costs, plan));
   },
 
@@ -158,9 +110,7 @@ export const checks = {
       [2, 9, 10],
       [5, 4, 14],
     ];
-    const plan = buildStartingPlan([20, 30, 25], [35, 25, 15], (cells) =>
-      selectVogelCell(costs, cells),
-    );
+    const plan = buildVogelPlan(costs, [20, 30, 25], [35, 25, 15]);
     return computePlanCost(costs, plan);
   },
 
@@ -180,7 +130,7 @@ export const checks = {
   },
 
   'transportation-assignment-07': () => {
-    const tables = listTuples(listTuples(listIntegers(1, 6), 2), 2);
+    const tables = listMatrices(listIntegers(1, 6), 2);
     function preservesOptima(transformCost) {
       return tables.every((costs) => {
         const transformedCosts = costs.map((rowCosts, row) =>

@@ -1,8 +1,12 @@
 import { add, lusolve, multiply, subtract } from 'mathjs';
 
-import { judgeChoiceTexts } from '../../support/choiceEquations';
-import { isClose, judgeChoices, matchChoices, readChoiceValues } from '../../support/choices';
-import { classifyBySampling } from '../../support/classifyBySampling';
+import {
+  isClose,
+  judgeChoices,
+  judgeChoiceTexts,
+  matchChoices,
+  readChoiceValues,
+} from '../../support/choices';
 import {
   computeGradient,
   computeJacobian,
@@ -10,6 +14,7 @@ import {
 } from '../../support/differentialCalculus';
 import { listEvenlySpaced, listIntegers, listTuples } from '../../support/enumeration';
 import { findMaximum, findMinimum, findRoot } from '../../support/numerics';
+import { classifyPoint } from '../../support/stationaryPoints';
 
 const GOLDEN_FRACTION = (Math.sqrt(5) - 1) / 2;
 
@@ -71,9 +76,9 @@ export const checks = {
   'unconstrained-optimization-07': () => {
     const f = (x, y) => x * x * y + y * y - 4 * y;
     return {
-      A: classifyBySampling(f, [0, 2]) === 'minimum',
-      B: classifyBySampling(f, [-2, 0]) === 'saddle',
-      C: classifyBySampling(f, [2, 0]) === 'maximum',
+      A: classifyPoint(f, [0, 2]) === 'minimum',
+      B: classifyPoint(f, [-2, 0]) === 'saddle',
+      C: classifyPoint(f, [2, 0]) === 'maximum',
       D: isClose(findMinimumOnSquare(f, 10), -4),
     };
   },
@@ -109,11 +114,11 @@ export const checks = {
 
   'unconstrained-optimization-11': () => {
     const f = (x, y, z) => 2 * (x ** 2 + y ** 2 + z ** 2) - 3 * (x * y + y * z + z * x);
-    const kind = classifyBySampling(f, [0, 0, 0]);
+    const kind = classifyPoint(f, [0, 0, 0]);
     return {
       A: kind === 'minimum',
       B: kind === 'maximum',
-      C: kind === 'not critical',
+      C: kind === 'non-stationary',
       D: kind === 'saddle',
     };
   },
@@ -139,7 +144,7 @@ export const checks = {
   'unconstrained-optimization-14': (question) =>
     judgeChoiceTexts(question, (text) => {
       const f = (x, y) => readChoiceValues(text, { x, y })[0];
-      return classifyBySampling(f, [0, 0]) === 'minimum';
+      return classifyPoint(f, [0, 0]) === 'minimum';
     }),
 
   'unconstrained-optimization-15': () => {
