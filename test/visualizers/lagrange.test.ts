@@ -84,3 +84,17 @@ test.each([
 test('a constant constraint is refused', () => {
   expect(() => openProblem('x', '3', {})).toThrow('The constraint needs an x or a y');
 });
+
+test('a constraint is found when a full Newton step would leave its domain', () => {
+  expect(listCandidates('x+y', 'sqrt(x)+sqrt(y)', 1)).toEqual([
+    { kind: 'min', value: expect.closeTo(0.5, 9), multiplier: expect.closeTo(1, 9) },
+  ]);
+});
+
+test('both extrema are found on a small circle far from the origin', () => {
+  const values = listCandidates('x+y', '(x-50)^2+(y-70)^2', 1).map(({ value }) => value);
+  expect(values).toEqual([
+    expect.closeTo(120 + Math.SQRT2, 9),
+    expect.closeTo(120 - Math.SQRT2, 9),
+  ]);
+});

@@ -25,11 +25,37 @@ export interface Candidate extends PlanePoint {
 export const MAX_CANDIDATES = 8;
 
 const MAX_PROJECTION_STEPS = 40;
+const MAX_STEP_HALVINGS = 8;
 const MAX_COORDINATE = 1e6;
+const DISTANT_RADIUS = 5;
 const PROJECTION_TOLERANCE = 1e-13;
 const PROBE_SHARES = [0.001, 0.01, 0.05];
 const NOISE_RATIO = 1e-12;
 const SINGULAR_RATIO = 1e-5;
+
+/** Moves by `factor`·`direction`, halving each coordinate's move until g is defined there. */
+function stepWithinDomain(
+  g: Surface,
+  start: PlanePoint,
+  direction: PlanePoint,
+  factor: number,
+): PlanePoint {
+  'worklet';
+  const isUndefinedAt = (x: number, y: number): boolean =>
+    Number.isNaN(evaluateExpression(g.value, { x, y }));
+  let { x, y } = offsetPoint(start, direction, factor);
+  for (let count = 0; count < MAX_STEP_HALVINGS && isUndefinedAt(x, y); count += 1) {
+    const isXOutside = isUndefinedAt(x, start.y);
+    const isYOutside = isUndefinedAt(start.x, y);
+    if (isXOutside || !isYOutside) {
+      x = (start.x + x) / 2;
+    }
+    if (isYOutside || !isXOutside) {
+      y = (start.y + y) / 2;
+    }
+  }
+  return { x, y };
+}
 
 /** Follows ∇g from `start` to the curve g = `level`. Returns null if it does not get there. */
 export function projectOntoLevel(g: Surface, level: number, start: PlanePoint): PlanePoint | null {
@@ -42,7 +68,7 @@ export function projectOntoLevel(g: Surface, level: number, start: PlanePoint): 
     }
     const gradient = evaluateGradient(g, point);
     const slope = measureLength(gradient);
-    point = offsetPoint(point, gradient, -excess / slope / slope);
+    point = stepWithinDomain(g, point, gradient, -excess / slope / slope);
     const radius = measureLength(point);
     if (!(radius <= MAX_COORDINATE)) {
       return null;
@@ -54,9 +80,19 @@ export function projectOntoLevel(g: Surface, level: number, start: PlanePoint): 
   return null;
 }
 
+function projectSeedsAround(g: Surface, level: number, center: PlanePoint): PlanePoint[] {
+  return FIXED_SEEDS.flatMap(
+    (seed) => projectOntoLevel(g, level, offsetPoint(center, seed, 1)) ?? [],
+  );
+}
+
 /** Lists points spread over the curve g = `level`. */
 export function listLevelPoints(g: Surface, level: number): PlanePoint[] {
-  return FIXED_SEEDS.flatMap((seed) => projectOntoLevel(g, level, seed) ?? []);
+  const points = projectSeedsAround(g, level, { x: 0, y: 0 });
+  // Seeds around the origin reach only the near side of a distant closed curve.
+  const isDistant =
+    points.length > 0 && points.every((point) => measureLength(point) > DISTANT_RADIUS);
+  return isDistant ? [...points, ...projectSeedsAround(g, level, points[0])] : points;
 }
 
 /** Returns the unit tangent of the level curve of `g`, a quarter turn anticlockwise from ∇g. */
