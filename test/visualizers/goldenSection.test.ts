@@ -53,3 +53,11 @@ test.each([
 ])('%s on [−2, %d] says "%s"', (expr, b, expectedText) => {
   expect(openSearch(expr, { a: -2, b }).summary).toContain(expectedText);
 });
+
+test('a pole at an end raises no warning when the minimum is interior', () => {
+  expect(openSearch('x^2+54/x', { a: 0, b: 5 }).readout.message).toBeUndefined();
+});
+
+test('a pole at the end that the search approaches is reported', () => {
+  expect(openSearch('ln(x)', { a: 0, b: 1 }).readout.message.title).toBe('A break in the graph');
+});

@@ -1,5 +1,5 @@
 import { bindFunction } from '@/math/expression/evaluateExpression';
-import { analyzeInterval } from '@/math/nonlinear/analyzeInterval';
+import { analyzeInterval, type IntervalAnalysis } from '@/math/nonlinear/analyzeInterval';
 import type { Bracket, Reduction } from '@/math/nonlinear/goldenSection';
 
 import type { Readout, ReadoutMessage, ReadoutValue } from '../model/readout';
@@ -10,6 +10,8 @@ import {
   type SectionProblem,
   type SectionSearch,
 } from './goldenSectionProblem';
+
+const END_MARGIN_SHARE = 1e-9;
 
 const GOAL_WORDS = {
   min: { extremum: 'minimum', better: 'lower' },
@@ -30,14 +32,34 @@ function describeReduction({ f1, f2, winner, kept }: Reduction, goal: SearchGoal
   return composeSentence`${reasons[winner]} Keep ${describeBracket(kept)}.`;
 }
 
-function getMessage(
+/** The search never evaluates f at an end, so a gap there is ignored if the optimum is interior. */
+function analyzeBracket(
   { state, prepared }: SectionProblem,
+  { start, end }: Bracket,
+): IntervalAnalysis {
+  const closedAnalysis = analyzeInterval(prepared, start, end);
+  if (closedAnalysis.status !== 'undefined') {
+    return closedAnalysis;
+  }
+  const margin = END_MARGIN_SHARE * (end - start);
+  const openAnalysis = analyzeInterval(prepared, start + margin, end - margin);
+  const hasInteriorOptimum =
+    openAnalysis.status === 'solved' &&
+    openAnalysis.extrema.some(
+      ({ kind, isGlobal, isEnd }) => kind === state.data.sense && isGlobal && !isEnd,
+    );
+  return hasInteriorOptimum ? openAnalysis : closedAnalysis;
+}
+
+function getMessage(
+  problem: SectionProblem,
   { initial, reductions }: SectionSearch,
 ): ReadoutMessage | undefined {
+  const { state } = problem;
   if (initial.end - initial.start <= state.values.tolerance) {
     return { tone: 'info', title: 'Already short enough', detail: 'Move a and b apart.' };
   }
-  const analysis = analyzeInterval(prepared, initial.start, initial.end);
+  const analysis = analyzeBracket(problem, initial);
   if (analysis.status === 'undefined') {
     const detail = composeSentence`f has no finite value at x = ${analysis.x}, so the bracket proves nothing.`;
     return { tone: 'warning', title: 'A break in the graph', detail };
