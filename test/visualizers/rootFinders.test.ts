@@ -53,3 +53,13 @@ test.each([
     expect(values.Root).toBeCloseTo(expected.re ?? expected, 7);
   }
 });
+
+test.each(['(x-1)^3', '(x-1)^4'])('Newton–Raphson on %s points to a repeated root', (expr) => {
+  const { summary } = openVisualizer('newton-raphson', { expr, values: { x0: 2 } });
+  expect(summary).toContain('beside a repeated root');
+});
+
+test('bisection names an end that is already a root', () => {
+  const { summary } = openVisualizer('bisection', { expr: 'x^2-4', values: { a: 2, b: 5 } });
+  expect(summary).toContain('Its end 2.0000 is already a root.');
+});

@@ -9,6 +9,8 @@ import {
 } from './rootSearch';
 
 const MIN_DERIVATIVE = 1e-12;
+/** A flat tangent that meets the axis within this distance suggests a repeated root. */
+const NEAR_ROOT_STEP = 0.01;
 
 export function searchByBisection(f: RealFunction, a: number, b: number): RootSearch {
   'worklet';
@@ -75,7 +77,10 @@ export function searchByNewton(f: RealFunction, derivative: RealFunction, x0: nu
   'worklet';
   return followSlopes(f, [x0], (inputs) => {
     const slope = derivative(inputs[0]);
-    return Math.abs(slope) < MIN_DERIVATIVE ? 'flatDerivative' : slope;
+    if (Math.abs(slope) < MIN_DERIVATIVE) {
+      return Math.abs(f(inputs[0]) / slope) < NEAR_ROOT_STEP ? 'flatNearRoot' : 'flatDerivative';
+    }
+    return slope;
   });
 }
 

@@ -11,6 +11,7 @@ export type RootOutcome =
   | 'noConvergence'
   | 'noBracket'
   | 'flatDerivative'
+  | 'flatNearRoot'
   | 'flatSecant'
   | 'leftDomain'
   | 'stalled'

@@ -2,7 +2,7 @@ import { bindFunction, type RealFunction } from '@/math/expression/evaluateExpre
 import type { Expression } from '@/math/expression/expressionTree';
 import { parseExpression } from '@/math/expression/parseExpression';
 import { searchByBisection } from '@/math/roots/rootMethods';
-import type { Iteration, RootSearch } from '@/math/roots/rootSearch';
+import { classifyStop, type Iteration, type RootSearch } from '@/math/roots/rootSearch';
 
 import type { Control } from '../model/controls';
 import type { Handle, Mark } from '../model/marks';
@@ -117,8 +117,14 @@ function getReadout(problem: BisectionProblem): Readout {
   if (search.outcome !== 'noBracket') {
     return readout;
   }
+  const { message } = readout;
+  const endRoot = [a, b].find((end) => f(end) === 0 && classifyStop(f, end) === 'root');
   return {
     ...readout,
+    message:
+      message && endRoot !== undefined
+        ? { ...message, detail: composeSentence`Its end ${endRoot} is already a root.` }
+        : message,
     figures: [
       { label: 'f(a)', value: f(a), color: 'coral' },
       { label: 'f(b)', value: f(b), color: 'blue' },

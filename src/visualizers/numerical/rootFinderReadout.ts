@@ -17,6 +17,10 @@ const FAILURE_MESSAGES: Record<Exclude<RootOutcome, 'root'>, { title: string; de
     title: 'Derivative near zero',
     detail: 'The tangent is too flat to follow, and this point is not a root.',
   },
+  flatNearRoot: {
+    title: 'Derivative near zero',
+    detail: 'f is near 0 too, as it is beside a repeated root.',
+  },
   flatSecant: {
     title: 'Stalled',
     detail: 'Both points have the same height, so the secant never meets the axis.',
