@@ -1,6 +1,8 @@
 import type { RealFunction } from './expression/evaluateExpression';
 
 const POLE_MAGNITUDE = 1e14;
+/** Tried in turn, as a formula can underflow at a small offset: the derivative of √(x⁴) does. */
+const SIDE_OFFSETS = [1e-100, 1e-30, 1e-7];
 
 /** Returns NaN where `f` is undefined, including a pole that rounding misses, as in tan(π/2). */
 export function evaluateValueAt(f: RealFunction, x: number): number {
@@ -21,7 +23,12 @@ export function evaluateSlopeAt(f: RealFunction, derivative: RealFunction, x: nu
   if (Number.isNaN(evaluateValueAt(f, x))) {
     return NaN;
   }
-  const offset = Math.max(1e-100, Math.abs(x) * 1e-15);
+  const offset = SIDE_OFFSETS.map((minimum) => Math.max(minimum, Math.abs(x) * 1e-15)).find(
+    (candidate) => Number.isFinite(derivative(x - candidate) + derivative(x + candidate)),
+  );
+  if (offset === undefined) {
+    return NaN;
+  }
   const leftSlope = derivative(x - offset);
   const rightSlope = derivative(x + offset);
   const sidesAgree = Math.abs(rightSlope - leftSlope) <= 1e-5 * Math.max(1, Math.abs(leftSlope));

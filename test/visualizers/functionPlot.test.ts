@@ -33,3 +33,11 @@ test('the view ignores a pole', () => {
   const [{ view }] = openVisualizer('function-plot', { expr: 'tan(x)' }).pictures;
   expect(view.yMax).toBeLessThan(15);
 });
+
+test.each([
+  ['sqrt(x^4+x^6)', 0],
+  ['(x^5)^(1/5)', 1],
+])('%s has slope %d at 0, although its derivative formula underflows', (expr, expected) => {
+  const { values } = openVisualizer('function-plot', { expr, values: { x0: 0 } });
+  expect(values['f′(x₀)']).toBeCloseTo(expected, 9);
+});
