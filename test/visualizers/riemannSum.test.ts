@@ -57,3 +57,7 @@ test('a sample point outside the domain is named', () => {
 test('an integral short of 8 decimals is marked as an estimate', () => {
   expect(openSum('sin(1/x)', 0, 1, 4).values.Integral).toEqual(['≈ ', expect.closeTo(0.504, 3)]);
 });
+
+test('the total area stays positive when the limits are reversed', () => {
+  expect(openSum('x^2', 3, 0, 3).values['Total area, ∫|f|']).toBeCloseTo(9, 9);
+});

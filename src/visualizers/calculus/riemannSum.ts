@@ -46,11 +46,12 @@ const EXAMPLES: Example<RiemannData>[] = [
 ];
 
 function prepare(state: State<RiemannData>): RiemannPrepared {
+  const { a, b } = state.values;
   const reference = prepareReferenceIntegral(state);
   const getMagnitude = bindFunction(createCall('abs', reference.expression), {});
   const absoluteIntegral = Number.isNaN(reference.integral.value)
     ? reference.integral
-    : integrateAdaptively(getMagnitude, state.values.a, state.values.b);
+    : integrateAdaptively(getMagnitude, Math.min(a, b), Math.max(a, b));
   return { ...reference, absoluteIntegral };
 }
 
