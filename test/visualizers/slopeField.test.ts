@@ -78,3 +78,11 @@ test('the coarser curve during a drag stays within a pixel of the solution', () 
   const error = interpolatePolyline(forwardPiece, 2) - (1 + 4 * Math.exp(-2));
   expect(Math.abs(error) * view.yScale).toBeLessThan(1);
 });
+
+test('a carrying capacity far above the initial value is listed', () => {
+  expect(openField('0.08y(1-y/1000)', 0, 100, 40).values['Equilibrium y = 1000']).toBe('attracts');
+});
+
+test('a draining tank levels off when it is empty', () => {
+  expect(openField('-sqrt(y)', 0, 1, 3).summary).toContain('Levels off. Near x = 2 ');
+});

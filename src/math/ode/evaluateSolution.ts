@@ -5,7 +5,15 @@ import {
 } from './solveAdaptively';
 
 export interface SolutionValue {
-  status: 'accurate' | 'estimate' | 'undefinedStart' | 'singular' | 'overflow' | 'unreliable';
+  /** "levelsOff" means that y met the edge of the domain of f with slope 0, as for y′ = −√y. */
+  status:
+    | 'accurate'
+    | 'estimate'
+    | 'undefinedStart'
+    | 'singular'
+    | 'levelsOff'
+    | 'overflow'
+    | 'unreliable';
   /** NaN unless `status` is "accurate" or "estimate". */
   y: number;
   /** Where the integration stopped. */
@@ -21,6 +29,7 @@ const EXPENSIVE_POINT_COUNT = 800;
 /** A run is about 100 times as accurate as its difference from the previous run. */
 const ACCURATE_DIFFERENCE = 1e-8;
 const ESTIMATE_RELATIVE_DIFFERENCE = 1e-4;
+const LEVEL_SLOPE = 1e-5;
 
 export function solveToTolerance(
   problem: InitialValueProblem,
@@ -56,6 +65,10 @@ function compareRuns(coarse: AdaptiveSolution, fine: AdaptiveSolution): Solution
   return { status: 'unreliable', y: NaN, lastX };
 }
 
+function staysLevel({ f }: InitialValueProblem, { x, y }: AdaptiveSolution, xEnd: number): boolean {
+  return [x, (x + xEnd) / 2, xEnd].every((probeX) => Math.abs(f(probeX, y)) < LEVEL_SLOPE);
+}
+
 /** Finds y(`x`), tightening the tolerance until two runs agree. */
 export function evaluateSolution(problem: InitialValueProblem, x: number): SolutionValue {
   const { f, x0, y0 } = problem;
@@ -70,6 +83,9 @@ export function evaluateSolution(problem: InitialValueProblem, x: number): Solut
     }
     const fine = solveToTolerance(problem, x, tolerance);
     const value = compareRuns(coarse, fine);
+    if (value.status === 'singular' && staysLevel(problem, fine, x)) {
+      return { ...value, status: 'levelsOff' };
+    }
     if (value.status === 'estimate') {
       best = value;
     } else if (value.status !== 'unreliable') {

@@ -12,6 +12,10 @@ const RESOLUTION = 1e-6;
 /** A turning point is a zero if |f| there is below this share of |f| beside it. */
 const TOUCH_SHARE = 1e-6;
 const PROBE_OFFSET = 1e-4;
+const RADIUS_FACTOR = 10;
+const MAX_RADIUS = 1e6;
+/** The search stops widening at this count, as a periodic f has infinitely many zeros. */
+const SUFFICIENT_COUNT = 4;
 
 function findSignChanges(f: RealFunction, radius: number): number[] {
   const spacing = (2 * radius) / INTERVAL_COUNT;
@@ -36,8 +40,7 @@ function classifyEquilibrium(f: RealFunction, y: number): Equilibrium['behavior'
   return risesBelow ? 'attracts' : 'repels';
 }
 
-/** Finds isolated constant solutions of y′ = f(y) with |y| ≤ `radius`, from the highest down. */
-export function findEquilibria(
+function findEquilibriaWithin(
   f: RealFunction,
   derivative: RealFunction,
   radius: number,
@@ -45,7 +48,29 @@ export function findEquilibria(
   const touchingZeros = findSignChanges(derivative, radius).filter(
     (y) => Math.abs(f(y)) < TOUCH_SHARE * Math.abs(f(y + PROBE_OFFSET)),
   );
-  return [...findSignChanges(f, radius), ...touchingZeros]
-    .sort((first, second) => second - first)
-    .map((y) => ({ y: roundToStep(y, RESOLUTION), behavior: classifyEquilibrium(f, y) }));
+  return [...findSignChanges(f, radius), ...touchingZeros].map((y) => ({
+    y: roundToStep(y, RESOLUTION),
+    behavior: classifyEquilibrium(f, y),
+  }));
+}
+
+/**
+ * Finds isolated constant solutions of y′ = f(y), from the highest down. The search covers
+ * |y| ≤ `minRadius` and then widens.
+ */
+export function findEquilibria(
+  f: RealFunction,
+  derivative: RealFunction,
+  minRadius: number,
+): Equilibrium[] {
+  const equilibria = findEquilibriaWithin(f, derivative, minRadius);
+  const isNew = ({ y }: Equilibrium): boolean =>
+    equilibria.every((known) => Math.abs(known.y - y) > PROBE_OFFSET);
+  let radius = minRadius;
+  while (radius < MAX_RADIUS && equilibria.length < SUFFICIENT_COUNT) {
+    const widerSearch = findEquilibriaWithin(f, derivative, RADIUS_FACTOR * radius);
+    equilibria.push(...widerSearch.filter(({ y }) => Math.abs(y) > radius).filter(isNew));
+    radius *= RADIUS_FACTOR;
+  }
+  return equilibria.sort((first, second) => second.y - first.y);
 }

@@ -7,7 +7,7 @@ import type { ReadoutMessage, ReadoutValue } from '../model/readout';
 const END_POINT_RESOLUTION = 1e-5;
 
 export function formatSolutionValue({ status, y }: SolutionValue): ReadoutValue {
-  if (status === 'overflow' || status === 'unreliable') {
+  if (status === 'levelsOff' || status === 'overflow' || status === 'unreliable') {
     return '–';
   }
   return status === 'estimate' ? ['≈ ', y] : y;
@@ -23,6 +23,12 @@ export function getSolutionMessage({ status, lastX }: SolutionValue): ReadoutMes
         tone: 'warning',
         title: 'Solution ends',
         detail: `Near x = ${endText} its slope becomes infinite or undefined.`,
+      };
+    case 'levelsOff':
+      return {
+        tone: 'info',
+        title: 'Levels off',
+        detail: `Near x = ${endText} its slope reaches 0, and y can stay constant.`,
       };
     case 'overflow':
       return { tone: 'warning', title: 'Too large', detail: 'The computed values pass 10¹⁰⁰.' };

@@ -28,13 +28,22 @@ const TICK_ROW_OFFSET_PX = 12;
 const LABEL_INSET_PX = 6;
 const MAX_LABELLED_EQUILIBRIA = 4;
 const FIT_MARGIN = 0.5;
+/** An equilibrium beyond both limits is left out of the view, as it would flatten the solution. */
+const MIN_FIT_RADIUS = 20;
+const FIT_RADIUS_FACTOR = 4;
 
 export function fitView(problem: FieldProblem): ViewFit {
   const { x0, y0, x } = problem.state.values;
-  const equilibriumYs = problem.prepared.equilibria.map(({ y }) => y);
+  const solutionYs = listFittedYs(bindInitialValueProblem(problem), x);
+  const fitRadius = Math.max(
+    MIN_FIT_RADIUS,
+    ...solutionYs.map((y) => FIT_RADIUS_FACTOR * Math.abs(y)),
+  );
+  const equilibriumYs = problem.prepared.equilibria
+    .map(({ y }) => y)
+    .filter((y) => Math.abs(y) <= fitRadius);
   const nearestAbove = Math.min(...equilibriumYs.filter((y) => y > y0));
   const nearestBelow = Math.max(...equilibriumYs.filter((y) => y < y0));
-  const solutionYs = listFittedYs(bindInitialValueProblem(problem), x);
   const ys = [...solutionYs, nearestAbove, nearestBelow].filter(Number.isFinite);
   return fitBounds(
     [x0 - FIT_MARGIN, x0 + FIT_MARGIN, x],
