@@ -77,3 +77,7 @@ test.each([
 ])('the state of %s gives its key', (questionId, expected) => {
   expect(openQuestion(questionId).values.Determinant).toBe(expected);
 });
+
+test('a singular matrix with rounded entries has det A = 0', () => {
+  expect(openDeterminant(parseMatrix('sqrt(3) 3; 1 sqrt(3)')).values['det A']).toBe('0');
+});

@@ -99,3 +99,13 @@ test.each([
 ])('the state of %s confirms its key', (questionId, label, expectedText) => {
   expect(formatReadoutValue(openQuestion(questionId).values[label], 2)).toBe(expectedText);
 });
+
+test('a singular matrix with rounded entries has the eigenvalue 0', () => {
+  const { values } = openEigenvectors(parseMatrix('2 sqrt(2); sqrt(2) 1'));
+  expect(values).toMatchObject({ 'λ₂': 0, 'Product (determinant)': '0' });
+});
+
+test('no eigenvectors are listed when rounding may have split an eigenvalue', () => {
+  const { readout } = openEigenvectors(parseMatrix('2 sqrt(2) 0; sqrt(2) 1 0; 0 0 3'));
+  expect(readout.tables).toEqual([]);
+});

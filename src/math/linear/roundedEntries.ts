@@ -1,7 +1,10 @@
+import Fraction from 'fraction.js';
+
 import { getModulus, subtractComplex, type Complex } from '../complex/complexNumber';
 import { toFraction } from '../exactFraction';
+import type { PolynomialRoot } from '../polynomial/polynomialRoots';
 import { toExactMatrix } from './exactMatrix';
-import { computeRank } from './linearSystems';
+import { computeDeterminant, computeRank } from './linearSystems';
 import { computeNorm, type Matrix } from './realMatrix';
 import { decomposeSingularValues } from './singularValues';
 
@@ -22,6 +25,18 @@ export function findIntendedRank(matrix: Matrix): number {
   }
   const { values } = decomposeSingularValues(matrix);
   return values.filter((value) => value > RELATIVE_RANK_TOLERANCE * values[0]).length;
+}
+
+/** The exact determinant, or 0 if only a rounded entry keeps it from being 0. */
+export function computeIntendedDeterminant(matrix: Matrix): Fraction {
+  const isSingular = findIntendedRank(matrix) < matrix.length;
+  return isSingular ? new Fraction(0) : computeDeterminant(toExactMatrix(matrix));
+}
+
+/** Returns `eigenvalue`, or 0 if only a rounded entry keeps it from being 0. */
+export function findIntendedEigenvalue(matrix: Matrix, eigenvalue: PolynomialRoot): PolynomialRoot {
+  const isTiny = getModulus(eigenvalue) < RELATIVE_RANK_TOLERANCE * computeNorm(matrix.flat());
+  return isTiny && hasRoundedEntry(matrix) ? { ...eigenvalue, re: 0, im: 0 } : eigenvalue;
 }
 
 /** True if rounding the entries could have split one eigenvalue into two of `eigenvalues`. */

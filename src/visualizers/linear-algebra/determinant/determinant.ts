@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { computeCofactors } from '@/math/linear/cofactors';
 import { toExactMatrix } from '@/math/linear/exactMatrix';
-import { computeDeterminant } from '@/math/linear/linearSystems';
+import { computeIntendedDeterminant } from '@/math/linear/roundedEntries';
 
 import type { Handle, Mark } from '../../model/marks';
 import type { State } from '../../model/state';
@@ -41,7 +41,7 @@ const schema = z.object({
 
 function prepare({ data }: State<DeterminantData>): PreparedDeterminant {
   const matrix = toExactMatrix(data.matrix);
-  const value = computeDeterminant(matrix);
+  const value = computeIntendedDeterminant(data.matrix);
   const cofactors = computeCofactors(matrix);
   const expansion = expandAlongLine(matrix, cofactors, data.line);
   const steps = showsCofactors(data) ? listExpansionSentences(expansion) : [];

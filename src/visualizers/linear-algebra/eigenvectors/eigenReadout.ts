@@ -7,9 +7,12 @@ import {
   type Eigenspace,
 } from '@/math/linear/eigenspaces';
 import { computeTrace, toExactMatrix } from '@/math/linear/exactMatrix';
-import { computeDeterminant } from '@/math/linear/linearSystems';
 import type { Matrix } from '@/math/linear/realMatrix';
-import { mayHideRepeatedEigenvalue } from '@/math/linear/roundedEntries';
+import {
+  computeIntendedDeterminant,
+  findIntendedEigenvalue,
+  mayHideRepeatedEigenvalue,
+} from '@/math/linear/roundedEntries';
 import { listIndices, sumValues } from '@/math/scalars';
 import { formatSubscript } from '@/math/unicodeScripts';
 
@@ -120,20 +123,26 @@ function getMatrixMessage(
 export function analyzeMatrix(matrix: Matrix): EigenAnalysis {
   const exactMatrix = toExactMatrix(matrix);
   const polynomial = computeCharacteristicPolynomial(exactMatrix);
-  const allEigenspaces = findEigenspaces(exactMatrix, polynomial);
+  const allEigenspaces = findEigenspaces(exactMatrix, polynomial).map(({ eigenvalue, basis }) => ({
+    eigenvalue: findIntendedEigenvalue(matrix, eigenvalue),
+    basis,
+  }));
   const eigenspaces = allEigenspaces.filter(({ eigenvalue }) => eigenvalue.im >= 0);
   const diagonalizability = classifyMatrix(matrix, allEigenspaces);
-  const equation = [composeExactSum(polynomial, POWER_NAMES.slice(-polynomial.length)), ' = 0'];
+  const determinant = computeIntendedDeterminant(matrix);
+  const coefficients = determinant.equals(0) ? polynomial.slice(0, -1) : polynomial;
+  const equation = [composeExactSum(coefficients, POWER_NAMES.slice(-polynomial.length)), ' = 0'];
   const readout: Readout = {
     figures: listFigures(eigenspaces),
     message: getMatrixMessage(eigenspaces, diagonalizability),
     details: [
       { label: 'Characteristic equation', value: equation },
       { label: 'Sum (trace)', value: composeExact(computeTrace(exactMatrix)) },
-      { label: 'Product (determinant)', value: composeExact(computeDeterminant(exactMatrix)) },
+      { label: 'Product (determinant)', value: composeExact(determinant) },
       { label: 'Diagonalizable', value: DIAGONALIZABILITY_TEXTS[diagonalizability] },
     ],
-    tables: listTables(allEigenspaces),
+    // The two halves of a split eigenvalue can give one vector twice, each with multiplicity 1.
+    tables: diagonalizability === 'uncertain' ? [] : listTables(allEigenspaces),
   };
   return { eigenspaces, readout };
 }

@@ -1,9 +1,13 @@
 import { toNumber } from '@/math/bigQuotient';
 import { findEigenvalues } from '@/math/linear/eigenspaces';
 import { computeTrace, multiplyExactMatrices, toExactMatrix } from '@/math/linear/exactMatrix';
-import { computeDeterminant, invertMatrix } from '@/math/linear/linearSystems';
+import { invertMatrix } from '@/math/linear/linearSystems';
 import { applyMatrix, transposeMatrix, type Matrix } from '@/math/linear/realMatrix';
-import { findIntendedRank } from '@/math/linear/roundedEntries';
+import {
+  computeIntendedDeterminant,
+  findIntendedEigenvalue,
+  findIntendedRank,
+} from '@/math/linear/roundedEntries';
 
 import type { Readout, ReadoutFigure } from '../../model/readout';
 import { IMAGE_COLOR } from '../inputVector';
@@ -13,9 +17,11 @@ import { buildSingularMessage, composeDeterminant, countsAsSingular } from '../s
 /** Builds the part of the readout that depends on `matrix` alone. */
 export function buildMatrixReadout(matrix: Matrix): Readout {
   const exactMatrix = toExactMatrix(matrix);
-  const determinant = computeDeterminant(exactMatrix);
+  const determinant = computeIntendedDeterminant(matrix);
   const rank = findIntendedRank(matrix);
-  const eigenvalues = composeEigenvalues(findEigenvalues(exactMatrix));
+  const eigenvalues = composeEigenvalues(
+    findEigenvalues(exactMatrix).map((eigenvalue) => findIntendedEigenvalue(matrix, eigenvalue)),
+  );
   const inverse = countsAsSingular(determinant) ? null : invertMatrix(exactMatrix);
   // A determinant that only counts as 0 leaves the rank full.
   const rankLabel = !inverse && rank === matrix.length ? 'Exact rank' : 'Rank';
