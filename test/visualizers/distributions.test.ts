@@ -131,3 +131,8 @@ test.each([
 ])('the typed density %s on [0, 3] is refused', (expr, expectedMessage) => {
   expect(() => openFormula(expr, 0, 3)).toThrow(expectedMessage);
 });
+
+test('a binomial probability of 21/32 rounds up to 0.6563', () => {
+  const { summary } = openFamily('binomial', { n: 10, p: 0.5, x1: 4, x2: 6 });
+  expect(summary).toContain('Probability: 0.6563.');
+});

@@ -1,5 +1,5 @@
 import { sumValues } from '../scalars';
-import type { DiscreteDistribution } from './distribution';
+import { roundProbability, type DiscreteDistribution } from './distribution';
 import { computeIncompleteBeta, computeLogGamma, computeUpperGamma } from './specialFunctions';
 
 export interface WeightedOutcome {
@@ -45,14 +45,14 @@ export function createBinomial(n: number, p: number): DiscreteDistribution {
   const logFactorial = computeLogGamma(n + 1);
   function getDensity(k: number): number {
     const logCoefficient = logFactorial - computeLogGamma(k + 1) - computeLogGamma(n - k + 1);
-    return Math.exp(logCoefficient + k * Math.log(p) + (n - k) * Math.log1p(-p));
+    return roundProbability(Math.exp(logCoefficient + k * Math.log(p) + (n - k) * Math.log1p(-p)));
   }
   function getCdf(x: number): number {
     const k = Math.floor(x);
     if (k < 0) {
       return 0;
     }
-    return k >= n ? 1 : computeIncompleteBeta(n - k, k + 1, 1 - p, p);
+    return k >= n ? 1 : roundProbability(computeIncompleteBeta(n - k, k + 1, 1 - p, p));
   }
   return {
     kind: 'discrete',

@@ -32,6 +32,13 @@ export type Distribution = ContinuousDistribution | DiscreteDistribution;
 /** In standard deviations. Probabilities further from the mean are too small to see on a plot. */
 const VISIBLE_REACH = 6;
 const TIE_TOLERANCE = 1e-10;
+const RELIABLE_DIGITS = 13;
+
+/** Drops floating-point error, so that a decimal tie such as 21/32 = 0.65625 rounds up. */
+export function roundProbability(probability: number): number {
+  'worklet';
+  return Number(probability.toPrecision(RELIABLE_DIGITS));
+}
 
 /** Returns the part of the support within `reach` standard deviations of the mean. */
 export function getCentralInterval(
@@ -86,7 +93,7 @@ export function getCdfRise(distribution: Distribution, { start, end }: Interval)
 /** Computes the probability that X lies in `interval`, including its ends. */
 export function computeProbability(distribution: Distribution, interval: Interval): number {
   const rise = getCdfRise(distribution, interval);
-  return Math.max(0, rise.end - rise.start);
+  return roundProbability(Math.max(0, rise.end - rise.start));
 }
 
 /** Finds the least x at which the CDF reaches 1/2. */
