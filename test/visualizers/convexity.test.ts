@@ -70,3 +70,8 @@ test.each([
 ])('the chord of x³ from %d to %d reads "%s"', (a, b, expectedText) => {
   expect(openGraph('x^3', { a, b }).values.Chord).toBe(expectedText);
 });
+
+test('a chord that dips outside the interval is not described by the verdict', () => {
+  const { summary } = openGraph('x^3', { from: 0, to: 1, a: -3, b: 0 });
+  expect(summary).toContain('Convex on [0, 1]. This chord leaves the interval.');
+});

@@ -76,13 +76,18 @@ export function getConvexityReadout({ state, prepared }: ConvexityProblem): Read
   const f = bindFunction(expression, {});
   const chord = compareChord(expression, a, b);
   const chordHeight = (evaluateValueAt(f, a) + evaluateValueAt(f, b)) / 2;
+  const message = getMessage(prepared, chord);
+  const isChordOutside = Math.min(a, b) < prepared.start || Math.max(a, b) > prepared.end;
   return {
     figures: [
       { label: 'Chord', value: CHORD_TEXTS[chord], color: 'yellow' },
       { label: 'Least f', value: getGlobalValue(analysis, 'min') },
       { label: 'Greatest f', value: getGlobalValue(analysis, 'max') },
     ],
-    message: getMessage(prepared, chord),
+    message:
+      isChordOutside && message.tone !== 'warning'
+        ? { ...message, detail: 'This chord leaves the interval.' }
+        : message,
     details: [
       { label: 'Chord at its midpoint', value: chordHeight, color: 'yellow' },
       { label: 'f at that midpoint', value: evaluateValueAt(f, (a + b) / 2), color: 'teal' },
