@@ -2,6 +2,9 @@ import { chooseLevels } from '@/math/contours/chooseLevels';
 import { createGrid } from '@/math/contours/grid';
 import { traceContours, traceLevelCurve } from '@/math/contours/traceContours';
 
+import { computeSignedArea } from '../support/computeSignedArea';
+import { sumBy } from '../support/enumeration';
+
 const GRID = createGrid({ xMin: -3, xMax: 3, yMin: -3, yMax: 3 }, 60, 50);
 
 function sampleGrid(f) {
@@ -10,16 +13,6 @@ function sampleGrid(f) {
 
 function listPoints(coordinates) {
   return coordinates.flatMap((x, index) => (index % 2 === 0 ? [[x, coordinates[index + 1]]] : []));
-}
-
-function sumSignedAreas(polygons) {
-  const crossProducts = polygons.map(listPoints).flatMap((points) =>
-    points.map(([x, y], index) => {
-      const [nextX, nextY] = points[(index + 1) % points.length];
-      return x * nextY - nextX * y;
-    }),
-  );
-  return crossProducts.reduce((total, value) => total + value, 0) / 2;
 }
 
 describe('the contours of x² + y²', () => {
@@ -58,7 +51,7 @@ test.each([
   ['the outside of a disc', (x, y) => 1 - x * x - y * y, 36 - Math.PI],
 ])('the polygons of %s enclose its area', (_description, f, expectedArea) => {
   const [{ polygons }] = traceContours(GRID, sampleGrid(f), [0]);
-  expect(sumSignedAreas(polygons)).toBeCloseTo(expectedArea, 1);
+  expect(sumBy(polygons, computeSignedArea)).toBeCloseTo(expectedArea, 1);
 });
 
 test('a pole does not take every level', () => {

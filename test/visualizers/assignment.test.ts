@@ -1,7 +1,7 @@
 import { listIntegers, listPermutations, sumBy } from '../support/enumeration';
 import { createSeededRandom } from '../support/seededRandom';
-import { openQuestionLink, tapHandle } from './support/linearPrograms';
-import { openVisualizer } from './support/openVisualizer';
+import { tapHandle } from './support/canvasInput';
+import { openQuestion, openVisualizer } from './support/openVisualizer';
 
 function listSeededProblems(count) {
   const random = createSeededRandom('assignment');
@@ -103,5 +103,5 @@ test.each([
   ['gate-2019-ma-q48', 27],
   ['gate-2022-ma-q57', 27],
 ])('the link from %s shows its key', (questionId, expected) => {
-  expect(openQuestionLink(questionId).readout.figures[0].value).toBe(expected);
+  expect(openQuestion(questionId).readout.figures[0].value).toBe(expected);
 });

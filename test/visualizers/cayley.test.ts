@@ -2,8 +2,8 @@ import { gcd } from 'mathjs';
 
 import { listIntegers } from '../support/enumeration';
 import { tapHandle } from './support/canvasInput';
-import { openLinkedQuestion, openPrompt, selectOption, typeText } from './support/logicSets';
-import { openVisualizer } from './support/openVisualizer';
+import { selectOption, typeText } from './support/controlInput';
+import { openQuestion, openShippedState, openVisualizer } from './support/openVisualizer';
 
 function openGroup(family, n, generator = '') {
   return openVisualizer('cayley', {
@@ -53,9 +53,9 @@ test.each([
   ['rs', 'Not normal'],
   ['r', 'Subgroup'],
 ])('tapping %s in D₃ gives "%s"', (name, title) => {
-  expect(tapHandle(openPrompt('cayley', 'When the blocks break'), name).readout.message.title).toBe(
-    title,
-  );
+  expect(
+    tapHandle(openShippedState('cayley', 'When the blocks break'), name).readout.message.title,
+  ).toBe(title);
 });
 
 test('r² and s generate a subgroup of order 4 in D₄', () => {
@@ -82,9 +82,9 @@ test('the identity of {2, 4, 6, 8} under multiplication modulo 10 is 6', () => {
 });
 
 test('keeping only the units modulo 6 gives a group', () => {
-  expect(typeText(openPrompt('cayley', 'Not a group'), 'Set', '1,5').values['Order of G']).toBe(
-    '2',
-  );
+  expect(
+    typeText(openShippedState('cayley', 'Not a group'), 'Set', '1,5').values['Order of G'],
+  ).toBe('2');
 });
 
 test('refuses a group of more than 30 elements', () => {
@@ -98,5 +98,5 @@ test.each([
   ['groups-15', 'Ordered pairs that commute', '72'],
   ['gate-2024-cs2-q63', 'Self-inverse elements', '4'],
 ])('question %s has "%s" = %s', (questionId, label, expected) => {
-  expect(openLinkedQuestion(questionId).values[label]).toBe(expected);
+  expect(openQuestion(questionId).values[label]).toBe(expected);
 });

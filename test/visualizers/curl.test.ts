@@ -1,6 +1,6 @@
 import { computeCirculation } from '../support/parametricIntegrals';
-import { openVisualizer } from './support/openVisualizer';
-import { compileFormula, openShippedState, VORTEX } from './support/vectorCalculus';
+import { openShippedState, openVisualizer } from './support/openVisualizer';
+import { compileFormula, VORTEX } from './support/vectorCalculus';
 
 function openPlaneField(components, values) {
   return openVisualizer('curl', { data: { field: [...components, '0'] }, values });

@@ -1,15 +1,10 @@
 import { EigenvalueDecomposition, Matrix, solve } from 'ml-matrix';
 
 import { createSeededRandom } from '../support/seededRandom';
-import { listShippedStates, openVisualizer } from './support/openVisualizer';
+import { openShippedState, openVisualizer } from './support/openVisualizer';
 
 function openDescent(expr, values = {}, data = {}) {
   return openVisualizer('descent', { expr, values, data });
-}
-
-function openShippedState(stateName) {
-  const { state } = listShippedStates('descent').find(({ name }) => name === stateName);
-  return openVisualizer('descent', state);
 }
 
 /** Lists bowls of the form ½pᵀ·hessian·p − linearᵀ·p. */
@@ -96,12 +91,13 @@ test.each([
   ['Stuck on a saddle', 'Saddle point'],
   ['Newton climbs a hill', 'Local maximum'],
 ])('the state "%s" is named "%s"', (stateName, expectedTitle) => {
-  expect(openShippedState(stateName).readout.message.title).toBe(expectedTitle);
+  expect(openShippedState('descent', stateName).readout.message.title).toBe(expectedTitle);
 });
 
 test('momentum at least halves the default step count', () => {
-  const plainCount = openShippedState('default').readout.steps.length;
-  const momentumCount = openShippedState('Momentum calms the zigzag').readout.steps.length;
+  const plainCount = openShippedState('descent', 'default').readout.steps.length;
+  const momentumCount = openShippedState('descent', 'Momentum calms the zigzag').readout.steps
+    .length;
   expect(momentumCount).toBeLessThanOrEqual(plainCount / 2);
 });
 

@@ -3,24 +3,15 @@ import { det, identity, multiply } from 'mathjs';
 import { parseNumber } from '@/math/expression/parseExpression';
 
 import { expectMatrixCloseTo, listRandomMatrices } from '../support/randomMatrices';
-import {
-  dragHandle,
-  openQuestion,
-  parseMatrix,
-  readMatrixTable,
-  tapHandle,
-} from './support/matrixVisualizer';
-import { openVisualizer } from './support/openVisualizer';
+import { dragHandle, tapHandle } from './support/canvasInput';
+import { pressAction } from './support/controlInput';
+import { parseMatrix, readMatrixTable } from './support/matrixVisualizer';
+import { openQuestion, openVisualizer } from './support/openVisualizer';
 
 const RANDOM_MATRICES = listRandomMatrices('determinant', { count: 45 });
 
 function openDeterminant(matrix, data = {}) {
   return openVisualizer('determinant', { data: { matrix, ...data } });
-}
-
-function applyOperation({ visualizer, scene }, actionLabel) {
-  const { actions } = visualizer.listControls(scene).find(({ label }) => label === 'Operations');
-  return openVisualizer('determinant', actions.find(({ label }) => label === actionLabel).apply());
 }
 
 test.each(['row', 'column'])(
@@ -53,7 +44,7 @@ test.each([
   ['Transpose', 6],
 ])('"%s" turns a 3×3 determinant of 6 into %d', (actionLabel, expected) => {
   const opened = openDeterminant(parseMatrix('2 0 0; 0 2 1; 0 0 1.5'));
-  expect(applyOperation(opened, actionLabel).values.Determinant).toBe(expected);
+  expect(pressAction(opened, actionLabel).values.Determinant).toBe(expected);
 });
 
 test('dragging column 2 parallel to column 1 keeps the area', () => {

@@ -1,11 +1,7 @@
 import { differentiatePartially } from '../support/numerics';
-import { openVisualizer } from './support/openVisualizer';
-import {
-  compileFormula,
-  INVERSE_SQUARE,
-  measureDragError,
-  openShippedState,
-} from './support/vectorCalculus';
+import { measureDragError } from './support/canvasInput';
+import { openShippedState, openVisualizer } from './support/openVisualizer';
+import { compileFormula, INVERSE_SQUARE } from './support/vectorCalculus';
 
 function openField(field, values) {
   return openVisualizer('divergence', { data: { field }, values });

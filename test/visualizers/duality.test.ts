@@ -3,15 +3,9 @@ import Fraction from 'fraction.js';
 import { setAtPath } from '@/visualizers/model/state';
 
 import { sumBy } from '../support/enumeration';
-import {
-  createProgram,
-  dragHandle,
-  listSeededPrograms,
-  openQuestionLink,
-  solveProgramWithHighs,
-  tapHandle,
-} from './support/linearPrograms';
-import { openVisualizer } from './support/openVisualizer';
+import { dragHandle, tapHandle } from './support/canvasInput';
+import { createProgram, listSeededPrograms, solveProgramWithHighs } from './support/linearPrograms';
+import { openQuestion, openVisualizer } from './support/openVisualizer';
 
 function parsePoint(text) {
   return text
@@ -139,5 +133,5 @@ test.each([
   ['simplex-duality-14', 'Minimum z', 37],
   ['gate-2021-ma-q23', 'Dual optimum w', 8],
 ])('the link from %s shows its key', (questionId, label, expected) => {
-  expect(openQuestionLink(questionId).values[label]).toBe(expected);
+  expect(openQuestion(questionId).values[label]).toBe(expected);
 });

@@ -4,8 +4,9 @@ import { findEigenlines } from '@/math/linear/eigenlines';
 import { formatReadoutValue } from '@/visualizers/model/formatReadout';
 
 import { listRandomMatrices } from '../support/randomMatrices';
-import { dragHandle, openQuestion, parseMatrix, tapHandle } from './support/matrixVisualizer';
-import { openVisualizer } from './support/openVisualizer';
+import { dragHandle, tapHandle } from './support/canvasInput';
+import { parseMatrix } from './support/matrixVisualizer';
+import { openQuestion, openVisualizer } from './support/openVisualizer';
 
 const RANDOM_MATRICES = listRandomMatrices('eigenvectors');
 

@@ -1,11 +1,7 @@
 import { computeFlux } from '../support/parametricIntegrals';
-import { openVisualizer } from './support/openVisualizer';
-import {
-  compileFormula,
-  INVERSE_SQUARE,
-  measureDragError,
-  openShippedState,
-} from './support/vectorCalculus';
+import { measureDragError } from './support/canvasInput';
+import { openShippedState, openVisualizer } from './support/openVisualizer';
+import { compileFormula, INVERSE_SQUARE } from './support/vectorCalculus';
 
 const FIELD = ['x*y^2+z', 'y*z-x^3', 'x*z^2+y'];
 

@@ -2,8 +2,8 @@ import { formatReadoutValue } from '@/visualizers/model/formatReadout';
 
 import { differentiate } from '../support/numerics';
 import { createSeededRandom } from '../support/seededRandom';
-import { openVisualizer } from './support/openVisualizer';
-import { compileFormula, openShippedState } from './support/vectorCalculus';
+import { openShippedState, openVisualizer } from './support/openVisualizer';
+import { compileFormula } from './support/vectorCalculus';
 
 test.each([1, 2, 3, 4])('the rate along u matches a finite difference (seed %d)', (seed) => {
   const random = createSeededRandom(seed);

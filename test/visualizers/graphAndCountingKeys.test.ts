@@ -1,6 +1,6 @@
 import { catalog } from '@/services/catalog';
 
-import { openVisualizer } from './support/openVisualizer';
+import { openQuestion } from './support/openVisualizer';
 
 test.each([
   ['graph-theory-09', 'Pairs'],
@@ -20,7 +20,6 @@ test.each([
   ['recurrences-08', 'a₅'],
   ['recurrences-12', 'a₈'],
 ])('the state linked from %s shows its key as "%s"', (questionId, label) => {
-  const question = catalog.questions.find(({ id }) => id === questionId);
-  const { values } = openVisualizer(question.relatedVisualizerId, question.visualizerState);
-  expect(values[label]).toBe(String(question.numericAnswer));
+  const { values } = openQuestion(questionId);
+  expect(values[label]).toBe(String(catalog.questionById.get(questionId).numericAnswer));
 });

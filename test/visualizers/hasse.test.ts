@@ -3,8 +3,8 @@ import { gcd, lcm } from 'mathjs';
 import { listCombinations, listIntegers, listPermutations } from '../support/enumeration';
 import { createSeededRandom } from '../support/seededRandom';
 import { tapHandle } from './support/canvasInput';
-import { openLinkedQuestion, openPrompt, pressAction, typeText } from './support/logicSets';
-import { openVisualizer } from './support/openVisualizer';
+import { pressAction, typeText } from './support/controlInput';
+import { openQuestion, openShippedState, openVisualizer } from './support/openVisualizer';
 
 function listDivisors(n) {
   return listIntegers(1, n).filter((divisor) => n % divisor === 0);
@@ -65,14 +65,18 @@ test('the down-sets of the subsets of four letters number Dedekind’s 168', () 
 });
 
 test('names a poset that is no lattice, with the pair that fails', () => {
-  expect(openPrompt('hasse', 'Not a lattice').readout.message).toMatchObject({
+  expect(openShippedState('hasse', 'Not a lattice').readout.message).toMatchObject({
     title: 'Not a lattice',
     detail: '2 and 3 have no join: none of the upper bounds 12, 18 is least.',
   });
 });
 
 test('adding 6 repairs the poset that is no lattice', () => {
-  const opened = typeText(openPrompt('hasse', 'Not a lattice'), 'Numbers', '1,2,3,12,18,36,6');
+  const opened = typeText(
+    openShippedState('hasse', 'Not a lattice'),
+    'Numbers',
+    '1,2,3,12,18,36,6',
+  );
   expect(opened.readout.message.title).toBe('Distributive lattice');
 });
 
@@ -86,7 +90,7 @@ test.each([
 });
 
 test('two taps select a pair', () => {
-  const opened = tapHandle(tapHandle(openPrompt('hasse', 'No complement'), '4'), '5');
+  const opened = tapHandle(tapHandle(openShippedState('hasse', 'No complement'), '4'), '5');
   expect(opened.values).toMatchObject({ Meet: '1', Join: '20', Complement: '5′ = 4' });
 });
 
@@ -104,5 +108,5 @@ test.each([
   ['sets-relations-12', 'Subsets closed downwards', '13'],
   ['gate-2024-cs2-q34', 'Total orders that contain it', '5'],
 ])('question %s has "%s" = %s', (questionId, label, expected) => {
-  expect(openLinkedQuestion(questionId).values[label]).toBe(expected);
+  expect(openQuestion(questionId).values[label]).toBe(expected);
 });

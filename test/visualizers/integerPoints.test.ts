@@ -1,12 +1,7 @@
 import { listIntegers, listTuples } from '../support/enumeration';
 import { isFeasiblePoint } from '../support/linearProgram';
-import {
-  createProgram,
-  listConstraintRows,
-  listSeededPrograms,
-  openQuestionLink,
-} from './support/linearPrograms';
-import { openVisualizer } from './support/openVisualizer';
+import { createProgram, listConstraintRows, listSeededPrograms } from './support/linearPrograms';
+import { openQuestion, openVisualizer } from './support/openVisualizer';
 
 const BOX = createProgram('max', [0, 0], [1, 0, '>=', -4], [0, 1, '>=', -4], [1, 1, '<=', 9]);
 const BOX_POINTS = listTuples(listIntegers(-4, 13), 2);
@@ -78,5 +73,5 @@ test('a search that ends without a proof gives no number', () => {
 });
 
 test('the link from linear-programming-11 shows its key', () => {
-  expect(openQuestionLink('linear-programming-11').values['Integer max']).toBe(20);
+  expect(openQuestion('linear-programming-11').values['Integer max']).toBe(20);
 });

@@ -1,7 +1,7 @@
 import { formatReadoutValue } from '@/visualizers/model/formatReadout';
 
 import { createSeededRandom } from '../support/seededRandom';
-import { listShippedStates, openVisualizer } from './support/openVisualizer';
+import { openShippedState, openVisualizer } from './support/openVisualizer';
 
 function openProgram([a, b], weights, rows) {
   const constraints = rows.map(([x, y, relation, limit]) => ({
@@ -10,13 +10,6 @@ function openProgram([a, b], weights, rows) {
     limit,
   }));
   return openVisualizer('kkt', { values: { a, b }, data: { weights, constraints } });
-}
-
-function openShippedState(stateName) {
-  return openVisualizer(
-    'kkt',
-    listShippedStates('kkt').find(({ name }) => name === stateName).state,
-  );
 }
 
 /** Every constraint admits one chosen point, so the program is feasible. */
@@ -102,11 +95,11 @@ test.each([
   ['Touching without pushing', 'Active with μ = 0'],
   ['No feasible point', 'Infeasible'],
 ])('the state "%s" is named "%s"', (stateName, expectedTitle) => {
-  expect(openShippedState(stateName).readout.message.title).toBe(expectedTitle);
+  expect(openShippedState('kkt', stateName).readout.message.title).toBe(expectedTitle);
 });
 
 test('a step rejects a guess for its negative multiplier', () => {
-  const { steps } = openShippedState('A wall cannot pull').readout;
+  const { steps } = openShippedState('kkt', 'A wall cannot pull').readout;
   expect(formatReadoutValue(steps[1], 0)).toContain('μ₁ = −6');
 });
 

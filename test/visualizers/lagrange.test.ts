@@ -1,7 +1,7 @@
 import { EigenvalueDecomposition, Matrix } from 'ml-matrix';
 
 import { createSeededRandom } from '../support/seededRandom';
-import { listShippedStates, openVisualizer } from './support/openVisualizer';
+import { openShippedState, openVisualizer } from './support/openVisualizer';
 
 function openProblem(expr, constraint, values) {
   return openVisualizer('lagrange', { expr, data: { constraint }, values });
@@ -70,8 +70,7 @@ test.each([
   ['Lined up, but no optimum', 'no maximum or minimum'],
   ['Where the method fails', 'λ: undefined. The method fails.'],
 ])('the state "%s" reads "%s"', (stateName, expectedText) => {
-  const { state } = listShippedStates('lagrange').find(({ name }) => name === stateName);
-  expect(openVisualizer('lagrange', state).summary).toContain(expectedText);
+  expect(openShippedState('lagrange', stateName).summary).toContain(expectedText);
 });
 
 test.each([

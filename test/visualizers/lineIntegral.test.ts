@@ -1,12 +1,8 @@
 import { integrateAlongPolyline } from '../support/parametricIntegrals';
 import { createSeededRandom } from '../support/seededRandom';
-import { openVisualizer } from './support/openVisualizer';
-import {
-  compileFormula,
-  measureDragError,
-  openShippedState,
-  VORTEX,
-} from './support/vectorCalculus';
+import { measureDragError } from './support/canvasInput';
+import { openShippedState, openVisualizer } from './support/openVisualizer';
+import { compileFormula, VORTEX } from './support/vectorCalculus';
 
 const SQUARE = [
   [0, 0],

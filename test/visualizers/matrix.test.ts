@@ -7,7 +7,8 @@ import { formatReadoutValue } from '@/visualizers/model/formatReadout';
 
 import { computeRank } from '../support/matrices';
 import { expectMatrixCloseTo, listRandomMatrices } from '../support/randomMatrices';
-import { dragHandle, findHandle, parseMatrix, readMatrixTable } from './support/matrixVisualizer';
+import { dragHandle, findHandleTarget } from './support/canvasInput';
+import { parseMatrix, readMatrixTable } from './support/matrixVisualizer';
 import { openVisualizer } from './support/openVisualizer';
 
 const SINGULAR_TITLE = 'Singular – no inverse';
@@ -89,7 +90,7 @@ test('a dragged column follows the finger, even part of the way from I to A', ()
   const opened = openMatrix(parseMatrix('2 1; 1 2'), { progress: 0.5 });
   const dragged = dragHandle(opened, 'column-2', { x: -1, y: 3 });
   expect(dragged.scene.state.data.matrix).toEqual(parseMatrix('2 -1; 1 3'));
-  expect(findHandle(dragged, 'column-2').handle).toMatchObject({ x: -1, y: 3 });
+  expect(findHandleTarget(dragged, 'column-2').handle).toMatchObject({ x: -1, y: 3 });
 });
 
 test.each([

@@ -1,5 +1,6 @@
 import { formatReadoutValue } from '@/visualizers/model/formatReadout';
 
+import { findControl } from './support/controlInput';
 import { openVisualizer } from './support/openVisualizer';
 
 function openSolver(method, expr, values) {
@@ -7,9 +8,7 @@ function openSolver(method, expr, values) {
 }
 
 function typeStepSize(text) {
-  const { visualizer, scene } = openSolver('euler', 'y', { xEnd: 1 });
-  const control = visualizer.listControls(scene).find(({ label }) => label === 'h');
-  return control.apply(text).values;
+  return findControl(openSolver('euler', 'y', { xEnd: 1 }), 'h').apply(text).values;
 }
 
 test.each([

@@ -2,8 +2,8 @@ import { listIntegers, listTuples } from '../support/enumeration';
 import { parseLogicFormula } from '../support/logicFormula';
 import { createSeededRandom } from '../support/seededRandom';
 import { tapHandle } from './support/canvasInput';
-import { openLinkedQuestion, openPrompt, pressAction, typeText } from './support/logicSets';
-import { openVisualizer } from './support/openVisualizer';
+import { pressAction, typeText } from './support/controlInput';
+import { openQuestion, openShippedState, openVisualizer } from './support/openVisualizer';
 
 function listVerdicts({ readout }) {
   return readout.figures.map(({ value }) => value === 'True');
@@ -38,17 +38,17 @@ test('the default grid shows that order matters', () => {
 });
 
 test('completing a column names it as the witness', () => {
-  const opened = tapHandle(openPrompt('quantifiers', 'One tap from both'), 'cell-3-2');
+  const opened = tapHandle(openShippedState('quantifiers', 'One tap from both'), 'cell-3-2');
   expect(opened.readout.message.detail).toContain('In B, y = 2 works');
 });
 
 test('a tap toggles a unary predicate', () => {
-  const opened = tapHandle(openPrompt('quantifiers', 'Odd or even'), 'cell-1-1');
+  const opened = tapHandle(openShippedState('quantifiers', 'Odd or even'), 'cell-1-1');
   expect(opened.readout.message.detail).toContain('In A, x = 1 fails');
 });
 
 test('finds a grid that separates ∀∃ from ∃∀', () => {
-  const opened = openPrompt('quantifiers', 'It only works one way');
+  const opened = openShippedState('quantifiers', 'It only works one way');
   expect(listVerdicts(pressAction(opened, 'Make only A true'))).toEqual([true, false]);
 });
 
@@ -69,5 +69,5 @@ test.each([
   ['logic-08', [true, true]],
   ['logic-15', [true, true]],
 ])('question %s has the verdicts %j', (questionId, expected) => {
-  expect(listVerdicts(openLinkedQuestion(questionId))).toEqual(expected);
+  expect(listVerdicts(openQuestion(questionId))).toEqual(expected);
 });

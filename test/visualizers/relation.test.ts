@@ -3,8 +3,8 @@ import { Matrix } from 'ml-matrix';
 import { listIntegers, listSubsets, listTuples } from '../support/enumeration';
 import { createSeededRandom } from '../support/seededRandom';
 import { tapHandle } from './support/canvasInput';
-import { openLinkedQuestion, openPrompt, typeText } from './support/logicSets';
-import { openVisualizer } from './support/openVisualizer';
+import { typeText } from './support/controlInput';
+import { openQuestion, openShippedState, openVisualizer } from './support/openVisualizer';
 
 function openPairs(size, pairs, closure = 'none') {
   const pairsText = pairs.map((pair) => `(${pair})`).join();
@@ -92,7 +92,9 @@ test('tapping the missing pair completes a partial order', () => {
 });
 
 test('closing a path into a cycle fills its transitive closure', () => {
-  expect(tapHandle(openPrompt('relation', 'Shortcuts spread'), 'cell-5-1').values.Total).toBe('25');
+  expect(tapHandle(openShippedState('relation', 'Shortcuts spread'), 'cell-5-1').values.Total).toBe(
+    '25',
+  );
 });
 
 test('removing an element removes its pairs', () => {
@@ -122,5 +124,5 @@ test.each([
   ['sets-relations-05', 'Total', '18'],
   ['sets-relations-06', 'Pairs in R', '40'],
 ])('question %s has "%s" = %s', (questionId, label, expected) => {
-  expect(openLinkedQuestion(questionId).values[label]).toBe(expected);
+  expect(openQuestion(questionId).values[label]).toBe(expected);
 });

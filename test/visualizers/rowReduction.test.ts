@@ -6,8 +6,9 @@ import { formatReadoutValue } from '@/visualizers/model/formatReadout';
 
 import { computeRank } from '../support/matrices';
 import { expectMatrixCloseTo, listRandomMatrices } from '../support/randomMatrices';
-import { openQuestion, parseMatrix, readMatrixTable, tapHandle } from './support/matrixVisualizer';
-import { openVisualizer } from './support/openVisualizer';
+import { tapHandle } from './support/canvasInput';
+import { parseMatrix, readMatrixTable } from './support/matrixVisualizer';
+import { openQuestion, openVisualizer } from './support/openVisualizer';
 
 const RANDOM_MATRICES = listRandomMatrices('row-reduction', { maxSize: 5, isSquare: false });
 

@@ -1,7 +1,7 @@
 import { sumBy } from '../support/enumeration';
 import { listArcs } from '../support/smallGraphs';
 import { createGraph, listRandomGraphs, parseWalk, toDrawing } from './support/graphFixtures';
-import { listShippedStates, openVisualizer } from './support/openVisualizer';
+import { openShippedState, openVisualizer } from './support/openVisualizer';
 
 const SIZE_LIMITS = { maxVertices: 6, maxEdges: 11 };
 const SOURCE = 0;
@@ -165,6 +165,5 @@ test.each([
   ['A negative cycle', 'Negative cycle'],
   ['A disconnected graph', 'Disconnected'],
 ])('the prompt "%s" names its case', (promptTitle, expectedTitle) => {
-  const { state } = listShippedStates('shortest-paths').find(({ name }) => name === promptTitle);
-  expect(openVisualizer('shortest-paths', state).readout.message.title).toBe(expectedTitle);
+  expect(openShippedState('shortest-paths', promptTitle).readout.message.title).toBe(expectedTitle);
 });

@@ -1,12 +1,6 @@
-import {
-  createProgram,
-  dragHandle,
-  listSeededPrograms,
-  openQuestionLink,
-  solveProgramWithHighs,
-  tapHandle,
-} from './support/linearPrograms';
-import { openVisualizer } from './support/openVisualizer';
+import { dragHandle, tapHandle } from './support/canvasInput';
+import { createProgram, listSeededPrograms, solveProgramWithHighs } from './support/linearPrograms';
+import { openQuestion, openVisualizer } from './support/openVisualizer';
 
 function openProgram(...definition) {
   return openVisualizer('simplex', { data: createProgram(...definition) });
@@ -138,5 +132,5 @@ test.each([
   ['gate-2023-ma-q65', 140],
   ['gate-2024-ma-q58', 170 / 3],
 ])('the link from %s shows its key', (questionId, expected) => {
-  expect(openQuestionLink(questionId).values['Maximum z']).toBeCloseTo(expected, 8);
+  expect(openQuestion(questionId).values['Maximum z']).toBeCloseTo(expected, 8);
 });

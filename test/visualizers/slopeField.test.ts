@@ -1,5 +1,6 @@
 import { interpolatePolyline } from '@/visualizers/differential-equations/polylines';
 
+import { findMark } from './support/findMark';
 import { openVisualizer } from './support/openVisualizer';
 
 function openField(expr, x0, y0, x) {
@@ -7,7 +8,7 @@ function openField(expr, x0, y0, x) {
 }
 
 function getSolutionPieces({ pictures }) {
-  return pictures[0].marks.find(({ kind, color }) => kind === 'curve' && color === 'yellow').pieces;
+  return findMark(pictures[0], 'curve', 'yellow').pieces;
 }
 
 test.each([

@@ -2,8 +2,8 @@ import { derivative } from 'mathjs';
 
 import { formatReadoutValue } from '@/visualizers/model/formatReadout';
 
-import { openVisualizer } from './support/openVisualizer';
-import { measureDragError, openShippedState } from './support/vectorCalculus';
+import { measureDragError } from './support/canvasInput';
+import { openShippedState, openVisualizer } from './support/openVisualizer';
 
 function openSurface(expr, x0, y0) {
   return openVisualizer('surface-slice', { expr, values: { x0, y0 } });

@@ -2,15 +2,9 @@ import { identity, multiply, norm, subtract, transpose } from 'mathjs';
 import { pseudoInverse, SingularValueDecomposition } from 'ml-matrix';
 
 import { expectMatrixCloseTo, listRandomMatrices } from '../support/randomMatrices';
-import {
-  dragHandle,
-  findHandle,
-  openQuestion,
-  parseMatrix,
-  readMatrixTable,
-  tapHandle,
-} from './support/matrixVisualizer';
-import { openVisualizer } from './support/openVisualizer';
+import { dragHandle, findHandleTarget, tapHandle } from './support/canvasInput';
+import { parseMatrix, readMatrixTable } from './support/matrixVisualizer';
+import { openQuestion, openVisualizer } from './support/openVisualizer';
 
 const RANK_ONE_MATRIX = parseMatrix('3 4; 6 8');
 const MATRICES = [
@@ -88,7 +82,7 @@ test('the error norm is the Frobenius distance from A to the kept terms', () => 
 test('the three stages carry x to Ax', () => {
   const angle = 1;
   for (const matrix of MATRICES.filter((candidate) => candidate.flat().length === 4)) {
-    const { x, y } = findHandle(openSvd(matrix, { angle, stage: 3 }), 'angle').handle;
+    const { x, y } = findHandleTarget(openSvd(matrix, { angle, stage: 3 }), 'angle').handle;
     expectMatrixCloseTo([[x, y]], [multiply(matrix, [Math.cos(angle), Math.sin(angle)])]);
   }
 });

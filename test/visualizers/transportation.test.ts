@@ -4,8 +4,8 @@ import {
   computeLeastCostMethodCost,
   computeNorthWestCornerCost,
 } from '../support/transportationStarts';
-import { openQuestionLink, tapHandle } from './support/linearPrograms';
-import { openVisualizer } from './support/openVisualizer';
+import { tapHandle } from './support/canvasInput';
+import { openQuestion, openVisualizer } from './support/openVisualizer';
 
 const NOTES_EXAMPLE = {
   costs: [
@@ -128,5 +128,5 @@ test.each([
   ['gate-2022-ma-q64', 'Starting cost', 105],
   ['gate-2024-me-q65', 'Minimum cost', 12300],
 ])('the link from %s shows its key', (questionId, label, expected) => {
-  expect(openQuestionLink(questionId).values[label]).toBe(expected);
+  expect(openQuestion(questionId).values[label]).toBe(expected);
 });

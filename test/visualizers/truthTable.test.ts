@@ -4,8 +4,8 @@ import { listCombinations, listIntegers, listTuples } from '../support/enumerati
 import { listAssignments, parseLogicFormula } from '../support/logicFormula';
 import { createSeededRandom } from '../support/seededRandom';
 import { tapHandle } from './support/canvasInput';
-import { openLinkedQuestion, openPrompt, typeText } from './support/logicSets';
-import { openVisualizer } from './support/openVisualizer';
+import { typeText } from './support/controlInput';
+import { openQuestion, openShippedState, openVisualizer } from './support/openVisualizer';
 
 const VARIABLES = [...'pqrs'];
 const CONNECTIVES = ['\\wedge', '\\vee', '\\oplus', '\\to', '\\leftrightarrow'];
@@ -73,18 +73,18 @@ test.each([
 });
 
 test('gives a counter-example to an equivalence', () => {
-  expect(openPrompt('truth-table', 'The converse trap').readout.message.detail).toBe(
+  expect(openShippedState('truth-table', 'The converse trap').readout.message.detail).toBe(
     'Only Y is true at p=T, q=F.',
   );
 });
 
 test('accepts the contrapositive as equivalent', () => {
-  const opened = typeText(openPrompt('truth-table', 'The converse trap'), 'Y', '¬q→¬p');
+  const opened = typeText(openShippedState('truth-table', 'The converse trap'), 'Y', '¬q→¬p');
   expect(opened.readout.message.title).toBe('Equivalent');
 });
 
 test('completing the top row of the map forms a third group', () => {
-  const opened = openPrompt('truth-table', 'The corners are neighbours');
+  const opened = openShippedState('truth-table', 'The corners are neighbours');
   expect(tapHandle(tapHandle(opened, 'cell-2-2'), 'cell-2-3').values.Groups).toBe('3');
 });
 
@@ -105,5 +105,5 @@ test.each([
   ['logic-09', 'X implies Y', 'yes'],
   ['logic-10', 'Rows differ', '4'],
 ])('question %s has "%s" = %s', (questionId, label, expected) => {
-  expect(openLinkedQuestion(questionId).values[label]).toBe(expected);
+  expect(openQuestion(questionId).values[label]).toBe(expected);
 });

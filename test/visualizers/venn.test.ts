@@ -6,22 +6,17 @@ import {
   traceRegion,
 } from '@/visualizers/logic-sets/venn/vennGeometry';
 
+import { computeSignedArea } from '../support/computeSignedArea';
 import { listIntegers, sumBy } from '../support/enumeration';
 import { createSeededRandom } from '../support/seededRandom';
 import { tapHandle } from './support/canvasInput';
-import { openLinkedQuestion, openPrompt, selectOption, typeText } from './support/logicSets';
-import { openVisualizer, PHONE_CANVAS } from './support/openVisualizer';
-
-/** The shoelace formula. */
-function computeSignedArea(coordinates) {
-  return sumBy(listIntegers(0, coordinates.length / 2 - 1), (vertex) => {
-    const index = 2 * vertex;
-    const next = (index + 2) % coordinates.length;
-    return (
-      (coordinates[index] * coordinates[next + 1] - coordinates[next] * coordinates[index + 1]) / 2
-    );
-  });
-}
+import { selectOption, typeText } from './support/controlInput';
+import {
+  openQuestion,
+  openShippedState,
+  openVisualizer,
+  PHONE_CANVAS,
+} from './support/openVisualizer';
 
 test.each([
   ['A∪B∪C', ({ A, B, C }) => A || B || C],
@@ -84,16 +79,20 @@ test.each([
 });
 
 test('names impossible sizes', () => {
-  expect(openPrompt('venn', 'An impossible survey').readout.message.title).toBe('Impossible sizes');
+  expect(openShippedState('venn', 'An impossible survey').readout.message.title).toBe(
+    'Impossible sizes',
+  );
 });
 
 test('tapping the differing regions makes the expressions equal', () => {
-  const opened = tapHandle(tapHandle(openPrompt('venn', 'Brackets matter'), 'Y-AC'), 'Y-ABC');
+  const opened = tapHandle(tapHandle(openShippedState('venn', 'Brackets matter'), 'Y-AC'), 'Y-ABC');
   expect(opened.readout.message.title).toBe('Always equal');
 });
 
 test('a wrong De Morgan law differs in two regions', () => {
-  expect(typeText(openPrompt('venn', 'De Morgan’s law'), 'Y', 'A′∪B′').values.Differ).toBe('2');
+  expect(typeText(openShippedState('venn', 'De Morgan’s law'), 'Y', 'A′∪B′').values.Differ).toBe(
+    '2',
+  );
 });
 
 test('choosing two sets substitutes ∅ for C', () => {
@@ -109,5 +108,5 @@ test.each([
   ['sets-relations-15', 'In exactly 1', '9'],
   ['counting-12', '|X|', '234'],
 ])('question %s has "%s" = %s', (questionId, label, expected) => {
-  expect(openLinkedQuestion(questionId).values[label]).toBe(expected);
+  expect(openQuestion(questionId).values[label]).toBe(expected);
 });

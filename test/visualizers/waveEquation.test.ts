@@ -1,16 +1,13 @@
 import { interpolatePolyline } from '@/visualizers/differential-equations/polylines';
 
 import { createSeededRandom } from '../support/seededRandom';
+import { findMark } from './support/findMark';
 import { openVisualizer } from './support/openVisualizer';
 
 const { PI, cos, exp, sin } = Math;
 
 function openString(expr, velocity, ends, values) {
   return openVisualizer('wave-equation', { expr, values, data: { ends, velocity } });
-}
-
-function findMark(picture, kind, color) {
-  return picture.marks.find((mark) => mark.kind === kind && mark.color === color);
 }
 
 describe.each([

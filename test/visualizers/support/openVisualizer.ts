@@ -52,3 +52,14 @@ export function listExtremeStates(id) {
   const statesByName = existsSync(path) ? JSON.parse(readFileSync(path, 'utf8')) : {};
   return Object.entries(statesByName).map(([name, state]) => ({ name, state }));
 }
+
+export function openQuestion(questionId) {
+  const question = catalog.questionById.get(questionId);
+  return openVisualizer(question.relatedVisualizerId, question.visualizerState);
+}
+
+/** `name` is a prompt's title or a question's id. */
+export function openShippedState(id, name, values = {}) {
+  const { state } = listShippedStates(id).find((shipped) => shipped.name === name);
+  return openVisualizer(id, { ...state, values: { ...state.values, ...values } });
+}

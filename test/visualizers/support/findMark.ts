@@ -1,0 +1,3 @@
+export function findMark(picture, kind, color) {
+  return picture.marks.find((mark) => mark.kind === kind && mark.color === color);
+}
