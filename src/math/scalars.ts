@@ -36,3 +36,8 @@ export function sumValues(values: readonly number[]): number {
   'worklet';
   return values.reduce((total, value) => total + value, 0);
 }
+
+export function computeFactorial(n: number): number {
+  'worklet';
+  return listIndices(n).reduce((product, index) => product * (index + 1), 1);
+}

@@ -1,6 +1,7 @@
 import { evaluateExpression, type Scope } from '../expression/evaluateExpression';
 import type { Expression } from '../expression/expressionTree';
 import { ONE } from '../expression/simplifyingBuilders';
+import { computeInnerProduct } from '../linear/realMatrix';
 import type { Integral } from '../quadrature/integralResult';
 import { integrateAdaptively } from '../quadrature/integrateAdaptively';
 import { hasFailed, integratePieces } from './integralArithmetic';
@@ -17,7 +18,7 @@ function integrateAlongCurve(integrand: Expression[], parameters: Scope, curve: 
   function evaluateProduct(t: number): number {
     const element = curve(t);
     const values = evaluateIntegrand(element);
-    return values.reduce((sum, value, axis) => sum + value * element.measure[axis], 0);
+    return computeInnerProduct(values, element.measure);
   }
   function evaluateMagnitude(t: number): number {
     const element = curve(t);

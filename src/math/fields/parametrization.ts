@@ -1,7 +1,6 @@
+import { FULL_TURN } from '../angles';
 import { interpolate } from '../scalars';
 import type { Vector3 } from '../vector3';
-
-export const FULL_TURN = 2 * Math.PI;
 
 /** A point, and the differential there per unit of the parameters. */
 export interface Element {

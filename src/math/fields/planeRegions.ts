@@ -1,6 +1,7 @@
+import { FULL_TURN } from '../angles';
 import { interpolate } from '../scalars';
 import type { Vector3 } from '../vector3';
-import { createCircle, createSegment, FULL_TURN, type Curve, type Patch } from './parametrization';
+import { createCircle, createSegment, type Curve, type Patch } from './parametrization';
 
 export interface PlaneRegion {
   /** Its measure is dA. */

@@ -1,7 +1,8 @@
 import { bindFunction, evaluateExpression, type Scope } from '../expression/evaluateExpression';
 import type { Expression } from '../expression/expressionTree';
+import { computeInnerProduct, computeNorm } from '../linear/realMatrix';
 import { evaluateSlopeAt, evaluateValueAt } from '../pointEvaluation';
-import { computeDotProduct3, computeLength, type Vector3 } from '../vector3';
+import type { Vector3 } from '../vector3';
 import { AXIS_NAMES, type VectorField } from './vectorField';
 
 /** A derivative of smaller magnitude is treated as the rounding error of terms that cancel. */
@@ -81,8 +82,8 @@ export function isDifferentiable(
       y: scope.y + PROBE_STEP * direction[1],
       z: scope.z + PROBE_STEP * direction[2],
     });
-    const error = (probeValue - value) / PROBE_STEP - computeDotProduct3(gradient, direction);
-    return Math.abs(error) <= LINEARITY_TOLERANCE * Math.max(1, computeLength(gradient));
+    const error = (probeValue - value) / PROBE_STEP - computeInnerProduct(gradient, direction);
+    return Math.abs(error) <= LINEARITY_TOLERANCE * Math.max(1, computeNorm(gradient));
   });
 }
 

@@ -1,6 +1,7 @@
+import { FULL_TURN } from '../angles';
 import { clamp, interpolate } from '../scalars';
 import type { Vector3 } from '../vector3';
-import { FULL_TURN, type Curve, type Patch } from './parametrization';
+import type { Curve, Patch } from './parametrization';
 import { createDisc, type PlaneRegion } from './planeRegions';
 
 /** The measure of every face is n dS, with n pointing outwards. */

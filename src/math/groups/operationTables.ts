@@ -1,6 +1,6 @@
 import { InputError } from '../InputError';
 import { listIndices } from '../scalars';
-import { formatSuperscript } from '../unicodeScripts';
+import { formatPower } from '../unicodeScripts';
 
 export interface OperationTable {
   /** The elements, followed by any products that fall outside the set. */
@@ -66,7 +66,7 @@ interface Symmetry {
 }
 
 function formatSymmetry({ exponent, isReflection }: Symmetry): string {
-  const rotation = exponent < 2 ? 'r'.repeat(exponent) : `r${formatSuperscript(exponent)}`;
+  const rotation = formatPower('r', exponent);
   return isReflection ? `${rotation}s` : rotation || 'e';
 }
 

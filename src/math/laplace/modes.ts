@@ -1,6 +1,6 @@
 import type { BoundedValue } from '../boundedValue';
 import type { Complex } from '../complex/complexNumber';
-import { listIndices, sumValues } from '../scalars';
+import { computeFactorial, sumValues } from '../scalars';
 import { expandPartialFractions } from './partialFractions';
 
 /** The function t^power · e^(rate·t) · (cosine·cos(frequency·t) + sine·sin(frequency·t)). */
@@ -24,7 +24,7 @@ export function invertTransform(numerator: number[], poles: Complex[]): Mode[] {
   'worklet';
   return expandPartialFractions(numerator, poles).map(({ pole, order, coefficient }) => {
     const power = order - 1;
-    const factorial = listIndices(power).reduce((product, index) => product * (index + 1), 1);
+    const factorial = computeFactorial(power);
     const isReal = pole.im === 0;
     return {
       rate: pole.re,

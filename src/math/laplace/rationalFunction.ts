@@ -1,9 +1,8 @@
-import Fraction from 'fraction.js';
-
 import { toFraction } from '../exactFraction';
 import { evaluateExpression } from '../expression/evaluateExpression';
 import { dependsOn, type Expression } from '../expression/expressionTree';
 import { InputError } from '../InputError';
+import { ONE, ZERO } from '../optimize/exactValues';
 import {
   dividePolynomials,
   trimLeadingZeros,
@@ -16,8 +15,6 @@ export interface RationalFunction {
   denominator: ExactPolynomial;
 }
 
-const ZERO = new Fraction(0);
-const ONE = new Fraction(1);
 const MAX_DEGREE = 12;
 
 function addPolynomials(left: ExactPolynomial, right: ExactPolynomial): ExactPolynomial {

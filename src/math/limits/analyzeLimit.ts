@@ -25,7 +25,7 @@ export interface LimitAnalysis {
   valueAtTarget: number;
 }
 
-function valuesAgree(first: number, second: number, isEstimate: boolean): boolean {
+function areValuesClose(first: number, second: number, isEstimate: boolean): boolean {
   const tolerance = isEstimate ? ESTIMATE_TOLERANCE : 0;
   return first === second || Math.abs(addDenoised(first, -second)) <= tolerance;
 }
@@ -54,7 +54,7 @@ function classifyLimit(analysis: Omit<LimitAnalysis, 'limitCase'>): LimitCase {
   if (Number.isNaN(limit)) {
     return 'jump';
   }
-  return valuesAgree(limit, valueAtTarget, isEstimate) ? 'continuous' : 'removable';
+  return areValuesClose(limit, valueAtTarget, isEstimate) ? 'continuous' : 'removable';
 }
 
 /** `branches` is the left and the right branch at a point, or the one branch towards an infinity. */
@@ -63,7 +63,7 @@ export function analyzeLimit(branches: Branch[]): LimitAnalysis {
   const isEstimate = sides.some((side) => side.kind === 'estimate');
   const values = sides.filter((side) => side.kind !== 'outsideDomain').map((side) => side.value);
   const isShared =
-    values.length > 0 && values.every((value) => valuesAgree(value, values[0], isEstimate));
+    values.length > 0 && values.every((value) => areValuesClose(value, values[0], isEstimate));
   const { expression, target } = branches[0];
   const analysis = {
     sides,

@@ -1,10 +1,9 @@
+import { removeItemAt } from '../removeItemAt';
 import type { ExactMatrix } from './exactMatrix';
 import { computeDeterminant } from './linearSystems';
 
 function deleteRowAndColumn(matrix: ExactMatrix, row: number, column: number): ExactMatrix {
-  return matrix
-    .filter((_, index) => index !== row)
-    .map((entries) => entries.filter((_, index) => index !== column));
+  return removeItemAt(matrix, row).map((entries) => removeItemAt(entries, column));
 }
 
 export function computeCofactors(matrix: ExactMatrix): ExactMatrix {

@@ -14,7 +14,7 @@ export function transposeMatrix<Entry>(matrix: Entry[][]): Entry[][] {
   return matrix[0].map((_, column) => matrix.map((row) => row[column]));
 }
 
-export function computeInnerProduct(first: number[], second: number[]): number {
+export function computeInnerProduct(first: readonly number[], second: readonly number[]): number {
   'worklet';
   return first.reduce((total, entry, index) => total + entry * second[index], 0);
 }

@@ -1,11 +1,6 @@
 import type { Constraint } from '../optimize/linearProgram';
-import {
-  applyInverseHessian,
-  measureLength,
-  offsetPoint,
-  type Hessian,
-  type PlanePoint,
-} from './surface';
+import { measureLength, offsetPoint, type PlanePoint } from '../planePoint';
+import { applyInverseHessian, type Hessian } from './surface';
 
 /** Minimize ½(p − center)ᵀ·hessian·(p − center), with a positive definite `hessian`. */
 export interface QuadraticProgram {

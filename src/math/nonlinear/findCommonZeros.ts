@@ -1,14 +1,8 @@
 import { evaluateExpression } from '../expression/evaluateExpression';
+import { measureDistance, measureLength, offsetPoint, type PlanePoint } from '../planePoint';
 import { roundToStep } from '../scalars';
 import { scanForSeeds } from './seedPoints';
-import {
-  evaluateGradient,
-  measureDistance,
-  measureLength,
-  offsetPoint,
-  type PlanePoint,
-  type Surface,
-} from './surface';
+import { evaluateGradient, type Surface } from './surface';
 
 /** The tangent-line form of one equation: normal · step = distance, with a unit or zero normal. */
 interface Linearization {
@@ -25,7 +19,7 @@ const PARALLEL_TOLERANCE = 1e-12;
 const ROUND_STEP = 0.01;
 const MERGE_DISTANCE = 1e-4;
 
-function linearize(surface: Surface, point: PlanePoint): Linearization {
+function linearizeSystem(surface: Surface, point: PlanePoint): Linearization {
   const value = evaluateExpression(surface.value, point);
   const gradient = evaluateGradient(surface, point);
   const length = measureLength(gradient);
@@ -36,8 +30,8 @@ function linearize(surface: Surface, point: PlanePoint): Linearization {
 }
 
 function takeNewtonStep(surfaces: Surface[], point: PlanePoint): PlanePoint {
-  const first = linearize(surfaces[0], point);
-  const second = linearize(surfaces[1], point);
+  const first = linearizeSystem(surfaces[0], point);
+  const second = linearizeSystem(surfaces[1], point);
   const determinant = first.normal.x * second.normal.y - first.normal.y * second.normal.x;
   if (Math.abs(determinant) <= PARALLEL_TOLERANCE) {
     const farther = Math.abs(first.distance) > Math.abs(second.distance) ? first : second;
@@ -52,7 +46,7 @@ function takeNewtonStep(surfaces: Surface[], point: PlanePoint): PlanePoint {
 
 /** Estimates the distance from `point` to the farther of the two zero curves. */
 function measureResidual(surfaces: Surface[], point: PlanePoint): number {
-  return Math.max(...surfaces.map((surface) => Math.abs(linearize(surface, point).distance)));
+  return Math.max(...surfaces.map((surface) => Math.abs(linearizeSystem(surface, point).distance)));
 }
 
 /** Rounding blurs a multiple zero, so round coordinates are preferred when they fit as well. */

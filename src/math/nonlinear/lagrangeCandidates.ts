@@ -1,16 +1,10 @@
 import { evaluateExpression } from '../expression/evaluateExpression';
 import { createNumber } from '../expression/expressionTree';
 import { buildDifference, buildProduct } from '../expression/simplifyingBuilders';
+import { measureLength, offsetPoint, type PlanePoint } from '../planePoint';
 import { findCommonZeros } from './findCommonZeros';
 import { FIXED_SEEDS } from './seedPoints';
-import {
-  createSurface,
-  evaluateGradient,
-  measureLength,
-  offsetPoint,
-  type PlanePoint,
-  type Surface,
-} from './surface';
+import { createSurface, evaluateGradient, type Surface } from './surface';
 
 /** How f behaves along the constraint. At a "singular" point ∇g = 0, so the method is silent. */
 export type CandidateKind = 'maximum' | 'minimum' | 'neither' | 'constant' | 'singular';

@@ -1,11 +1,6 @@
 import { evaluateExpression, type RealFunction } from '../expression/evaluateExpression';
-import {
-  evaluateGradient,
-  measureLength,
-  offsetPoint,
-  type PlanePoint,
-  type Surface,
-} from './surface';
+import { measureLength, offsetPoint, type PlanePoint } from '../planePoint';
+import { evaluateGradient, type Surface } from './surface';
 
 interface Trial {
   stepSize: number;

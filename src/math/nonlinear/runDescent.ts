@@ -1,14 +1,12 @@
 import { evaluateExpression } from '../expression/evaluateExpression';
+import { measureLength, offsetPoint, type PlanePoint } from '../planePoint';
 import { searchLine } from './lineSearch';
 import {
   applyInverseHessian,
   computeHessianDeterminant,
   evaluateGradient,
   evaluateHessian,
-  measureLength,
-  offsetPoint,
   type CurvedSurface,
-  type PlanePoint,
 } from './surface';
 
 export type DescentMethod = 'gradient' | 'lineSearch' | 'momentum' | 'newton';

@@ -1,6 +1,7 @@
 import { createGrid } from '../contours/grid';
 import { evaluateBatch } from '../expression/evaluateBatch';
-import { measureLength, type PlanePoint, type Surface } from './surface';
+import { measureLength, type PlanePoint } from '../planePoint';
+import type { Surface } from './surface';
 
 /** Uneven and asymmetric, so that no seed lies on an axis or a diagonal. */
 const FIXED_XS = [-7.1, -1.4, 0.43, 2.3, 8.7];

@@ -1,15 +1,13 @@
 import { evaluateExpression } from '../expression/evaluateExpression';
+import { measureLength, offsetPoint, type PlanePoint } from '../planePoint';
 import { findCommonZeros, refineCommonZero } from './findCommonZeros';
 import { FIXED_SEEDS } from './seedPoints';
 import {
   computeHessianDeterminant,
   evaluateGradient,
   evaluateHessian,
-  measureLength,
-  offsetPoint,
   type CurvedSurface,
   type Hessian,
-  type PlanePoint,
   type Surface,
 } from './surface';
 

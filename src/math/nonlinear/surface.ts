@@ -1,9 +1,7 @@
 import { differentiateExpression } from '../expression/differentiateExpression';
 import { evaluateExpression } from '../expression/evaluateExpression';
 import type { Expression } from '../expression/expressionTree';
-
-/** A point or a vector. It doubles as the scope in which an expression is evaluated. */
-export type PlanePoint = { x: number; y: number };
+import type { PlanePoint } from '../planePoint';
 
 /** A function of x and y with its first partial derivatives. */
 export interface Surface {
@@ -78,29 +76,4 @@ export function applyInverseHessian(hessian: Hessian, vector: PlanePoint): Plane
     x: (hessian.yy * vector.x - hessian.xy * vector.y) / determinant,
     y: (hessian.xx * vector.y - hessian.xy * vector.x) / determinant,
   };
-}
-
-/** Returns `point` + `factor`·`direction`. */
-export function offsetPoint(point: PlanePoint, direction: PlanePoint, factor: number): PlanePoint {
-  'worklet';
-  return { x: point.x + factor * direction.x, y: point.y + factor * direction.y };
-}
-
-export function measureLength(vector: PlanePoint): number {
-  'worklet';
-  return Math.hypot(vector.x, vector.y);
-}
-
-export function measureDistance(first: PlanePoint, second: PlanePoint): number {
-  'worklet';
-  return Math.hypot(first.x - second.x, first.y - second.y);
-}
-
-export function findNearestPoint<Item extends PlanePoint>(
-  points: Item[],
-  target: PlanePoint,
-): Item | undefined {
-  'worklet';
-  const distances = points.map((point) => measureDistance(point, target));
-  return points[distances.indexOf(Math.min(...distances))];
 }

@@ -1,3 +1,4 @@
+import { computeInnerProduct } from '../linear/realMatrix';
 import { clamp } from '../scalars';
 import {
   clipBoundary,
@@ -23,11 +24,6 @@ export interface PlanarSolution {
 
 const COINCIDENCE_TOLERANCE = 1e-10;
 
-export function computeDotProduct(first: readonly number[], second: readonly number[]): number {
-  'worklet';
-  return first[0] * second[0] + first[1] * second[1];
-}
-
 /** Whether `point` satisfies coefficients · point = limit, up to rounding. */
 export function liesOnLine(
   point: Vector2,
@@ -36,7 +32,9 @@ export function liesOnLine(
 ): boolean {
   'worklet';
   const scale = Math.abs(coefficients[0] * point[0]) + Math.abs(coefficients[1] * point[1]);
-  return Math.abs(computeDotProduct(coefficients, point) - limit) <= COINCIDENCE_TOLERANCE * scale;
+  return (
+    Math.abs(computeInnerProduct(coefficients, point) - limit) <= COINCIDENCE_TOLERANCE * scale
+  );
 }
 
 function listCorners(edges: Edge[]): Vector2[] {
@@ -61,10 +59,10 @@ function listCorners(edges: Edge[]): Vector2[] {
 function isUnbounded(halfPlanes: HalfPlane[], edges: Edge[], gain: Vector2): boolean {
   'worklet';
   const isGainEndless = halfPlanes.every(
-    ({ a, b }) => computeDotProduct([a, b], gain) <= PARALLEL_TOLERANCE,
+    ({ a, b }) => computeInnerProduct([a, b], gain) <= PARALLEL_TOLERANCE,
   );
   const hasImprovingRay = edges.some(({ direction, tMin, tMax }) => {
-    const rate = computeDotProduct(direction, gain);
+    const rate = computeInnerProduct(direction, gain);
     const improvingEnd = rate > 0 ? tMax : tMin;
     return Math.abs(rate) > PARALLEL_TOLERANCE && !Number.isFinite(improvingEnd);
   });
@@ -78,7 +76,7 @@ function findBestPoint(edges: Edge[], corners: Vector2[], gain: Vector2): Vector
   const candidates = corners.length > 0 ? corners : edgePoints;
   let best: Vector2 = candidates[0] ?? [0, 0];
   for (const candidate of candidates) {
-    if (computeDotProduct(candidate, gain) > computeDotProduct(best, gain)) {
+    if (computeInnerProduct(candidate, gain) > computeInnerProduct(best, gain)) {
       best = candidate;
     }
   }
@@ -112,8 +110,8 @@ export function solvePlanarProgram(program: LinearProgram): PlanarSolution {
   }
 
   const optimalEdge = longEdges.find(({ origin, direction }) => {
-    const isLevel = Math.abs(computeDotProduct(direction, gain)) <= PARALLEL_TOLERANCE;
-    return isLevel && liesOnLine(optimum, gain, computeDotProduct(origin, gain));
+    const isLevel = Math.abs(computeInnerProduct(direction, gain)) <= PARALLEL_TOLERANCE;
+    return isLevel && liesOnLine(optimum, gain, computeInnerProduct(origin, gain));
   });
   return {
     ...region,

@@ -10,6 +10,7 @@ import {
   subtractComplex,
   type Complex,
 } from '../complex/complexNumber';
+import { removeItemAt } from '../removeItemAt';
 import { clamp, listIndices } from '../scalars';
 import type { ExactPolynomial } from './exactPolynomial';
 
@@ -68,8 +69,7 @@ function computeNewtonStep(coefficients: bigint[], z: Complex): Complex {
 function computeAberthStep(coefficients: bigint[], estimates: Complex[], index: number): Complex {
   const estimate = estimates[index];
   const newtonStep = computeNewtonStep(coefficients, estimate);
-  const reciprocalSum = estimates
-    .filter((_, otherIndex) => otherIndex !== index)
+  const reciprocalSum = removeItemAt(estimates, index)
     .map((other) => divideComplex(ONE, subtractComplex(estimate, other)))
     .reduce(addComplex, createComplex(0));
   const correction = subtractComplex(ONE, multiplyComplex(newtonStep, reciprocalSum));

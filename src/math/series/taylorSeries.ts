@@ -1,4 +1,5 @@
 import type { Expression } from '../expression/expressionTree';
+import { computeFactorial } from '../scalars';
 import { expandExpression } from './expandExpression';
 import { listCoefficients } from './laurentSeries';
 import type { PowerSeries } from './powerSeries';
@@ -42,11 +43,7 @@ export function findTaylorCoefficients(
 
 /** Converts each coefficient cₖ to the derivative k!·cₖ. */
 export function listDerivatives(coefficients: PowerSeries): number[] {
-  let factorial = 1;
-  return coefficients.map((coefficient, power) => {
-    factorial *= Math.max(1, power);
-    return coefficient * factorial;
-  });
+  return coefficients.map((coefficient, power) => coefficient * computeFactorial(power));
 }
 
 /**

@@ -8,7 +8,7 @@ import { countStableTerms, listDerivatives } from '@/math/series/taylorSeries';
 import { formatSubscript } from '@/math/unicodeScripts';
 
 import type { Readout, ReadoutMessage, ReadoutTable, ReadoutValue } from '../model/readout';
-import { formatPowerSum } from '../parts/formatPowerSum';
+import { formatPowerSum } from '../parts/formatSum';
 import type { TaylorProblem } from './taylorScene';
 
 const SIGNIFICANT_DIGITS = 5;

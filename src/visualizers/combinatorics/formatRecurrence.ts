@@ -5,15 +5,11 @@ import type { ClosedForm, IrrationalTerm, RationalTerm } from '@/math/combinator
 import type { Recurrence } from '@/math/combinatorics/recurrenceTerms';
 import { getArgument, getModulus } from '@/math/complex/complexNumber';
 import { formatFraction, toFraction } from '@/math/exactFraction';
-import { formatSubscript, formatSuperscript } from '@/math/unicodeScripts';
+import { formatPower, formatSubscript } from '@/math/unicodeScripts';
 
 import type { ReadoutValue } from '../model/readout';
 import { composeSentence } from '../parts/composeSentence';
-
-interface SignedTerm {
-  isNegative: boolean;
-  magnitude: ReadoutValue;
-}
+import { joinTerms, type SignedTerm } from '../parts/formatSum';
 
 const MAX_EXACT_LENGTH = 16;
 const SHORT_DECIMAL_PLACES = 3;
@@ -41,7 +37,7 @@ export function formatEarlierTerm(lag: number): string {
 export function formatMode(power: number, root: Fraction): string {
   const rootText = formatExact(root);
   const base = /[−/]/.test(rootText) ? `(${rootText})` : rootText;
-  const polynomialFactors = power === 0 ? [] : [`n${power === 1 ? '' : formatSuperscript(power)}`];
+  const polynomialFactors = power === 0 ? [] : [formatPower('n', power)];
   return [...polynomialFactors, ...(root.equals(1) ? [] : [`${base}ⁿ`])].join('·');
 }
 
@@ -90,16 +86,6 @@ function listRoundedTerms({ coefficient, root }: IrrationalTerm): SignedTerm[] {
   return [
     { isNegative: false, magnitude: composeSentence`${getModulus(root)}ⁿ(${joinTerms(waves)})` },
   ];
-}
-
-function joinTerms(terms: SignedTerm[]): ReadoutValue[] {
-  if (terms.length === 0) {
-    return ['0'];
-  }
-  return terms.flatMap(({ isNegative, magnitude }, index) => {
-    const [plus, minus] = index === 0 ? ['', '−'] : [' + ', ' − '];
-    return [isNegative ? minus : plus, magnitude];
-  });
 }
 
 export function formatClosedForm({

@@ -4,6 +4,7 @@ import { listIndices } from '@/math/scalars';
 import type { ColorRole, Coordinates, Mark, Point, RectsMark } from '../model/marks';
 import { getStepIndex } from '../model/state';
 import type { Size, View } from '../model/view';
+import { traceCross } from '../parts/shapes';
 import {
   MAX_LATTICE_SIZE,
   solveLattice,
@@ -81,12 +82,9 @@ function buildTickMarks({ width, height }: Lattice, view: View): Mark[] {
 
 function buildBarrierMarks(lattice: Lattice, view: View): Mark[] {
   'worklet';
-  const dx = CROSS_RADIUS_PX / view.xScale;
-  const dy = CROSS_RADIUS_PX / view.yScale;
-  const crosses = listBlockedPoints(lattice).flatMap(({ x, y }) => [
-    [x - dx, y - dy, x + dx, y + dy],
-    [x - dx, y + dy, x + dx, y - dy],
-  ]);
+  const crosses = listBlockedPoints(lattice).flatMap((point) =>
+    traceCross(point, CROSS_RADIUS_PX, view),
+  );
   const diagonalEnd = Math.min(lattice.width, lattice.height);
   const diagonal = lattice.staysBelowDiagonal ? [[0, 0, diagonalEnd, diagonalEnd]] : [];
   return [

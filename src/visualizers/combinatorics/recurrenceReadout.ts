@@ -17,7 +17,7 @@ import { formatSubscript } from '@/math/unicodeScripts';
 
 import type { Readout, ReadoutValue } from '../model/readout';
 import type { State } from '../model/state';
-import { formatPowerSum } from '../parts/formatPowerSum';
+import { formatPowerSum } from '../parts/formatSum';
 import { formatClosedForm, formatExact, formatTermValue } from './formatRecurrence';
 import { formatSequenceGrowth, isSmallerModulus, listDominantTerms } from './recurrenceGrowth';
 import {

@@ -3,11 +3,11 @@ import { formatCompact } from '@/math/formatNumber';
 import { clamp, getRoundStep, roundToStep } from '@/math/scalars';
 import { formatSubscript } from '@/math/unicodeScripts';
 
-import { MAX_MAGNITUDE } from '../model/loadProblem';
 import type { Handle, LabelMark, Mark } from '../model/marks';
 import { setAtPath, type State } from '../model/state';
 import type { View, ViewFit } from '../model/view';
 import type { HandleMove, Panel } from '../model/visualizer';
+import { clampMagnitude } from '../parts/snapping';
 import {
   TERMS_PANEL_HEIGHT,
   type RecurrenceProblem,
@@ -110,7 +110,7 @@ function moveHandle(problem: RecurrenceProblem, move: HandleMove, view: View): S
   'worklet';
   const index = listHandles(problem).findIndex(({ id }) => id === move.handleId);
   const step = Math.max(MIN_VALUE_STEP, getRoundStep(MIN_SNAP_PX / view.yScale));
-  const value = clamp(roundToStep(move.y, step), -MAX_MAGNITUDE, MAX_MAGNITUDE);
+  const value = clampMagnitude(roundToStep(move.y, step));
   return setAtPath(problem.state, ['data', 'initialValues', index], value);
 }
 

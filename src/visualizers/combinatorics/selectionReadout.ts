@@ -8,6 +8,7 @@ import { formatSuperscript } from '@/math/unicodeScripts';
 
 import type { Readout, ReadoutMessage, ReadoutValue } from '../model/readout';
 import { composeSentence } from '../parts/composeSentence';
+import { formatYesNo } from '../parts/readoutValues';
 import { formatSelection, SELECTION_RULES, type SelectionProblem } from './selectionPage';
 import { getRuleIndex } from './selectionRulePanel';
 
@@ -105,8 +106,8 @@ export function getSelectionReadout(problem: SelectionProblem): Readout {
         title: `Choosing ${k} from ${n}`,
         columnLabels: ['Order', 'Repeats', 'Count'],
         rows: SELECTION_RULES.map((rule) => [
-          rule.isOrdered ? 'yes' : 'no',
-          rule.allowsRepeats ? 'yes' : 'no',
+          formatYesNo(rule.isOrdered),
+          formatYesNo(rule.allowsRepeats),
           [formatFormula(n, k, rule), ' = ', formatLargeCount(countSelections(n, k, rule))],
         ]),
         highlightedRows: [getRuleIndex(data)],

@@ -2,17 +2,11 @@ import { classifyAccuracy, type BoundedValue } from '@/math/boundedValue';
 import { getModulus, type Complex } from '@/math/complex/complexNumber';
 import { formatCompact } from '@/math/formatNumber';
 import type { Mode } from '@/math/laplace/modes';
-import { formatSuperscript } from '@/math/unicodeScripts';
+import { formatPower } from '@/math/unicodeScripts';
 
 import type { ReadoutValue } from '../model/readout';
+import { formatTerms } from '../parts/formatSum';
 
-export interface Term {
-  coefficient: number;
-  /** Empty for a constant term. */
-  factor: string;
-}
-
-const FORMULA_DIGITS = 4;
 /** Keeps the factors of a term on one line. */
 const NO_BREAK_SPACE = '\u00a0';
 /** A part of a complex coefficient below this share of its modulus is rounding error. */
@@ -28,29 +22,6 @@ export function formatBoundedValue(bounded: BoundedValue): ReadoutValue {
 
 function dropRoundingError(value: number, scale: number): number {
   return Math.abs(value) <= NEGLIGIBLE_SHARE * scale ? 0 : value;
-}
-
-/** Formats a sum such as "3 − t", leaving out zero terms and unit coefficients. */
-export function formatTerms(terms: Term[], significantDigits = FORMULA_DIGITS): string {
-  const texts = terms
-    .filter(({ coefficient }) => coefficient !== 0)
-    .map(({ coefficient, factor }, index) => {
-      const magnitude = formatCompact(Math.abs(coefficient), significantDigits);
-      const omitsMagnitude = magnitude === '1' && factor !== '';
-      const text = omitsMagnitude ? factor.trimStart() : magnitude + factor;
-      if (index === 0) {
-        return coefficient < 0 ? `−${text}` : text;
-      }
-      return coefficient < 0 ? ` − ${text}` : ` + ${text}`;
-    });
-  return texts.join('') || '0';
-}
-
-export function formatPower(base: string, exponent: number): string {
-  if (exponent === 0) {
-    return '';
-  }
-  return exponent === 1 ? base : base + formatSuperscript(exponent);
 }
 
 /** Formats a factor such as " sin(2t)". It is empty if `coefficient` is 0. */

@@ -1,19 +1,7 @@
-import type { Point } from '../model/marks';
-import { setValues, type State } from '../model/state';
+import type { State } from '../model/state';
 import type { View } from '../model/view';
 import type { HandleMove } from '../model/visualizer';
-import { moveAlongXAxis } from '../parts/graphHandles';
-import { snapPoint } from '../parts/snapping';
-
-export function setInitialPoint<Data>(
-  { state }: { state: State<Data> },
-  point: Point,
-  view: View,
-): State<Data> {
-  'worklet';
-  const { x, y } = snapPoint(point, view);
-  return setValues(state, { x0: x, y0: y });
-}
+import { moveAlongXAxis, moveBasePoint } from '../parts/graphHandles';
 
 /** A `moveHandle` that moves "start" freely and every other handle along the x-axis. */
 export function moveInitialValueHandle<Data>(
@@ -23,6 +11,6 @@ export function moveInitialValueHandle<Data>(
 ): State<Data> {
   'worklet';
   return move.handleId === 'start'
-    ? setInitialPoint(problem, move, view)
+    ? moveBasePoint(problem, move, view)
     : moveAlongXAxis(problem, move, view);
 }

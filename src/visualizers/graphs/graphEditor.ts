@@ -6,7 +6,7 @@ import type { Control } from '../model/controls';
 import type { State } from '../model/state';
 import type { Visualizer } from '../model/visualizer';
 import { buildChoiceControl } from '../parts/controlBuilders';
-import { buildEditActions, buildExampleActions } from './editor/graphControls';
+import { buildEditActions, buildGraphExampleControl } from './editor/graphControls';
 import { GRAPH_FIELDS, isValidGraph, toGraph, type GraphData } from './editor/graphData';
 import { createGraphPanel } from './editor/graphPanel';
 import { setDrawing } from './editor/graphTaps';
@@ -92,7 +92,7 @@ function listControls({ state }: GraphProblem<EditorData>): Control<EditorData>[
     buildEditActions(state, [
       { label: 'Take the complement', apply: () => applyComplement(state) },
     ]),
-    buildExampleActions(state, PROPERTY_EXAMPLES),
+    buildGraphExampleControl(state, PROPERTY_EXAMPLES),
   ];
 }
 

@@ -10,7 +10,7 @@ import { buildChoiceControl } from '../parts/controlBuilders';
 import { formatVertices } from './editor/formatGraph';
 import {
   buildEditActions,
-  buildExampleActions,
+  buildGraphExampleControl,
   buildWeightTable,
   listWeightSliders,
 } from './editor/graphControls';
@@ -89,7 +89,7 @@ function listControls({ state, prepared }: GraphProblem<PathData>): Control<Path
     buildDirectionChoice(state),
     ...(prepared.isWeighted ? [buildWeightTable(state)] : []),
     buildEditActions(state),
-    buildExampleActions(state, PATH_EXAMPLES),
+    buildGraphExampleControl(state, PATH_EXAMPLES),
   ];
 }
 

@@ -7,7 +7,7 @@ import type { Visualizer } from '../model/visualizer';
 import { buildChoiceControl } from '../parts/controlBuilders';
 import {
   buildEditActions,
-  buildExampleActions,
+  buildGraphExampleControl,
   buildWeightTable,
   listWeightSliders,
 } from './editor/graphControls';
@@ -58,7 +58,7 @@ function listControls({ state }: GraphProblem<TreeData>): Control<TreeData>[] {
     buildChoiceControl(state, 'algorithm', 'Algorithm', { kruskal: 'Kruskal', prim: 'Prim' }),
     buildWeightTable(state),
     buildEditActions(state),
-    buildExampleActions(state, TREE_EXAMPLES),
+    buildGraphExampleControl(state, TREE_EXAMPLES),
   ];
 }
 

@@ -5,6 +5,7 @@ import {
   transposeMatrix,
   type Matrix,
 } from '@/math/linear/realMatrix';
+import { removeItemAt } from '@/math/removeItemAt';
 import type { Vector3 } from '@/math/vector3';
 
 import type { ColorRole, Coordinates, Mark } from '../model/marks';
@@ -48,7 +49,7 @@ function traceParallelEdges(
   index: number,
 ): Coordinates[] {
   'worklet';
-  const otherColumns = columns.filter((_, otherIndex) => otherIndex !== index);
+  const otherColumns = removeItemAt(columns, index);
   return listVertices(otherColumns).map((start) =>
     projectSpaceCoordinates(camera, start.concat(addScaledVector(start, columns[index], 1))),
   );

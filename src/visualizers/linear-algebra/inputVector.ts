@@ -1,10 +1,9 @@
 import { computeNorm } from '@/math/linear/realMatrix';
-import { clamp } from '@/math/scalars';
 
 import type { ParamControl } from '../model/controls';
-import { MAX_MAGNITUDE } from '../model/loadProblem';
 import type { ColorRole, Handle } from '../model/marks';
 import { setValues, type State } from '../model/state';
+import { clampMagnitude } from '../parts/snapping';
 import type { MatrixData } from './matrixSchema';
 
 export const INPUT_HANDLE_ID = 'x';
@@ -26,8 +25,7 @@ export function setInputVector(state: State<MatrixData>, vector: number[]): Stat
   const noise = Number.EPSILON * Math.max(1, computeNorm(vector));
   const values: Record<string, number> = {};
   vector.forEach((entry, index) => {
-    values[INPUT_KEYS[index]] =
-      Math.abs(entry) < noise ? 0 : clamp(entry, -MAX_MAGNITUDE, MAX_MAGNITUDE);
+    values[INPUT_KEYS[index]] = Math.abs(entry) < noise ? 0 : clampMagnitude(entry);
   });
   return setValues(state, values);
 }

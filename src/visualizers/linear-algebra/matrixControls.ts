@@ -2,15 +2,9 @@ import type { Matrix } from '@/math/linear/realMatrix';
 import { listIndices } from '@/math/scalars';
 import { formatSubscript } from '@/math/unicodeScripts';
 
-import type {
-  ActionsControl,
-  ChoiceControl,
-  SliderControl,
-  TableCell,
-  TableControl,
-} from '../model/controls';
+import type { ChoiceControl, SliderControl, TableCell, TableControl } from '../model/controls';
 import type { ColorRole } from '../model/marks';
-import { setAtPath, setData, type State } from '../model/state';
+import { setAtPath, type State } from '../model/state';
 import {
   isTwoByTwo,
   MAX_RECTANGULAR_SIZE,
@@ -112,18 +106,4 @@ export function listEntrySliders(matrix: Matrix, columnColors: ColorRole[]): Sli
       ...ENTRY_RANGE,
     })),
   );
-}
-
-export function buildExampleActions<Data>(
-  state: State<Data>,
-  examplesByLabel: Record<string, Partial<Data>>,
-): ActionsControl<Data> {
-  return {
-    kind: 'actions',
-    label: 'Examples',
-    actions: Object.entries(examplesByLabel).map(([label, example]) => ({
-      label,
-      apply: () => setData(state, example),
-    })),
-  };
 }

@@ -8,6 +8,8 @@ import type { ExactMatrix } from '@/math/linear/exactMatrix';
 import type { PolynomialRoot } from '@/math/polynomial/polynomialRoots';
 
 import type { ReadoutTable, ReadoutValue } from '../model/readout';
+import { joinTerms } from '../parts/formatSum';
+import { composeList } from '../parts/readoutValues';
 
 const MAX_CELL_LENGTH = 8;
 const MAX_READOUT_LENGTH = 14;
@@ -56,14 +58,6 @@ export function bracketFactor(text: string): string {
   return /^[\d.]+$/.test(text) ? text : `(${text})`;
 }
 
-export function composeList(values: ReadoutValue[]): ReadoutValue {
-  return values.map((value, index) => (index === 0 ? value : [', ', value]));
-}
-
-export function composeVector(entries: ReadoutValue[]): ReadoutValue {
-  return ['(', composeList(entries), ')'];
-}
-
 function composeTerm(magnitude: Fraction, name: string): ReadoutValue {
   const coefficient = composeExact(magnitude);
   if (name === '') {
@@ -77,14 +71,11 @@ function composeTerm(magnitude: Fraction, name: string): ReadoutValue {
 
 /** Composes a sum such as "λ² − 5λ + 6". The constant term has an empty name. */
 export function composeExactSum(coefficients: Fraction[], names: string[]): ReadoutValue {
-  const terms: ReadoutValue[] = [];
-  coefficients.forEach((coefficient, index) => {
-    if (!coefficient.equals(0)) {
-      const [plus, minus] = terms.length === 0 ? ['', '−'] : [' + ', ' − '];
-      terms.push([coefficient.lt(0) ? minus : plus, composeTerm(coefficient.abs(), names[index])]);
-    }
+  const terms = coefficients.flatMap((coefficient, index) => {
+    const magnitude = composeTerm(coefficient.abs(), names[index]);
+    return coefficient.equals(0) ? [] : [{ isNegative: coefficient.lt(0), magnitude }];
   });
-  return terms.length > 0 ? terms : '0';
+  return joinTerms(terms);
 }
 
 /** Composes a real eigenvalue, or a conjugate pair as a ± bi. */

@@ -1,8 +1,8 @@
 import { formatPoint } from '@/math/formatNumber';
+import { computeInnerProduct } from '@/math/linear/realMatrix';
 import type { Vector2 } from '@/math/optimize/halfPlanes';
 import type { LinearProgram } from '@/math/optimize/linearProgram';
 import {
-  computeDotProduct,
   liesOnLine,
   solvePlanarProgram,
   type PlanarSolution,
@@ -36,7 +36,7 @@ function buildOptimumMarks(program: LinearProgram, optimum: Vector2, view: View)
   const optimalSegment = traceFeasibleSegment(
     program,
     objective,
-    computeDotProduct(objective, optimum),
+    computeInnerProduct(objective, optimum),
     view,
   );
   return [
@@ -107,18 +107,18 @@ function listTables(
   const cornerTable: ReadoutTable = {
     title: 'Corners',
     columnLabels: ['x', 'y', 'z'],
-    rows: corners.map((corner) => [...corner, computeDotProduct(objective, corner)]),
+    rows: corners.map((corner) => [...corner, computeInnerProduct(objective, corner)]),
   };
   if (!optimum) {
     return [cornerTable];
   }
-  const bestValue = computeDotProduct(objective, optimum);
+  const bestValue = computeInnerProduct(objective, optimum);
   const highlightedRows = corners.flatMap((corner, index) =>
     liesOnLine(corner, objective, bestValue) ? [index] : [],
   );
   const slackRows = constraints.map((constraint) => {
     const { coefficients, limit } = constraint;
-    const slack = Math.abs(limit - computeDotProduct(coefficients, optimum));
+    const slack = Math.abs(limit - computeInnerProduct(coefficients, optimum));
     return [
       formatConstraint(constraint, PLANE_VARIABLE_NAMES, formatCoefficient),
       liesOnLine(optimum, coefficients, limit) ? 'binding' : slack,
@@ -136,7 +136,7 @@ function getReadout({ state }: RegionProblem): Readout {
   const { optimum } = solution;
   return {
     figures: [
-      buildOptimumFigure(program, optimum && computeDotProduct(program.objective, optimum)),
+      buildOptimumFigure(program, optimum && computeInnerProduct(program.objective, optimum)),
       { label: 'x', value: optimum?.[0] ?? '–' },
       { label: 'y', value: optimum?.[1] ?? '–' },
     ],

@@ -1,4 +1,5 @@
 import type { LinearProgram } from '@/math/optimize/linearProgram';
+import { removeItemAt } from '@/math/removeItemAt';
 
 import type { SliderControl, SliderRange } from '../model/controls';
 import { MAX_MAGNITUDE } from '../model/loadProblem';
@@ -12,7 +13,7 @@ const LIMIT_RANGE: SliderRange = { min: 0, max: 30, step: 0.1 };
  * out, so that the range holds still while it is dragged.
  */
 export function scaleSliderRange(range: SliderRange, values: number[], index: number): SliderRange {
-  const magnitudes = values.filter((_, otherIndex) => otherIndex !== index).map(Math.abs);
+  const magnitudes = removeItemAt(values, index).map(Math.abs);
   const factor = 10 ** Math.ceil(Math.log10(Math.max(range.max, ...magnitudes) / range.max));
   return {
     min: range.min * factor,

@@ -1,10 +1,11 @@
-import { RELATIONS, type Constraint, type LinearProgram } from '@/math/optimize/linearProgram';
+import type { Constraint, LinearProgram } from '@/math/optimize/linearProgram';
 import { listIndices } from '@/math/scalars';
+import { formatCount } from '@/study/formatText';
 
 import type { Action, TableCell, TableControl, TableRow } from '../model/controls';
 import { setAtPath, setData, type State } from '../model/state';
-import { getSeriesColor } from '../parts/seriesColors';
-import { formatObjective, RELATION_SYMBOLS } from './formatProgram';
+import { buildConstraintRow } from './constraintRow';
+import { formatObjective } from './formatProgram';
 
 type ProgramState = State<LinearProgram>;
 type ProgramCell = TableCell<LinearProgram>;
@@ -25,41 +26,6 @@ function buildObjectiveRow(state: ProgramState, names: string[]): TableRow<Linea
     apply: () => setData(state, { sense: sense === 'max' ? 'min' : 'max' }),
   };
   return { label: 'z', color: 'yellow', cells: [...coefficientCells, senseCell] };
-}
-
-function buildConstraintRow(
-  state: ProgramState,
-  names: string[],
-  rowIndex: number,
-): TableRow<LinearProgram> {
-  const { constraints } = state.data;
-  const { relation } = constraints[rowIndex];
-  const rowName = `Constraint ${rowIndex + 1}`;
-  const path = ['data', 'constraints', rowIndex];
-  const nextRelation = RELATIONS[(RELATIONS.indexOf(relation) + 1) % RELATIONS.length];
-  return {
-    label: String(rowIndex + 1),
-    color: getSeriesColor(rowIndex),
-    cells: [
-      ...names.map((name, index): ProgramCell => ({
-        kind: 'number',
-        label: `${rowName}, coefficient of ${name}`,
-        path: [...path, 'coefficients', index],
-      })),
-      {
-        kind: 'button',
-        label: `${rowName}, relation`,
-        text: RELATION_SYMBOLS[relation],
-        apply: () => setAtPath(state, [...path, 'relation'], nextRelation),
-      },
-      { kind: 'number', label: `${rowName}, limit`, path: [...path, 'limit'] },
-    ],
-    remove: {
-      label: `Remove constraint ${rowIndex + 1}`,
-      apply: () =>
-        setData(state, { constraints: constraints.filter((_, index) => index !== rowIndex) }),
-    },
-  };
 }
 
 function buildSignRow(state: ProgramState, names: string[]): TableRow<LinearProgram> {
@@ -110,11 +76,11 @@ export function buildProgramTable(
   return {
     kind: 'table',
     label: formatObjective(state.data, names),
-    collapsedNote: constraints.length === 1 ? '1 constraint' : `${constraints.length} constraints`,
+    collapsedNote: formatCount(constraints.length, 'constraint'),
     columnLabels: [...names, '', 'Limit'],
     rows: [
       buildObjectiveRow(state, names),
-      ...constraints.map((_, index) => buildConstraintRow(state, names, index)),
+      ...constraints.map((_, index) => buildConstraintRow(state, names, index, String(index + 1))),
       buildSignRow(state, names),
     ],
     actions: [{ label: 'Add constraint', apply: () => addConstraint(state) }, ...extraActions],

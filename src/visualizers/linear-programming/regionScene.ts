@@ -1,15 +1,15 @@
 import { formatCompact } from '@/math/formatNumber';
+import { computeInnerProduct } from '@/math/linear/realMatrix';
 import {
   clipBoundary,
   clipPolygon,
   createHalfPlane,
   getEdgePoint,
   listHalfPlanes,
-  type Edge,
   type Vector2,
 } from '@/math/optimize/halfPlanes';
 import type { LinearProgram } from '@/math/optimize/linearProgram';
-import { computeDotProduct, solvePlanarProgram } from '@/math/optimize/solvePlanarProgram';
+import { solvePlanarProgram } from '@/math/optimize/solvePlanarProgram';
 import { interpolate } from '@/math/scalars';
 
 import type { Coordinates, Handle, Mark } from '../model/marks';
@@ -18,7 +18,7 @@ import type { View, ViewFit } from '../model/view';
 import type { HandleMove } from '../model/visualizer';
 import { fitBounds } from '../parts/fitting';
 import { getSeriesColor } from '../parts/seriesColors';
-import { listFrameHalfPlanes, traceEdge } from '../parts/shapes';
+import { clipLineToView, listFrameHalfPlanes, traceEdge } from '../parts/shapes';
 import { snapValue } from '../parts/snapping';
 import { formatConstraint, PLANE_VARIABLE_NAMES } from './formatProgram';
 
@@ -50,18 +50,10 @@ export function fitRegion(
   return fitBounds(xs, ys);
 }
 
-function clipLineToView(coefficients: number[], limit: number, view: View): Edge | null {
-  'worklet';
-  return clipBoundary(
-    createHalfPlane(coefficients[0], coefficients[1], limit),
-    listFrameHalfPlanes(view),
-  );
-}
-
 /** Returns the visible part of the objective's level line through `point`. */
 export function traceLevelLine(objective: number[], point: Vector2, view: View): Coordinates[] {
   'worklet';
-  return traceEdge(clipLineToView(objective, computeDotProduct(objective, point), view));
+  return traceEdge(clipLineToView(objective, computeInnerProduct(objective, point), view));
 }
 
 export function measurePixels(start: number[], end: number[], view: View): number {
@@ -130,7 +122,7 @@ export function moveConstraint<Data extends LinearProgram>(
   const index = Number(move.handleId);
   const { coefficients } = state.data.constraints[index];
   const limitPerPixel = Math.hypot(coefficients[0] / view.xScale, coefficients[1] / view.yScale);
-  const limit = snapValue(computeDotProduct(coefficients, [move.x, move.y]), 1 / limitPerPixel);
+  const limit = snapValue(computeInnerProduct(coefficients, [move.x, move.y]), 1 / limitPerPixel);
   return setAtPath(state, ['data', 'constraints', index, 'limit'], limit);
 }
 

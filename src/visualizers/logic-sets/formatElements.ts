@@ -9,7 +9,3 @@ export function formatSubset(names: string[], indices: number[]): string {
 export function formatNames(names: string[], indices: number[]): string {
   return indices.map((index) => names[index]).join(', ') || 'none';
 }
-
-export function formatYesNo(value: boolean): string {
-  return value ? 'yes' : 'no';
-}

@@ -1,3 +1,4 @@
+import { measureDistance } from '@/math/planePoint';
 import { clamp } from '@/math/scalars';
 
 import type { Handle, Point } from './marks';
@@ -32,7 +33,7 @@ function findNearestHandle(handles: Handle[], view: View, pixel: Point): Handle 
   let nearestDistance = Infinity;
   for (const handle of handles) {
     const center = projectPoint(view, handle);
-    const distance = Math.hypot(center.x - pixel.x, center.y - pixel.y);
+    const distance = measureDistance(center, pixel);
     if (distance <= (handle.hitRadius ?? DEFAULT_HIT_RADIUS) && distance < nearestDistance) {
       nearest = handle;
       nearestDistance = distance;

@@ -1,12 +1,11 @@
 import { z } from 'zod';
 
 import type { Control } from '../model/controls';
-import type { Handle, Point } from '../model/marks';
-import { setValues, type State } from '../model/state';
-import type { View } from '../model/view';
+import type { Handle } from '../model/marks';
 import type { Visualizer } from '../model/visualizer';
 import { buildChoiceControl, buildExpressionControl } from '../parts/controlBuilders';
-import { snapPoint } from '../parts/snapping';
+import { buildExampleControl, type Example } from '../parts/exampleControl';
+import { moveBasePoint } from '../parts/graphHandles';
 import {
   getMethod,
   prepareSurface,
@@ -16,7 +15,6 @@ import {
 } from './descentProblem';
 import { getDescentReadout } from './descentReadout';
 import { buildDescentMarks, fitDescentView } from './descentScene';
-import { buildExampleControl, type Example } from '../parts/exampleControl';
 
 const METHOD_LABELS = { gradient: 'Gradient', momentum: 'Momentum', newton: 'Newton' };
 const STEP_RULE_LABELS = { fixed: 'Fixed step', exact: 'Exact line search' };
@@ -55,12 +53,6 @@ function listHandles({ state }: DescentProblem): Handle[] {
   return [{ id: 'start', label: 'Start', x: state.values.x0, y: state.values.y0, color: 'yellow' }];
 }
 
-function moveStart({ state }: DescentProblem, point: Point, view: View): State<DescentData> {
-  'worklet';
-  const { x, y } = snapPoint(point, view);
-  return setValues(state, { x0: x, y0: y });
-}
-
 export const descent: Visualizer<DescentData, PreparedSurface> = {
   id: 'descent',
   hint: 'Drag the start, or tap the map to begin there. The colour deepens as f falls.',
@@ -81,8 +73,8 @@ export const descent: Visualizer<DescentData, PreparedSurface> = {
       fitView: fitDescentView,
       buildMarks: buildDescentMarks,
       listHandles,
-      moveHandle: moveStart,
-      handleTap: moveStart,
+      moveHandle: moveBasePoint,
+      handleTap: moveBasePoint,
     },
   ],
 };

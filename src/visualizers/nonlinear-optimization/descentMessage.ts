@@ -1,12 +1,8 @@
 import { formatCompact, formatPoint } from '@/math/formatNumber';
 import type { DescentRun, Iterate } from '@/math/nonlinear/runDescent';
 import { refineStationaryPoint, type StationaryKind } from '@/math/nonlinear/stationaryPoints';
-import {
-  computeHessianEigenvalues,
-  findNearestPoint,
-  measureDistance,
-  measureLength,
-} from '@/math/nonlinear/surface';
+import { computeHessianEigenvalues } from '@/math/nonlinear/surface';
+import { findNearestPoint, measureDistance, measureLength } from '@/math/planePoint';
 
 import type { ReadoutMessage } from '../model/readout';
 import { getMethod, type DescentProblem } from './descentProblem';

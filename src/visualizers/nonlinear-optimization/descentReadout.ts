@@ -5,9 +5,8 @@ import {
   computeHessianDeterminant,
   computeHessianEigenvalues,
   evaluateHessian,
-  measureDistance,
-  measureLength,
 } from '@/math/nonlinear/surface';
+import { measureDistance, measureLength } from '@/math/planePoint';
 import { formatSubscript } from '@/math/unicodeScripts';
 
 import type { Readout, ReadoutFigure, ReadoutTable, ReadoutValue } from '../model/readout';

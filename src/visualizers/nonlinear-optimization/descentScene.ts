@@ -1,6 +1,6 @@
 import type { Iterate } from '@/math/nonlinear/runDescent';
 import type { StationaryKind, StationaryPoint } from '@/math/nonlinear/stationaryPoints';
-import { findNearestPoint, measureDistance, offsetPoint } from '@/math/nonlinear/surface';
+import { findNearestPoint, measureDistance, offsetPoint } from '@/math/planePoint';
 
 import type { ColorRole, Coordinates, Mark } from '../model/marks';
 import { containsPixel, projectPoint, type View, type ViewFit } from '../model/view';

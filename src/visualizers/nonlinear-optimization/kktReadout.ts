@@ -1,3 +1,4 @@
+import { formatEditable } from '@/math/exactFraction';
 import {
   computeCrossProduct,
   evaluateConstraint,
@@ -8,12 +9,12 @@ import {
   type ActiveSetGuess,
 } from '@/math/nonlinear/activeSets';
 import type { Constraint } from '@/math/optimize/linearProgram';
-import { formatEditable } from '@/math/exactFraction';
-import { formatSubscript } from '@/math/unicodeScripts';
+import { formatIndexedName } from '@/math/unicodeScripts';
 
-import { formatCoefficient, formatLinearSum } from '../linear-programming/formatProgram';
+import { formatCoefficient } from '../linear-programming/formatProgram';
 import type { Readout, ReadoutFigure, ReadoutMessage, ReadoutValue } from '../model/readout';
 import { composeSentence } from '../parts/composeSentence';
+import { formatLinearSum } from '../parts/formatSum';
 import { getSeriesColor } from '../parts/seriesColors';
 import { describePoint } from './describePoint';
 import { getQuadraticProgram, type KktProblem } from './kktProblem';
@@ -33,24 +34,20 @@ const INFEASIBLE_MESSAGE: ReadoutMessage = {
   detail: 'No point meets every constraint.',
 };
 
-function formatSymbol(letter: string, index: number): string {
-  return letter + formatSubscript(index + 1);
-}
-
 function describeGuess({ indices, point, multipliers, rejection }: ActiveSetGuess): ReadoutValue {
-  const names = indices.map((index) => formatSymbol('g', index)).join(' and ');
+  const names = indices.map((index) => formatIndexedName('g', index)).join(' and ');
   const opening = composeSentence`With ${names || 'no constraint'} active, the best point is ${describePoint(point)}. `;
   if (!rejection) {
     return [opening, 'It is feasible, with no wrong sign, so it is the minimum.'];
   }
   const { reason, index } = rejection;
   if (reason === 'infeasible') {
-    return [opening, `It breaks ${formatSymbol('g', index)}, so reject this guess.`];
+    return [opening, `It breaks ${formatIndexedName('g', index)}, so reject this guess.`];
   }
   const multiplier = multipliers[indices.indexOf(index)];
   return [
     opening,
-    composeSentence`But ${formatSymbol('μ', index)} = ${multiplier}, and a wall cannot pull. Reject it.`,
+    composeSentence`But ${formatIndexedName('μ', index)} = ${multiplier}, and a wall cannot pull. Reject it.`,
   ];
 }
 
@@ -75,7 +72,7 @@ function hasDependentNormals(constraints: Constraint[]): boolean {
 
 function getMessage(constraints: Constraint[], statuses: ConstraintStatus[]): ReadoutMessage {
   const activeStatuses = statuses.filter(({ value }) => value === 0);
-  const names = activeStatuses.map(({ index }) => formatSymbol('g', index));
+  const names = activeStatuses.map(({ index }) => formatIndexedName('g', index));
   if (names.length === 0) {
     return { tone: 'success', title: 'None active', detail: 'The free minimum is feasible.' };
   }
@@ -85,7 +82,7 @@ function getMessage(constraints: Constraint[], statuses: ConstraintStatus[]): Re
   }
   const idleStatus = activeStatuses.find(({ multiplier }) => multiplier === 0);
   if (idleStatus) {
-    const detail = `${formatSymbol('g', idleStatus.index)} only touches.`;
+    const detail = `${formatIndexedName('g', idleStatus.index)} only touches.`;
     return { tone: 'info', title: 'Active with μ = 0', detail };
   }
   const title = names.length === 1 ? `${names[0]} is active` : `${names.join(' and ')} are active`;
@@ -108,7 +105,7 @@ function listMultiplierFigures(
     .slice(0, HEADLINE_MULTIPLIER_COUNT)
     .sort((first, second) => first - second)
     .map((index) => ({
-      label: formatSymbol('μ', index),
+      label: formatIndexedName('μ', index),
       value: statuses[index].multiplier,
       color: getSeriesColor(index),
     }));
@@ -120,7 +117,7 @@ function describeStandardForm(constraint: Constraint, index: number): ReadoutFig
   const constant =
     limit === 0 ? '' : ` ${limit > 0 ? '−' : '+'} ${formatEditable(Math.abs(limit))}`;
   const value = `${sum}${constant} ${isEquality ? '=' : '≤'} 0`;
-  return { label: formatSymbol('g', index), value, color: getSeriesColor(index) };
+  return { label: formatIndexedName('g', index), value, color: getSeriesColor(index) };
 }
 
 export function getKktReadout({ state }: KktProblem): Readout {
@@ -154,7 +151,7 @@ export function getKktReadout({ state }: KktProblem): Readout {
         title: 'Complementary slackness: g or μ is 0',
         columnLabels: ['Constraint', 'g', 'μ'],
         rows: statuses.map(({ index, value, multiplier }) => [
-          formatSymbol('g', index),
+          formatIndexedName('g', index),
           value,
           multiplier,
         ]),

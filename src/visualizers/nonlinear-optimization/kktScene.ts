@@ -7,14 +7,9 @@ import {
   type ActiveSetGuess,
   type QuadraticProgram,
 } from '@/math/nonlinear/activeSets';
-import {
-  computeHessianDeterminant,
-  computeHessianEigenvalues,
-  measureDistance,
-  measureLength,
-  offsetPoint,
-} from '@/math/nonlinear/surface';
+import { computeHessianDeterminant, computeHessianEigenvalues } from '@/math/nonlinear/surface';
 import { solvePlanarProgram } from '@/math/optimize/solvePlanarProgram';
+import { measureDistance, measureLength, offsetPoint } from '@/math/planePoint';
 import { formatSubscript } from '@/math/unicodeScripts';
 
 import type { Coordinates, Mark } from '../model/marks';

@@ -1,7 +1,5 @@
 import { formatCompact } from '@/math/formatNumber';
 import {
-  clipBoundary,
-  createHalfPlane,
   getEdgePoint,
   listHalfPlanes,
   type Edge,
@@ -15,7 +13,7 @@ import { clipRegionToView, traceFeasibleSegment } from '../linear-programming/re
 import type { Handle, Mark, Point } from '../model/marks';
 import type { View } from '../model/view';
 import { getSeriesColor } from '../parts/seriesColors';
-import { listFrameHalfPlanes, traceEdge } from '../parts/shapes';
+import { clipLineToView, traceEdge } from '../parts/shapes';
 
 const HANDLE_INSET_PX = 26;
 /** With more walls than this, each is labelled by its name alone. */
@@ -23,8 +21,7 @@ const MAX_FULL_LABEL_COUNT = 3;
 
 function clipWallToView({ coefficients, limit }: Constraint, view: View): Edge | null {
   'worklet';
-  const line = createHalfPlane(coefficients[0], coefficients[1], limit);
-  return clipBoundary(line, listFrameHalfPlanes(view));
+  return clipLineToView(coefficients, limit, view);
 }
 
 /** Picks the end of `edge` nearer the feasible set, which leaves the middle free for the forces. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { findNearestPoint, measureDistance } from '@/math/nonlinear/surface';
+import { findNearestPoint, measureDistance } from '@/math/planePoint';
 import { roundToStep } from '@/math/scalars';
 
 import type { Control } from '../model/controls';

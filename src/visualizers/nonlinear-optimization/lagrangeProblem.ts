@@ -7,12 +7,8 @@ import {
   projectOntoLevel,
   type Candidate,
 } from '@/math/nonlinear/lagrangeCandidates';
-import {
-  createSurface,
-  findNearestPoint,
-  type PlanePoint,
-  type Surface,
-} from '@/math/nonlinear/surface';
+import { createSurface, type Surface } from '@/math/nonlinear/surface';
+import { findNearestPoint, type PlanePoint } from '@/math/planePoint';
 
 import type { State } from '../model/state';
 import type { Problem } from '../model/visualizer';

@@ -7,12 +7,8 @@ import {
   type Candidate,
   type CandidateKind,
 } from '@/math/nonlinear/lagrangeCandidates';
-import {
-  evaluateGradient,
-  measureDistance,
-  measureLength,
-  type PlanePoint,
-} from '@/math/nonlinear/surface';
+import { evaluateGradient } from '@/math/nonlinear/surface';
+import { measureDistance, measureLength, type PlanePoint } from '@/math/planePoint';
 
 import type {
   Readout,

@@ -2,7 +2,8 @@ import { traceLevelCurve } from '@/math/contours/traceContours';
 import { evaluateExpression } from '@/math/expression/evaluateExpression';
 import { formatCompact } from '@/math/formatNumber';
 import type { Candidate } from '@/math/nonlinear/lagrangeCandidates';
-import { evaluateGradient, measureDistance, measureLength } from '@/math/nonlinear/surface';
+import { evaluateGradient } from '@/math/nonlinear/surface';
+import { measureDistance, measureLength } from '@/math/planePoint';
 import { roundToStep } from '@/math/scalars';
 
 import type { Mark, Point } from '../model/marks';

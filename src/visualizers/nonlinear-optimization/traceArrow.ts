@@ -1,4 +1,4 @@
-import { measureLength, offsetPoint } from '@/math/nonlinear/surface';
+import { measureLength, offsetPoint } from '@/math/planePoint';
 
 import type { Coordinates, Point } from '../model/marks';
 import type { View } from '../model/view';

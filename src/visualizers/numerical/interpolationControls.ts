@@ -1,5 +1,6 @@
 import { toFraction } from '@/math/exactFraction';
 import { sortNodes, type InterpolationNode } from '@/math/interpolation/interpolants';
+import { removeItemAt } from '@/math/removeItemAt';
 import { getRoundStep, roundToStep } from '@/math/scalars';
 import { formatSubscript } from '@/math/unicodeScripts';
 
@@ -45,7 +46,7 @@ function addNode(state: InterpolationState): InterpolationState {
 }
 
 function buildNodeRow(state: InterpolationState, rowIndex: number): TableRow<InterpolationData> {
-  const otherNodes = state.data.nodes.filter((_, index) => index !== rowIndex);
+  const otherNodes = removeItemAt(state.data.nodes, rowIndex);
   return {
     label: String(rowIndex),
     color: getNodeColor(state, rowIndex),

@@ -18,7 +18,7 @@ import { formatSubscript } from '@/math/unicodeScripts';
 
 import type { Readout, ReadoutMessage, ReadoutTable, ReadoutValue } from '../model/readout';
 import { composeSentence } from '../parts/composeSentence';
-import { formatPowerSum } from '../parts/formatPowerSum';
+import { formatPowerSum } from '../parts/formatSum';
 import { hasRepeatedX, listActiveNodes, type InterpolationProblem } from './interpolationProblem';
 
 const MAX_FRACTION_LENGTH = 7;

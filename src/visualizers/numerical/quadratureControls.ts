@@ -1,5 +1,6 @@
 import { formatCompact } from '@/math/formatNumber';
 import { listNodes } from '@/math/quadrature/compositeRules';
+import { removeItemAt } from '@/math/removeItemAt';
 import { formatSubscript } from '@/math/unicodeScripts';
 
 import type { Control, TableControl, TableRow } from '../model/controls';
@@ -27,7 +28,7 @@ function buildOrdinateRow(
   rowIndex: number,
 ): TableRow<QuadratureData> {
   const name = `f${formatSubscript(rowIndex)}`;
-  const otherOrdinates = state.data.ordinates.filter((_, index) => index !== rowIndex);
+  const otherOrdinates = removeItemAt(state.data.ordinates, rowIndex);
   return {
     label: name,
     color: 'teal',

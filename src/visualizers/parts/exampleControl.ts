@@ -21,3 +21,9 @@ export function buildExampleControl<Data>(
     })),
   };
 }
+
+export function listDataExamples<Data>(
+  dataByLabel: Record<string, Partial<Data>>,
+): Example<Data>[] {
+  return Object.entries(dataByLabel).map(([label, data]) => ({ label, data }));
+}

@@ -1,9 +1,10 @@
 import { clamp } from '@/math/scalars';
 
+import type { Point } from '../model/marks';
 import { setValues, type State } from '../model/state';
 import type { View } from '../model/view';
 import type { HandleMove } from '../model/visualizer';
-import { snapValue } from './snapping';
+import { snapPoint, snapValue } from './snapping';
 
 const FRAME_MARGIN_PX = 14;
 
@@ -29,4 +30,15 @@ export function moveAlongXAxis<Data>(
 ): State<Data> {
   'worklet';
   return setValues(state, { [move.handleId]: snapValue(move.x, view.xScale) });
+}
+
+/** Sets the values `x0` and `y0` to the snapped `point`. */
+export function moveBasePoint<Data>(
+  { state }: { state: State<Data> },
+  point: Point,
+  view: View,
+): State<Data> {
+  'worklet';
+  const { x, y } = snapPoint(point, view);
+  return setValues(state, { x0: x, y0: y });
 }

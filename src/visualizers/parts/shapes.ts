@@ -7,7 +7,7 @@ import {
 } from '@/math/optimize/halfPlanes';
 
 import type { Coordinates, Point } from '../model/marks';
-import type { Bounds } from '../model/view';
+import type { Bounds, View } from '../model/view';
 
 const ARC_SEGMENTS_PER_TURN = 64;
 
@@ -68,4 +68,23 @@ export function closeToAxis(pieces: Coordinates[]): Coordinates[] {
 export function keepFinite(pieces: Coordinates[]): Coordinates[] {
   'worklet';
   return pieces.filter((piece) => piece.every(Number.isFinite));
+}
+
+export function clipLineToView(coefficients: number[], limit: number, view: View): Edge | null {
+  'worklet';
+  return clipBoundary(
+    createHalfPlane(coefficients[0], coefficients[1], limit),
+    listFrameHalfPlanes(view),
+  );
+}
+
+/** Returns the two strokes of a × that reaches `radiusPx` from its centre along each axis. */
+export function traceCross({ x, y }: Point, radiusPx: number, view: View): Coordinates[] {
+  'worklet';
+  const dx = radiusPx / view.xScale;
+  const dy = radiusPx / view.yScale;
+  return [
+    [x - dx, y - dy, x + dx, y + dy],
+    [x - dx, y + dy, x + dx, y - dy],
+  ];
 }

@@ -1,5 +1,6 @@
+import { computeInnerProduct } from '@/math/linear/realMatrix';
 import { clamp } from '@/math/scalars';
-import { computeDotProduct3, type Vector3 } from '@/math/vector3';
+import type { Vector3 } from '@/math/vector3';
 
 import type { Coordinates, Point } from '../model/marks';
 import type { Size } from '../model/view';
@@ -78,8 +79,8 @@ export function createSpaceCamera(
   return {
     box,
     origin: {
-      x: size.width / 2 - computeDotProduct3(right, center),
-      y: size.height / 2 - computeDotProduct3(down, center),
+      x: size.width / 2 - computeInnerProduct(right, center),
+      y: size.height / 2 - computeInnerProduct(down, center),
     },
     right,
     down,
@@ -96,8 +97,8 @@ export function createSpaceCamera(
 export function projectSpacePoint(camera: SpaceCamera, point: Vector3): Point {
   'worklet';
   return {
-    x: camera.origin.x + computeDotProduct3(camera.right, point),
-    y: camera.origin.y + computeDotProduct3(camera.down, point),
+    x: camera.origin.x + computeInnerProduct(camera.right, point),
+    y: camera.origin.y + computeInnerProduct(camera.down, point),
   };
 }
 
@@ -152,8 +153,8 @@ export function traceSpaceArrow(
 ): Coordinates {
   'worklet';
   const { x, y } = projectSpacePoint(camera, start);
-  const dx = computeDotProduct3(camera.right, direction);
-  const dy = computeDotProduct3(camera.down, direction);
-  const factor = lengthPx / Math.hypot(dx, dy, computeDotProduct3(camera.towardViewer, direction));
+  const dx = computeInnerProduct(camera.right, direction);
+  const dy = computeInnerProduct(camera.down, direction);
+  const factor = lengthPx / Math.hypot(dx, dy, computeInnerProduct(camera.towardViewer, direction));
   return [x, y, x + factor * dx, y + factor * dy];
 }

@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from '@/math/angles';
 import { roundToStep } from '@/math/scalars';
 
 import type { ParamControl } from '../model/controls';
@@ -18,7 +19,6 @@ const HANDLE_ANGLE = -Math.PI / 6;
 const RIM_SEGMENT_COUNT = 48;
 const ARROW_TAIL_DISTANCE_PX = 14;
 const ARROW_TIP_DISTANCE_PX = 28;
-const DEGREE = Math.PI / 180;
 
 /** `angle` is measured anticlockwise from the point of the rim nearest to the viewer. */
 function getRimPoint({ floor }: SpaceCamera, angle: number): Point {
@@ -78,5 +78,5 @@ export function turnCamera<Data>(
   );
   const yaw = HANDLE_ANGLE - rimAngle;
   const wrappedYaw = yaw < -Math.PI ? yaw + 2 * Math.PI : yaw;
-  return setValues(state, { yaw: roundToStep(wrappedYaw, DEGREE) });
+  return setValues(state, { yaw: roundToStep(wrappedYaw, RADIANS_PER_DEGREE) });
 }

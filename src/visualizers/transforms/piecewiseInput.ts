@@ -12,10 +12,10 @@ import {
 } from '@/math/transforms/piecewise';
 import { formatSubscript } from '@/math/unicodeScripts';
 
-import { formatTerms } from '../differential-equations/formatSolution';
 import type { Action, Control, TableControl, TableRow } from '../model/controls';
 import { setAtPath, type State } from '../model/state';
 import { buildExpressionControl } from '../parts/controlBuilders';
+import { formatTerms } from '../parts/formatSum';
 
 /** Each piece starts where the previous one ends. */
 export interface PiecewiseInput {

@@ -53,10 +53,6 @@ export function describeFailure(
   }
 }
 
-export function formatVector(components: number[]): ReadoutValue {
-  return ['(', ...components.flatMap((value, index) => (index > 0 ? [', ', value] : [value])), ')'];
-}
-
 /** Returns null for a formula that is too long to read, or in which a constant overflowed. */
 export function formatFormula(formula: Expression): string | null {
   const text = formatExpression(collectTerms(formula));

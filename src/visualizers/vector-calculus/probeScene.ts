@@ -1,6 +1,6 @@
+import { FULL_TURN } from '@/math/angles';
 import { evaluateBatch } from '@/math/expression/evaluateBatch';
 import type { Expression } from '@/math/expression/expressionTree';
-import { FULL_TURN } from '@/math/fields/parametrization';
 import { ZERO_TOLERANCE } from '@/math/fields/pointDerivatives';
 import type { VectorField } from '@/math/fields/vectorField';
 import { formatCompact } from '@/math/formatNumber';

@@ -2,6 +2,7 @@ import type Fraction from 'fraction.js';
 
 import { toNumber } from '../../bigQuotient';
 import { toFraction } from '../../exactFraction';
+import { removeItemAt } from '../../removeItemAt';
 import { listMinima, sumProducts, ZERO } from '../exactValues';
 import { getSenseSign, type LinearProgram } from '../linearProgram';
 import { solveSimplex, type SimplexSolution } from './solveSimplex';
@@ -107,7 +108,7 @@ function solveAtFeasibleLimit(
   const { optimum } = solveSimplex({
     ...program,
     objective: program.objective.map(() => 0),
-    constraints: program.constraints.filter((_, index) => index !== constraintIndex),
+    constraints: removeItemAt(program.constraints, constraintIndex),
   });
   if (!optimum) {
     return null;

@@ -5,9 +5,10 @@ import { InputError } from '@/math/InputError';
 import { findPolynomialRoots } from '@/math/polynomial/polynomialRoots';
 import { formatSubscript } from '@/math/unicodeScripts';
 
-import type { ActionsControl, Control, SliderControl, TextControl } from '../../model/controls';
+import type { Control, SliderControl, TextControl } from '../../model/controls';
 import { setData } from '../../model/state';
 import type { Visualizer } from '../../model/visualizer';
+import { buildExampleControl, type Example } from '../../parts/exampleControl';
 import { getSeriesColor } from '../../parts/seriesColors';
 import { polePanel } from './polePanel';
 import { signalPanel } from './signalPanel';
@@ -30,11 +31,11 @@ const DISPLAYED_DIGITS = 5;
 const REAL_RANGE = { min: -5, max: 2, step: 0.05 };
 const IMAGINARY_RANGE = { min: 0, max: 8, step: 0.05 };
 
-const EXAMPLES = {
-  'Damped cosine': '(s+1)/(s²+2s+37)',
-  'Two decays': '1/((s+1)(s+3))',
-  Ramp: '1/s²',
-};
+const EXAMPLES: Example<Transform>[] = [
+  { label: 'Damped cosine', data: parseTransform('(s+1)/(s²+2s+37)') },
+  { label: 'Two decays', data: parseTransform('1/((s+1)(s+3))') },
+  { label: 'Ramp', data: parseTransform('1/s²') },
+];
 
 const transformSchema = z.strictObject({
   numerator: z
@@ -93,19 +94,11 @@ function listPoleSliders(pole: PoleFactor, index: number): SliderControl[] {
 }
 
 function listControls({ state }: TransformProblem): Control<Transform>[] {
-  const examples: ActionsControl<Transform> = {
-    kind: 'actions',
-    label: 'Examples',
-    actions: Object.entries(EXAMPLES).map(([label, source]) => ({
-      label,
-      apply: () => setData(state, parseTransform(source)),
-    })),
-  };
   return [
     buildTransformControl(state),
     ...state.data.poles.flatMap(listPoleSliders),
     { kind: 'param', key: 't', color: 'yellow' },
-    examples,
+    buildExampleControl(state, EXAMPLES),
   ];
 }
 

@@ -8,6 +8,7 @@ import type { View, ViewFit } from '../../model/view';
 import type { HandleMove } from '../../model/visualizer';
 import { fitBounds } from '../../parts/fitting';
 import { getSeriesColor } from '../../parts/seriesColors';
+import { traceCross } from '../../parts/shapes';
 import { formatRoot } from '../formatSolution';
 import { snapRoot } from '../rootDragging';
 import {
@@ -42,12 +43,7 @@ function buildPoleMarks({ re, im }: PoleFactor, index: number, view: View): Mark
   'worklet';
   const color = getSeriesColor(index);
   const ys = im ? [im, -im] : [0];
-  const dx = CROSS_RADIUS_PX / view.xScale;
-  const dy = CROSS_RADIUS_PX / view.yScale;
-  const strokes = ys.flatMap((y) => [
-    [re - dx, y - dy, re + dx, y + dy],
-    [re - dx, y + dy, re + dx, y - dy],
-  ]);
+  const strokes = ys.flatMap((y) => traceCross({ x: re, y }, CROSS_RADIUS_PX, view));
   const coordinates = ys.flatMap((y) => [re, y]);
   return [
     {

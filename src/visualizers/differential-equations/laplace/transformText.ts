@@ -6,8 +6,9 @@ import { mergePoles } from '@/math/laplace/partialFractions';
 import { toRationalFunction } from '@/math/laplace/rationalFunction';
 import { findPolynomialRoots } from '@/math/polynomial/polynomialRoots';
 import { listIndices } from '@/math/scalars';
+import { formatPower } from '@/math/unicodeScripts';
 
-import { formatPower, formatTerms } from '../formatSolution';
+import { formatTerms } from '../../parts/formatSum';
 import {
   IMPROPER_MESSAGE,
   listPoles,

@@ -7,8 +7,8 @@ import { getStepIndex } from '../../model/state';
 import type { View, ViewFit } from '../../model/view';
 import type { Panel } from '../../model/visualizer';
 import { fitBounds, fitInterval } from '../../parts/fitting';
+import { moveBasePoint } from '../../parts/graphHandles';
 import { keepFinite } from '../../parts/shapes';
-import { setInitialPoint } from '../initialPoint';
 import { addTextMargins, UPPER_FRAME } from '../panelLayout';
 import { limitPolyline, traceSamples } from '../polylines';
 import { bindInitialValueProblem, listFittedYs, traceSolution } from '../traceSolution';
@@ -138,5 +138,5 @@ export const solutionPanel: Panel<SolverData, PreparedSolvers> = {
   fitView,
   buildMarks,
   listHandles,
-  moveHandle: setInitialPoint,
+  moveHandle: moveBasePoint,
 };

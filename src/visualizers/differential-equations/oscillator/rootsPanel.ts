@@ -1,13 +1,12 @@
 import { getModulus } from '@/math/complex/complexNumber';
 import { findCharacteristicRoots } from '@/math/ode/secondOrder';
-import { clamp } from '@/math/scalars';
 
-import { MAX_MAGNITUDE } from '../../model/loadProblem';
 import type { Handle, Mark } from '../../model/marks';
 import { setValues } from '../../model/state';
 import type { View, ViewFit } from '../../model/view';
 import type { HandleMove } from '../../model/visualizer';
 import { fitBounds } from '../../parts/fitting';
+import { clampMagnitude } from '../../parts/snapping';
 import { addTextMargins, LOWER_LEFT_FRAME } from '../panelLayout';
 import { snapRoot } from '../rootDragging';
 import {
@@ -49,7 +48,7 @@ function listHandles({ state }: OscillatorProblem): Handle[] {
 
 function roundCoefficient(value: number): number {
   'worklet';
-  return clamp(Number(value.toPrecision(12)), -MAX_MAGNITUDE, MAX_MAGNITUDE);
+  return clampMagnitude(Number(value.toPrecision(12)));
 }
 
 /** Along the real axis the larger of two real roots moves alone; otherwise the pair moves. */

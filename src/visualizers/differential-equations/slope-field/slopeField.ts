@@ -14,7 +14,8 @@ import type { NoData, State } from '../../model/state';
 import type { Visualizer } from '../../model/visualizer';
 import { buildExpressionControl } from '../../parts/controlBuilders';
 import { buildExampleControl, type Example } from '../../parts/exampleControl';
-import { moveInitialValueHandle, setInitialPoint } from '../initialPoint';
+import { moveBasePoint } from '../../parts/graphHandles';
+import { moveInitialValueHandle } from '../initialPoint';
 import { formatSolutionValue, getSolutionMessage } from '../solutionMessage';
 import { bindInitialValueProblem } from '../traceSolution';
 import {
@@ -114,7 +115,7 @@ export const slopeField: Visualizer<NoData, PreparedField> = {
       buildMarks,
       listHandles,
       moveHandle: moveInitialValueHandle,
-      handleTap: setInitialPoint,
+      handleTap: moveBasePoint,
     },
   ],
 };

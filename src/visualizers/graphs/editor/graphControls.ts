@@ -1,7 +1,8 @@
 import { formatCount } from '@/study/formatText';
 
 import type { Action, ActionsControl, SliderControl, TableControl } from '../../model/controls';
-import type { State } from '../../model/state';
+import { clearStep, type State } from '../../model/state';
+import { buildExampleControl, listDataExamples } from '../../parts/exampleControl';
 import { formatEdge } from './formatGraph';
 import type { Drawing, GraphData } from './graphData';
 import {
@@ -11,7 +12,7 @@ import {
   findFreePosition,
   removeEdge,
 } from './graphEdits';
-import { setDrawing } from './graphTaps';
+import { setDrawing, setSelection } from './graphTaps';
 
 const WEIGHT_RANGE = { min: -10, max: 20, step: 1 };
 
@@ -67,16 +68,12 @@ export function buildEditActions<Data extends GraphData>(
 }
 
 /** `examples` maps each button's label to a drawing and any other fields that go with it. */
-export function buildExampleActions<Data extends GraphData>(
+export function buildGraphExampleControl<Data extends GraphData>(
   state: State<Data>,
   examples: Record<string, Drawing & Partial<Data>>,
 ): ActionsControl<Data> {
-  return {
-    kind: 'actions',
-    label: 'Examples',
-    actions: Object.entries(examples).map(([label, example]) => ({
-      label,
-      apply: () => setDrawing(state, example),
-    })),
-  };
+  return buildExampleControl(
+    clearStep(setSelection(state, null)),
+    listDataExamples<Data>(examples),
+  );
 }

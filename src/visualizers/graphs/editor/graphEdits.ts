@@ -1,5 +1,6 @@
 import { toFraction } from '@/math/exactFraction';
 import { findEdgeIndex } from '@/math/graphs/graph';
+import { removeItemAt } from '@/math/removeItemAt';
 import { listIndices } from '@/math/scalars';
 
 import type { Point } from '../../model/marks';
@@ -69,7 +70,7 @@ export function addVertex({ vertices, edges }: Drawing, { x, y }: Point): Drawin
 export function removeVertex({ vertices, edges }: Drawing, removedIndex: number): Drawing {
   const shiftIndex = (index: number): number => (index > removedIndex ? index - 1 : index);
   return {
-    vertices: vertices.filter((_, index) => index !== removedIndex),
+    vertices: removeItemAt(vertices, removedIndex),
     edges: edges
       .filter(({ from, to }) => from !== removedIndex && to !== removedIndex)
       .map((edge) => ({ ...edge, from: shiftIndex(edge.from), to: shiftIndex(edge.to) })),
@@ -77,7 +78,7 @@ export function removeVertex({ vertices, edges }: Drawing, removedIndex: number)
 }
 
 export function removeEdge({ vertices, edges }: Drawing, removedIndex: number): Drawing {
-  return { vertices, edges: edges.filter((_, index) => index !== removedIndex) };
+  return { vertices, edges: removeItemAt(edges, removedIndex) };
 }
 
 /** Appends the edge from `from` to `to`, or removes it if it exists. */

@@ -21,7 +21,7 @@ const EDGE_TAP_DISTANCE_PX = 16;
 /** In vertex coordinates. A tap in the margin could otherwise put one vertex on another. */
 const MIN_VERTEX_SPACING = 10;
 
-function setSelection<Data>(state: State<Data>, selection: Selection | null): State<Data> {
+export function setSelection<Data>(state: State<Data>, selection: Selection | null): State<Data> {
   return setAtPath(state, ['data', 'selection'], selection);
 }
 

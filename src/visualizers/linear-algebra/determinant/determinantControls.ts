@@ -9,10 +9,10 @@ import { transposeMatrix } from '@/math/linear/realMatrix';
 import type { ActionsControl, ChoiceControl, Control } from '../../model/controls';
 import { setAtPath, type State } from '../../model/state';
 import { buildChoiceControl } from '../../parts/controlBuilders';
+import { buildExampleControl, listDataExamples } from '../../parts/exampleControl';
 import { CAMERA_CONTROLS } from '../../parts/spaceTurntable';
 import { COLUMN_COLORS } from '../columnVectors';
 import {
-  buildExampleActions,
   buildMatrixTable,
   buildSquareSizeChoice,
   listEntrySliders,
@@ -111,6 +111,6 @@ export function listControls({ state }: DeterminantProblem): Control<Determinant
     buildSquareSizeChoice(state),
     buildOperationActions(state),
     ...listPictureControls(state),
-    buildExampleActions(state, EXAMPLES),
+    buildExampleControl(state, listDataExamples(EXAMPLES)),
   ];
 }

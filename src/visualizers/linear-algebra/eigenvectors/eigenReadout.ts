@@ -24,13 +24,13 @@ import type {
   ReadoutValue,
 } from '../../model/readout';
 import { composeSentence } from '../../parts/composeSentence';
+import { composeVector } from '../../parts/readoutValues';
 import { getInputVector, IMAGE_COLOR } from '../inputVector';
 import {
   composeEigenvalue,
   composeEigenvalues,
   composeExact,
   composeExactSum,
-  composeVector,
 } from '../matrixText';
 import { EIGENSPACE_COLORS, type EigenAnalysis, type EigenProblem } from './eigenModel';
 

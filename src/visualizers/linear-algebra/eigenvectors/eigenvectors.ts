@@ -5,13 +5,9 @@ import type { Handle, Mark } from '../../model/marks';
 import type { State } from '../../model/state';
 import type { View, ViewFit } from '../../model/view';
 import type { HandleMove, Visualizer } from '../../model/visualizer';
+import { buildExampleControl, listDataExamples } from '../../parts/exampleControl';
 import { getInputHandle, INPUT_HANDLE_ID, listInputSliders } from '../inputVector';
-import {
-  buildExampleActions,
-  buildMatrixTable,
-  buildSquareSizeChoice,
-  listEntrySliders,
-} from '../matrixControls';
+import { buildMatrixTable, buildSquareSizeChoice, listEntrySliders } from '../matrixControls';
 import { isTwoByTwo, squareMatrixSchema, type MatrixData } from '../matrixSchema';
 import { buildBarMarks, fitBars, listBarHandles, moveBar } from './barScene';
 import type { EigenAnalysis, EigenProblem } from './eigenModel';
@@ -55,7 +51,7 @@ function listControls({ state }: EigenProblem): Control<MatrixData>[] {
     buildSquareSizeChoice(state),
     ...listInputSliders(matrix.length),
     ...listEntrySliders(matrix, ['accent', 'accent']),
-    buildExampleActions(state, EXAMPLES),
+    buildExampleControl(state, listDataExamples(EXAMPLES)),
   ];
 }
 

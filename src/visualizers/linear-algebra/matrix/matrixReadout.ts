@@ -10,8 +10,9 @@ import {
 } from '@/math/linear/roundedEntries';
 
 import type { Readout, ReadoutFigure } from '../../model/readout';
+import { composeVector } from '../../parts/readoutValues';
 import { IMAGE_COLOR } from '../inputVector';
-import { buildExactTable, composeEigenvalues, composeVector } from '../matrixText';
+import { buildExactTable, composeEigenvalues } from '../matrixText';
 import { buildSingularMessage, composeDeterminant, countsAsSingular } from '../singularMessage';
 
 /** Builds the part of the readout that depends on `matrix` alone. */

@@ -9,6 +9,7 @@ import type { Readout } from '../../model/readout';
 import { setValues, type State } from '../../model/state';
 import type { View, ViewFit } from '../../model/view';
 import type { HandleMove, Problem, Visualizer } from '../../model/visualizer';
+import { buildExampleControl, listDataExamples } from '../../parts/exampleControl';
 import {
   CAMERA_CONTROLS,
   getTurnHandle,
@@ -24,12 +25,7 @@ import {
   listInputSliders,
   setInputVector,
 } from '../inputVector';
-import {
-  buildExampleActions,
-  buildMatrixTable,
-  buildSquareSizeChoice,
-  listEntrySliders,
-} from '../matrixControls';
+import { buildMatrixTable, buildSquareSizeChoice, listEntrySliders } from '../matrixControls';
 import { isTwoByTwo, squareMatrixSchema, type MatrixData } from '../matrixSchema';
 import { snapVector } from '../vectorMarks';
 import { buildGridMarks, fitGrid } from './gridScene';
@@ -93,7 +89,7 @@ function listControls({ state }: MatrixProblem): Control<MatrixData>[] {
     { kind: 'param', key: 'progress', color: 'accent' },
     ...listEntrySliders(matrix, COLUMN_COLORS),
     ...(isTwoByTwo(matrix) ? listInputSliders(2) : CAMERA_CONTROLS),
-    buildExampleActions(state, EXAMPLES),
+    buildExampleControl(state, listDataExamples(EXAMPLES)),
   ];
 }
 

@@ -1,6 +1,5 @@
 import type { Pivot } from '@/math/linear/elimination';
-import { listIndices } from '@/math/scalars';
-import { formatSubscript } from '@/math/unicodeScripts';
+import { formatSubscript, listIndexedNames } from '@/math/unicodeScripts';
 
 import type { Readout, ReadoutValue } from '../../model/readout';
 import type { Problem } from '../../model/visualizer';
@@ -40,7 +39,7 @@ const SHORT_NAMES = ['x', 'y', 'z'];
 export function listUnknownNames(unknownCount: number): string[] {
   return unknownCount <= SHORT_NAMES.length
     ? SHORT_NAMES.slice(0, unknownCount)
-    : listIndices(unknownCount).map((index) => `x${formatSubscript(index + 1)}`);
+    : listIndexedNames('x', unknownCount);
 }
 
 export function formatRowName(row: number): string {

@@ -5,13 +5,8 @@ import type { Matrix } from '@/math/linear/realMatrix';
 import { findIntendedRank } from '@/math/linear/roundedEntries';
 
 import type { Readout, ReadoutFigure, ReadoutMessage, ReadoutTable } from '../../model/readout';
-import {
-  buildExactTable,
-  composeExact,
-  composeExactSum,
-  composeList,
-  composeVector,
-} from '../matrixText';
+import { composeList, composeVector } from '../../parts/readoutValues';
+import { buildExactTable, composeExact, composeExactSum } from '../matrixText';
 import { listUnknownNames, type SystemData } from './reductionModel';
 
 interface ReductionSummary {

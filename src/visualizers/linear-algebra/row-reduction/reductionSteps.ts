@@ -2,6 +2,7 @@ import type Fraction from 'fraction.js';
 
 import type { Elimination, RowOperation } from '@/math/linear/elimination';
 import { toNumberMatrix, type ExactMatrix, type ExactVector } from '@/math/linear/exactMatrix';
+import { formatCount } from '@/study/formatText';
 
 import { bracketFactor, formatCell } from '../matrixText';
 import { formatRowName, listUnknownNames, type ReductionStep } from './reductionModel';
@@ -98,7 +99,7 @@ export function listReductionSteps(
   steps.push({
     ...steps[steps.length - 1],
     before: steps[0].after,
-    caption: operationCount === 1 ? '1 row operation' : `${operationCount} row operations`,
+    caption: formatCount(operationCount, 'row operation'),
     sentence: conclusion,
     pivots: elimination.pivots,
     operation: null,

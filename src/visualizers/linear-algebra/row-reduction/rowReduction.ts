@@ -9,7 +9,8 @@ import type { Control, TableControl } from '../../model/controls';
 import { setData, type State } from '../../model/state';
 import type { Visualizer } from '../../model/visualizer';
 import { buildChoiceControl } from '../../parts/controlBuilders';
-import { buildExampleActions, listEntryCells, listShapeChoices } from '../matrixControls';
+import { buildExampleControl, listDataExamples } from '../../parts/exampleControl';
+import { listEntryCells, listShapeChoices } from '../matrixControls';
 import { rectangularMatrixSchema } from '../matrixSchema';
 import {
   listUnknownNames,
@@ -121,7 +122,7 @@ function listControls({ state }: ReductionProblem): Control<SystemData>[] {
     }),
     buildSystemTable(state),
     ...shapeChoices,
-    buildExampleActions<SystemData>(state, EXAMPLES),
+    buildExampleControl(state, listDataExamples<SystemData>(EXAMPLES)),
   ];
 }
 

@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from '@/math/angles';
 import {
   decomposePlanarMatrix,
   type PlanarDecomposition,
@@ -15,7 +16,6 @@ import { getPolarAngle, getStageEllipse, LAST_STAGE, traceEllipse } from './stag
 import { VALUE_COLORS, type SvdData } from './svdModel';
 
 const VIEW_PADDING = 1.15;
-const DEGREE = Math.PI / 180;
 /** A thinner ellipse is dragged along as a segment. */
 const MIN_SEMI_AXIS_PX = 3;
 
@@ -106,5 +106,5 @@ export function moveImage(state: State<SvdData>, point: Point, view: View): Stat
     : Math.atan2(minorOffset / lengths[1], majorOffset / lengths[0]);
   const angle = angleFromMajorAxis + getPolarAngle(decomposition.rightVectors[0]);
   const wrappedAngle = Math.atan2(Math.sin(angle), Math.cos(angle));
-  return setValues(state, { angle: roundToStep(wrappedAngle, DEGREE) });
+  return setValues(state, { angle: roundToStep(wrappedAngle, RADIANS_PER_DEGREE) });
 }

@@ -6,14 +6,9 @@ import type { State } from '../../model/state';
 import type { View, ViewFit } from '../../model/view';
 import type { HandleMove, Visualizer } from '../../model/visualizer';
 import { buildChoiceControl } from '../../parts/controlBuilders';
+import { buildExampleControl, listDataExamples } from '../../parts/exampleControl';
 import { IMAGE_COLOR } from '../inputVector';
-import {
-  buildExampleActions,
-  buildMatrixTable,
-  listEntrySliders,
-  listShapeChoices,
-  setMatrix,
-} from '../matrixControls';
+import { buildMatrixTable, listEntrySliders, listShapeChoices, setMatrix } from '../matrixControls';
 import { isTwoByTwo, MAX_RECTANGULAR_SIZE, rectangularMatrixSchema } from '../matrixSchema';
 import { buildEllipseMarks, fitEllipse, getImageHandle, moveImage } from './ellipseScene';
 import { buildLowRankMarks } from './lowRankScene';
@@ -87,7 +82,7 @@ function listControls(problem: SvdProblem): Control<SvdData>[] {
     ...listShapeChoices(matrix, (resized) => setMatrix(state, resized)),
     ...(isTwoByTwo(matrix) ? [pictureChoice] : []),
     ...listEntrySliders(matrix, ['accent', 'accent']),
-    buildExampleActions(state, EXAMPLES),
+    buildExampleControl(state, listDataExamples(EXAMPLES)),
   ];
 }
 

@@ -12,8 +12,9 @@ import { findIntendedRank } from '@/math/linear/roundedEntries';
 import { decomposeSingularValues, sumLeadingTerms } from '@/math/linear/singularValues';
 
 import type { ReadoutTable } from '../../model/readout';
+import { composeList } from '../../parts/readoutValues';
 import { isTwoByTwo } from '../matrixSchema';
-import { buildExactTable, composeExact, composeList } from '../matrixText';
+import { buildExactTable, composeExact } from '../matrixText';
 import { createHeatMap } from './lowRankScene';
 import type { SvdAnalysis } from './svdModel';
 

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { removeItemAt } from '@/math/removeItemAt';
+import { listIndexedNames } from '@/math/unicodeScripts';
+
 import type { Control, TableControl } from '../../model/controls';
 import type { Readout, ReadoutMessage } from '../../model/readout';
 import { setData, type State } from '../../model/state';
@@ -11,10 +14,8 @@ import {
   createCostsSchema,
   formatCellName,
   listCostFields,
-  removeAt,
   SELECTION_LIMITS,
 } from '../cost-table/costTable';
-import { listIndexedNames } from '../formatProgram';
 import { combineMessages } from '../programReadout';
 import { assignmentPanel } from './assignmentPanel';
 import {
@@ -84,7 +85,7 @@ function buildAssignmentTable(state: State<AssignmentData>): TableControl<Assign
     rows: listIndexedNames(PAIR_LETTERS.row, costs.length).map((name, row) => ({
       label: name,
       cells: listCostFields(state.data, PAIR_LETTERS, row),
-      remove: { label: `Remove ${name}`, apply: () => setCosts(removeAt(costs, row)) },
+      remove: { label: `Remove ${name}`, apply: () => setCosts(removeItemAt(costs, row)) },
     })),
     actions: [
       { label: 'Add worker', apply: () => setCosts([...costs, jobs.map(() => NEW_COST)]) },

@@ -1,5 +1,6 @@
 import { containsCell, listCells, type Cell } from '@/math/optimize/transport/transportProblem';
 import { clamp } from '@/math/scalars';
+import { formatIndexedName } from '@/math/unicodeScripts';
 
 import type { ColorRole, Handle, Mark } from '../../model/marks';
 import { getStepIndex } from '../../model/state';
@@ -22,7 +23,6 @@ import {
   toGridCell,
 } from '../cost-table/costGrid';
 import { selectTappedCell } from '../cost-table/costTable';
-import { formatIndexedName } from '../formatProgram';
 import { buildMatchingGraph } from './matchingGraph';
 import {
   PAIR_LETTERS,

@@ -1,8 +1,8 @@
 import type { Cell } from '@/math/optimize/transport/transportProblem';
+import { formatIndexedName } from '@/math/unicodeScripts';
 
 import type { Coordinates, Mark, Point } from '../../model/marks';
 import type { Grid } from '../../parts/gridLayout';
-import { formatIndexedName } from '../formatProgram';
 import { PAIR_LETTERS, type AssignmentStep } from './prepareAssignment';
 
 const TABLE_GAP_PX = 9;

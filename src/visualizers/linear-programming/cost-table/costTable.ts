@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
 import type { Cell } from '@/math/optimize/transport/transportProblem';
+import { formatIndexedName } from '@/math/unicodeScripts';
 
 import type { SliderControl, SliderRange, TableCell } from '../../model/controls';
 import { setValues, type State } from '../../model/state';
 import type { CanvasTap, ValueLimit } from '../../model/visualizer';
 import { parseCellHandleId } from '../../parts/gridHandles';
-import { formatIndexedName } from '../formatProgram';
 import { scaleSliderRange } from '../programSliders';
 
 export interface CostData {
@@ -37,10 +37,6 @@ export function createCostsSchema(rowNoun: string, columnNoun: string): z.ZodTyp
       (rows) => rows.every((row) => row.length === rows[0].length),
       'Every row needs the same number of costs',
     );
-}
-
-export function removeAt<Item>(items: Item[], removedIndex: number): Item[] {
-  return items.filter((_, index) => index !== removedIndex);
 }
 
 export function formatCellName(letters: LineLetters, { row, column }: Cell): string {

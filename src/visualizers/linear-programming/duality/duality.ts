@@ -1,4 +1,5 @@
 import type { LinearProgram } from '@/math/optimize/linearProgram';
+import { formatIndexedName, listIndexedNames } from '@/math/unicodeScripts';
 
 import type { Control } from '../../model/controls';
 import type { Readout, ReadoutMessage, ReadoutTable } from '../../model/readout';
@@ -6,7 +7,6 @@ import { setValues } from '../../model/state';
 import type { Visualizer } from '../../model/visualizer';
 import { buildExampleControl } from '../../parts/exampleControl';
 import { getSeriesColor } from '../../parts/seriesColors';
-import { formatIndexedName, listIndexedNames } from '../formatProgram';
 import { PRODUCT_MIX, TABLEAU_EXAMPLES } from '../programExamples';
 import { buildOptimumFigure } from '../programReadout';
 import { createProgramSchema, MAX_CONSTRAINTS, MAX_TABLEAU_VARIABLES } from '../programSchema';

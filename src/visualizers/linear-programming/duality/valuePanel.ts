@@ -1,5 +1,6 @@
 import type { LinearProgram } from '@/math/optimize/linearProgram';
 import { clamp } from '@/math/scalars';
+import { formatIndexedName } from '@/math/unicodeScripts';
 
 import type { Handle, Mark } from '../../model/marks';
 import { setAtPath, type State } from '../../model/state';
@@ -9,7 +10,6 @@ import { fitInterval } from '../../parts/fitting';
 import { getReachableY } from '../../parts/graphHandles';
 import { getSeriesColor } from '../../parts/seriesColors';
 import { snapValue } from '../../parts/snapping';
-import { formatIndexedName } from '../formatProgram';
 import { getPairsShare } from './pairsLayout';
 import type { CurvePiece, DualityProblem, PreparedDuality } from './prepareDuality';
 

@@ -4,14 +4,11 @@ import { toFraction } from '@/math/exactFraction';
 import { sumProducts, ZERO } from '@/math/optimize/exactValues';
 import type { LinearProgram } from '@/math/optimize/linearProgram';
 import type { VariableSign } from '@/math/optimize/simplex/dualProgram';
+import { listIndexedNames } from '@/math/unicodeScripts';
 
+import { formatLinearSum } from '../../parts/formatSum';
 import { formatShortFraction } from '../formatExact';
-import {
-  formatCoefficient,
-  formatConstraint,
-  formatLinearSum,
-  listIndexedNames,
-} from '../formatProgram';
+import { formatCoefficient, formatConstraint } from '../formatProgram';
 
 /** A constraint or a variable's sign restriction, written out. */
 export interface Condition {

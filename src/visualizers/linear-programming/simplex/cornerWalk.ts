@@ -1,9 +1,9 @@
+import { computeInnerProduct } from '@/math/linear/realMatrix';
 import type { LinearProgram } from '@/math/optimize/linearProgram';
-import { computeDotProduct } from '@/math/optimize/solvePlanarProgram';
+import { formatIndexedName } from '@/math/unicodeScripts';
 
 import type { Coordinates, Handle, Mark } from '../../model/marks';
 import type { View } from '../../model/view';
-import { formatIndexedName } from '../formatProgram';
 import {
   buildLineLabels,
   buildRegionShapes,
@@ -90,7 +90,7 @@ export function buildCornerWalk(problem: SimplexProblem, view: View): Mark[] {
     marks.push({ kind: 'curve', pieces, color: 'yellow', dashed: true, width: 1.5 });
   }
   if (kind === 'optimal' && problem.prepared.status === 'many') {
-    const value = computeDotProduct(program.objective, point);
+    const value = computeInnerProduct(program.objective, point);
     const pieces = traceFeasibleSegment(program, program.objective, value, view);
     marks.push({ kind: 'curve', pieces, color: 'yellow', width: 5 });
   }

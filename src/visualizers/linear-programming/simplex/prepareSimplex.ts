@@ -13,11 +13,11 @@ import {
   listNonArtificialColumns,
   type TableauColumn,
 } from '@/math/optimize/simplex/tableau';
+import { formatIndexedName } from '@/math/unicodeScripts';
 
 import { getStepIndex, type State } from '../../model/state';
 import type { Problem } from '../../model/visualizer';
 import { formatExactPoint, formatShortFraction } from '../formatExact';
-import { formatIndexedName } from '../formatProgram';
 import { describeSimplexStep } from './describeSimplexStep';
 
 export interface SimplexData extends LinearProgram {

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
+import { listIndexedNames } from '@/math/unicodeScripts';
+
 import type { Control } from '../../model/controls';
 import type { Readout, ReadoutFigure, ReadoutMessage, ReadoutTable } from '../../model/readout';
 import { setData } from '../../model/state';
 import type { Visualizer } from '../../model/visualizer';
 import { buildExampleControl } from '../../parts/exampleControl';
-import { listIndexedNames } from '../formatProgram';
 import { TABLEAU_EXAMPLES, WORKSHOP } from '../programExamples';
 import { buildOptimumFigure, combineMessages } from '../programReadout';
 import { createProgramSchema, MAX_TABLEAU_VARIABLES } from '../programSchema';

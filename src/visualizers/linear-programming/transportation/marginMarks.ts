@@ -1,7 +1,8 @@
+import { formatIndexedName } from '@/math/unicodeScripts';
+
 import type { ColorRole, Mark } from '../../model/marks';
 import type { Grid, GridCell } from '../../parts/gridLayout';
 import { buildCellText } from '../../parts/gridMarks';
-import { formatIndexedName } from '../formatProgram';
 import { ROUTE_LETTERS, type TransportStep } from './transportStep';
 
 const MARGIN_TEXT_SIZE = 12;

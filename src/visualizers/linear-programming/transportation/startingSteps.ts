@@ -9,9 +9,9 @@ import {
   type Cell,
 } from '@/math/optimize/transport/transportProblem';
 import { listIndices } from '@/math/scalars';
+import { formatIndexedName } from '@/math/unicodeScripts';
 
 import { formatAmount } from '../formatExact';
-import { formatIndexedName } from '../formatProgram';
 import {
   formatPlan,
   formatRoute,

@@ -1,7 +1,9 @@
+import { removeItemAt } from '@/math/removeItemAt';
+import { listIndexedNames } from '@/math/unicodeScripts';
+
 import type { TableCell, TableControl, TableRow } from '../../model/controls';
 import { setData, type State } from '../../model/state';
-import { listCostFields, removeAt } from '../cost-table/costTable';
-import { listIndexedNames } from '../formatProgram';
+import { listCostFields } from '../cost-table/costTable';
 import type { TransportationData } from './prepareTransportation';
 import { ROUTE_LETTERS } from './transportStep';
 
@@ -48,7 +50,8 @@ export function buildTransportationTable(
     ],
     remove: {
       label: `Remove ${name}`,
-      apply: () => setData(state, { costs: removeAt(costs, row), supply: removeAt(supply, row) }),
+      apply: () =>
+        setData(state, { costs: removeItemAt(costs, row), supply: removeItemAt(supply, row) }),
     },
   }));
   const demandCells = destinations.map((name, column): TableCell<TransportationData> => ({

@@ -4,7 +4,8 @@ import { listIndices } from '@/math/scalars';
 import { formatCount } from '@/study/formatText';
 
 import type { Readout, ReadoutFigure, ReadoutMessage, ReadoutTable } from '../../model/readout';
-import { formatNames, formatSubset, formatYesNo } from '../formatElements';
+import { formatYesNo } from '../../parts/readoutValues';
+import { formatNames, formatSubset } from '../formatElements';
 import type { Group } from './cayleyModel';
 
 function formatCosetName(

@@ -11,7 +11,7 @@ import {
 import { listIndices } from '@/math/scalars';
 
 import type { Readout, ReadoutFigure, ReadoutMessage, ReadoutTable } from '../../model/readout';
-import { formatYesNo } from '../formatElements';
+import { formatYesNo } from '../../parts/readoutValues';
 import {
   getSelectedAssignment,
   type FormulaColumn,

@@ -1,3 +1,6 @@
+import { RADIANS_PER_DEGREE } from '@/math/angles';
+import { measureDistance } from '@/math/planePoint';
+
 import type { Coordinates, Point } from '../../model/marks';
 import type { Frame, Size } from '../../model/view';
 import { traceArc } from '../../parts/shapes';
@@ -18,7 +21,6 @@ export interface VennLayout {
   circles: VennCircle[];
 }
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const WIDTH_IN_RADII = 3;
 const HORIZONTAL_MARGIN_PX = 8;
 const VERTICAL_MARGIN_PX = 14;
@@ -107,7 +109,7 @@ export function getSetNameAnchor({ circles, radius }: VennLayout, setIndex: numb
 
 export function findRegion({ circles, radius }: VennLayout, point: Point): string {
   return circles
-    .filter(({ x, y }) => Math.hypot(point.x - x, point.y - y) < radius)
+    .filter((center) => measureDistance(point, center) < radius)
     .map(({ name }) => name)
     .join('');
 }

@@ -5,7 +5,7 @@ import { isImplicationValid, listTrueAssignments } from '@/math/logic/truthValue
 import { sumValues } from '@/math/scalars';
 
 import type { Readout, ReadoutFigure, ReadoutMessage, ReadoutTable } from '../../model/readout';
-import { formatYesNo } from '../formatElements';
+import { formatYesNo } from '../../parts/readoutValues';
 import { describeRegion, type Shading, type VennDiagram, type VennProblem } from './vennModel';
 
 export function formatSimplestExpression(values: boolean[], setNames: string[]): string {

@@ -4,10 +4,11 @@ import { InputError } from '@/math/InputError';
 import { toRationalFunction } from '@/math/laplace/rationalFunction';
 import { findPolynomialRoots } from '@/math/polynomial/polynomialRoots';
 import { listIndices } from '@/math/scalars';
+import { formatPower } from '@/math/unicodeScripts';
 
-import { formatPower, formatTerms } from '../../differential-equations/formatSolution';
 import type { Transform } from '../../differential-equations/laplace/transformProblem';
 import { formatTransform } from '../../differential-equations/laplace/transformText';
+import { formatTerms } from '../../parts/formatSum';
 
 /** Throws an InputError unless `source` is a rational function of z. It may be improper. */
 export function parseZTransform(source: string): Transform {

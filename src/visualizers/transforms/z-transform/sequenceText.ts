@@ -11,7 +11,8 @@ import type { PartialFraction } from '@/math/laplace/partialFractions';
 import { listIndices } from '@/math/scalars';
 import { isCausal, type Impulse, type Sequence } from '@/math/transforms/inverseZTransform';
 
-import { formatCall, formatTerms, type Term } from '../../differential-equations/formatSolution';
+import { formatCall } from '../../differential-equations/formatSolution';
+import { formatTerms, type Term } from '../../parts/formatSum';
 
 const BASE_DIGITS = 4;
 

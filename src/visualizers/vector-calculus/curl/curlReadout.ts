@@ -1,17 +1,14 @@
 import { integrateAlongCurves } from '@/math/fields/curveIntegral';
 import { createCircle } from '@/math/fields/parametrization';
 import { computeCurl, evaluateJacobian, ZERO_TOLERANCE } from '@/math/fields/pointDerivatives';
-import { computeDotProduct3, computeLength, normalizeVector, type Vector3 } from '@/math/vector3';
+import { computeInnerProduct, computeNorm } from '@/math/linear/realMatrix';
+import { normalizeVector, type Vector3 } from '@/math/vector3';
 
 import type { Readout, ReadoutFigure, ReadoutMessage } from '../../model/readout';
 import { composeSentence } from '../../parts/composeSentence';
+import { composeVector } from '../../parts/readoutValues';
 import { getPointScope } from '../fieldInput';
-import {
-  describeDerivative,
-  describeFailure,
-  formatFieldIntegral,
-  formatVector,
-} from '../fieldReadout';
+import { describeDerivative, describeFailure, formatFieldIntegral } from '../fieldReadout';
 import type { ProbeProblem } from '../probeScene';
 import { buildShrinkingTable, measureShrinkingProbe } from '../shrinkingTable';
 
@@ -22,7 +19,7 @@ function classifyPoint(curl: Vector3, isSpatial: boolean): ReadoutMessage {
     return { tone: 'warning', title: 'Singular point', detail: 'F has no derivative here.' };
   }
   if (isSpatial) {
-    return { tone: 'info', title: 'curl F', detail: formatVector(curl) };
+    return { tone: 'info', title: 'curl F', detail: composeVector(curl) };
   }
   if (Math.abs(curl[2]) <= ZERO_TOLERANCE) {
     return { tone: 'info', title: 'No spin', detail: 'A tiny wheel stays still here.' };
@@ -49,8 +46,8 @@ function listDetails({ state, prepared }: ProbeProblem, jacobian: Vector3[]): Re
     ...CURL_COMPONENT_NAMES.map((name, axis) =>
       describeDerivative(name, prepared.curl[axis], curl[axis]),
     ),
-    { label: 'Length of curl F', value: computeLength(curl) },
-    { label: 'Component along n', value: computeDotProduct3(curl, normalizeVector([nx, ny, nz])) },
+    { label: 'Length of curl F', value: computeNorm(curl) },
+    { label: 'Component along n', value: computeInnerProduct(curl, normalizeVector([nx, ny, nz])) },
     angularVelocity,
   ];
 }

@@ -1,4 +1,4 @@
-import { FULL_TURN } from '@/math/fields/parametrization';
+import { FULL_TURN } from '@/math/angles';
 import { clamp, listIndices } from '@/math/scalars';
 
 import type { Coordinates, Mark, Point } from '../../model/marks';

@@ -3,7 +3,8 @@ import type { Patch } from '@/math/fields/parametrization';
 import { ZERO_TOLERANCE } from '@/math/fields/pointDerivatives';
 import type { Solid } from '@/math/fields/solids';
 import type { VectorField } from '@/math/fields/vectorField';
-import { computeLength, normalizeVector, type Vector3 } from '@/math/vector3';
+import { computeNorm } from '@/math/linear/realMatrix';
+import { normalizeVector, type Vector3 } from '@/math/vector3';
 
 import type { State } from '../../model/state';
 import {
@@ -46,7 +47,7 @@ export function createFaceMesh(
   const areaVectors = elements.map(({ measure }) => measure as Vector3);
   const components = evaluateOnElements(getFluxIntegrand(data, field), values, elements);
   const densities = multiplyByMeasures(components, elements).map((flux, index) => {
-    const area = computeLength(areaVectors[index]);
+    const area = computeNorm(areaVectors[index]);
     return area > MIN_AREA_ELEMENT ? flux / area : 0;
   });
   const arrowSites = listArrowIndices(isTop && patch.isPeriodic, rowCount, columnCount)

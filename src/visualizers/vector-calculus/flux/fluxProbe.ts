@@ -1,8 +1,9 @@
 import { evaluateOnElements } from '@/math/fields/elementBatch';
 import type { Element, Patch } from '@/math/fields/parametrization';
 import { ZERO_TOLERANCE } from '@/math/fields/pointDerivatives';
+import { computeNorm } from '@/math/linear/realMatrix';
 import { clamp, roundToStep } from '@/math/scalars';
-import { computeLength, normalizeVector, type Vector3 } from '@/math/vector3';
+import { normalizeVector, type Vector3 } from '@/math/vector3';
 
 import type { ColorRole, Coordinates, Handle, Mark, Point } from '../../model/marks';
 import { setValues, type State } from '../../model/state';
@@ -71,7 +72,7 @@ export function buildProbeMarks(problem: FluxProblem, camera: SpaceCamera): Mark
   const name = problem.state.data.theorem === 'gauss' ? 'F' : 'curl F';
   const vectorArrow = traceSpaceArrow(camera, point, vector, VECTOR_LENGTH_PX);
   return [
-    ...(computeLength(vector) > ZERO_TOLERANCE ? buildNamedArrow(vectorArrow, name, 'yellow') : []),
+    ...(computeNorm(vector) > ZERO_TOLERANCE ? buildNamedArrow(vectorArrow, name, 'yellow') : []),
     ...buildNamedArrow(traceSpaceArrow(camera, point, normal, NORMAL_LENGTH_PX), 'n', 'ink'),
   ];
 }

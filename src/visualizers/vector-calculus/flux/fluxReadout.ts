@@ -1,16 +1,12 @@
 import { addIntegrals } from '@/math/fields/integralArithmetic';
 import type { Element } from '@/math/fields/parametrization';
 import { ZERO_TOLERANCE } from '@/math/fields/pointDerivatives';
+import { computeInnerProduct } from '@/math/linear/realMatrix';
 import type { Integral } from '@/math/quadrature/integralResult';
-import { computeDotProduct3 } from '@/math/vector3';
 
 import type { Readout, ReadoutFigure, ReadoutMessage } from '../../model/readout';
-import {
-  describeMismatch,
-  formatFormula,
-  formatFieldIntegral,
-  formatVector,
-} from '../fieldReadout';
+import { composeVector } from '../../parts/readoutValues';
+import { describeMismatch, formatFieldIntegral, formatFormula } from '../fieldReadout';
 import { createSolid, samplePatch, type FluxProblem } from './fluxModel';
 import { sampleProbe } from './fluxProbe';
 
@@ -19,9 +15,9 @@ const CHECK_CELL_COUNT = 12;
 function listProbeDetails(problem: FluxProblem, vectorName: string): ReadoutFigure[] {
   const { point, normal, vector } = sampleProbe(problem);
   return [
-    { label: 'Point', value: formatVector(point), color: 'yellow' },
-    { label: 'n there', value: formatVector(normal) },
-    { label: `${vectorName}·n there`, value: computeDotProduct3(vector, normal) },
+    { label: 'Point', value: composeVector(point), color: 'yellow' },
+    { label: 'n there', value: composeVector(normal) },
+    { label: `${vectorName}·n there`, value: computeInnerProduct(vector, normal) },
   ];
 }
 

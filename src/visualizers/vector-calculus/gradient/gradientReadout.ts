@@ -1,26 +1,23 @@
 import { ZERO_TOLERANCE } from '@/math/fields/pointDerivatives';
 import { linearizeField } from '@/math/fields/scalarField';
 import { AXIS_NAMES } from '@/math/fields/vectorField';
-import { computeDotProduct3, computeLength, normalizeVector, type Vector3 } from '@/math/vector3';
+import { computeInnerProduct, computeNorm } from '@/math/linear/realMatrix';
+import { normalizeVector, type Vector3 } from '@/math/vector3';
 
 import type { Readout, ReadoutMessage, ReadoutValue } from '../../model/readout';
+import { composeVector } from '../../parts/readoutValues';
 import { getPointScope } from '../fieldInput';
-import {
-  describeDerivative,
-  describeSingularity,
-  formatSignedTerm,
-  formatVector,
-} from '../fieldReadout';
+import { describeDerivative, describeSingularity, formatSignedTerm } from '../fieldReadout';
 import type { GradientProblem } from './gradientScene';
 
 function describeGradient(gradient: Vector3, unit: Vector3, dimension: number): ReadoutMessage {
   if (unit.some(Number.isNaN)) {
     return { tone: 'warning', title: 'No direction', detail: 'u is the zero vector.' };
   }
-  if (computeLength(gradient) <= ZERO_TOLERANCE) {
+  if (computeNorm(gradient) <= ZERO_TOLERANCE) {
     return { tone: 'info', title: 'Zero gradient', detail: 'f is level in every direction.' };
   }
-  return { tone: 'info', title: 'grad f', detail: formatVector(gradient.slice(0, dimension)) };
+  return { tone: 'info', title: 'grad f', detail: composeVector(gradient.slice(0, dimension)) };
 }
 
 /** Formats the line or plane through `point` that is normal to `gradient`. */
@@ -28,7 +25,7 @@ function formatTangent(gradient: Vector3, point: Vector3, dimension: number): Re
   const terms = AXIS_NAMES.slice(0, dimension).map((name, axis) =>
     axis === 0 ? [gradient[axis], name] : formatSignedTerm(gradient[axis], name),
   );
-  return [...terms, ' = ', computeDotProduct3(gradient, point)];
+  return [...terms, ' = ', computeInnerProduct(gradient, point)];
 }
 
 export function getGradientReadout({ state: { values }, prepared }: GradientProblem): Readout {
@@ -37,8 +34,8 @@ export function getGradientReadout({ state: { values }, prepared }: GradientProb
   const linearization = linearizeField(prepared, getPointScope(values));
   const { value, slopes, isDifferentiable } = linearization;
   const unit = normalizeVector([values.ux, values.uy, isSpatial ? values.uz : 0]);
-  const steepestRate = isDifferentiable ? computeLength(slopes) : NaN;
-  const rate = isDifferentiable ? computeDotProduct3(slopes, unit) : NaN;
+  const steepestRate = isDifferentiable ? computeNorm(slopes) : NaN;
+  const rate = isDifferentiable ? computeInnerProduct(slopes, unit) : NaN;
   const hasNormal = steepestRate > ZERO_TOLERANCE;
   const point: Vector3 = [values.x0, values.y0, values.z0];
   return {
@@ -52,7 +49,7 @@ export function getGradientReadout({ state: { values }, prepared }: GradientProb
       ...AXIS_NAMES.slice(0, dimension).map((name, axis) =>
         describeDerivative(`∂f/∂${name}`, partials[axis], slopes[axis]),
       ),
-      { label: 'Unit vector u', value: formatVector(unit.slice(0, dimension)), color: 'teal' },
+      { label: 'Unit vector u', value: composeVector(unit.slice(0, dimension)), color: 'teal' },
       { label: 'cos θ, from grad f to u', value: hasNormal ? rate / steepestRate : NaN },
       {
         label: isSpatial ? 'Tangent plane' : 'Tangent line',

@@ -1,5 +1,6 @@
-import { FULL_TURN } from '@/math/fields/parametrization';
+import { FULL_TURN } from '@/math/angles';
 import type { PathVertex } from '@/math/fields/planePaths';
+import { removeItemAt } from '@/math/removeItemAt';
 
 import type { Control, TableControl, TableRow } from '../../model/controls';
 import { setData, type State } from '../../model/state';
@@ -45,7 +46,7 @@ function addVertex(state: PathState): PathState {
 
 function buildVertexRow(state: PathState, rowIndex: number): TableRow<PathData> {
   const name = getVertexName(rowIndex);
-  const otherVertices = state.data.vertices.filter((_, index) => index !== rowIndex);
+  const otherVertices = removeItemAt(state.data.vertices, rowIndex);
   return {
     label: name,
     color: 'yellow',

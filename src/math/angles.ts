@@ -1,0 +1,3 @@
+export const FULL_TURN = 2 * Math.PI;
+
+export const RADIANS_PER_DEGREE = Math.PI / 180;
