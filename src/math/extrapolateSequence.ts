@@ -1,4 +1,4 @@
-export interface Extrapolation {
+interface Extrapolation {
   value: number;
   error: number;
 }

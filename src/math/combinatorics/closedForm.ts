@@ -40,7 +40,7 @@ export interface IrrationalTerm {
   root: Complex;
 }
 
-export interface Factorization {
+interface Factorization {
   /** A repeated root is listed once per repeat. */
   rationalRoots: Fraction[];
   /** Monic. With degree at most 3 and no rational root, it has only simple roots. */

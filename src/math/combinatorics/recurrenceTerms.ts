@@ -5,7 +5,7 @@ import { sumFractions } from '../linear/exactMatrix';
 import type { ExactPolynomial } from '../polynomial/exactPolynomial';
 
 /** The term (constant + slope·n)·baseⁿ. */
-export interface Forcing {
+interface Forcing {
   constant: number;
   slope: number;
   base: number;

@@ -1,4 +1,4 @@
-export interface GridBounds {
+interface GridBounds {
   xMin: number;
   xMax: number;
   yMin: number;

@@ -3,7 +3,7 @@ import type { BinaryOperator, Expression } from './expressionTree';
 import { getRealFunction, raiseToPower } from './realFunctions';
 
 /** One array of values per variable. All arrays have the same length. */
-export type Columns = Record<string, number[]>;
+type Columns = Record<string, number[]>;
 
 /** A subexpression's value at every point, or one number if it is the same at all of them. */
 type Operand = number[] | number;

@@ -17,7 +17,7 @@ export const BINARY_PRECEDENCE: Record<BinaryOperator, number> = {
 };
 
 /** Between products and powers, so that -x^2 is -(x^2) and 2^-x*3 is (2^-x)*3. */
-export const PREFIX_PRECEDENCE = 3;
+const PREFIX_PRECEDENCE = 3;
 export const ATOM_PRECEDENCE = 5;
 
 export function createInfixRole(operator: BinaryOperator): InfixRole<Expression> {

@@ -19,7 +19,7 @@ export interface Solid {
 type FunctionOfXY = (x: number, y: number) => number;
 
 /** The graph z = g(x, y) and its two slopes. */
-export interface Graph {
+interface Graph {
   getHeight: FunctionOfXY;
   getXSlope: FunctionOfXY;
   getYSlope: FunctionOfXY;

@@ -1,6 +1,6 @@
 import { buildAdjacencyLists, getFirstVertex, type Graph } from './graph';
 
-export interface MatchingSummary {
+interface MatchingSummary {
   /** The edge indices of one maximum matching. */
   maximumMatching: number[];
   /** Includes the empty matching. */

@@ -4,7 +4,7 @@ import { listIndices } from '../scalars';
 import { areConnected, mergeComponents } from './connectivity';
 import { filterEdges, type WeightedGraph } from './graph';
 
-export interface KruskalDecision {
+interface KruskalDecision {
   edgeIndex: number;
   isAccepted: boolean;
 }
@@ -18,7 +18,7 @@ export interface PrimAddition {
 }
 
 /** The minimum spanning forests that contain an edge. */
-export type Membership = 'all' | 'some' | 'none';
+type Membership = 'all' | 'some' | 'none';
 
 /** Tied edges keep their list order. */
 export function sortEdgeIndices({ edges }: WeightedGraph): number[] {
@@ -72,7 +72,7 @@ export function runPrim(graph: WeightedGraph, source: number): PrimAddition[] {
 }
 
 /** Returns the edge indices of a minimum spanning forest. */
-export function findMinimumForest(graph: WeightedGraph): number[] {
+function findMinimumForest(graph: WeightedGraph): number[] {
   return runKruskal(graph).flatMap(({ edgeIndex, isAccepted }) => (isAccepted ? [edgeIndex] : []));
 }
 

@@ -10,7 +10,7 @@ import {
 } from '../polynomial/exactPolynomial';
 import { listIndices } from '../scalars';
 
-export interface RationalFunction {
+interface RationalFunction {
   numerator: ExactPolynomial;
   denominator: ExactPolynomial;
 }

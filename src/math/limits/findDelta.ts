@@ -8,7 +8,7 @@ export interface Branch extends Approach {
   expression: Expression;
 }
 
-export interface Band {
+interface Band {
   limit: number;
   epsilon: number;
 }

@@ -12,7 +12,7 @@ export type RowOperation =
   | { kind: 'swap'; row: number; pivot: Pivot }
   | { kind: 'scale' | 'add'; row: number; pivot: Pivot; factor: Fraction };
 
-export interface EliminationStep {
+interface EliminationStep {
   operation: RowOperation;
   /** The matrix after `operation`. */
   matrix: ExactMatrix;

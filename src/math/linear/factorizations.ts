@@ -6,7 +6,7 @@ import { multiplyExactMatrices, shiftDiagonal, type ExactMatrix } from './exactM
 import { invertMatrix } from './linearSystems';
 import { transposeMatrix } from './realMatrix';
 
-export interface LowerFactor {
+interface LowerFactor {
   lower: ExactMatrix;
   /** Row i of LU is row `rowOrder[i]` of the original matrix. */
   rowOrder: number[];

@@ -19,14 +19,14 @@ export interface Signature {
 }
 
 /** What is true on the domain 1, 2, …. Elements beyond the domain are ignored. */
-export interface Facts {
+interface Facts {
   /** The true pairs of the binary predicate. */
   pairs: [number, number][];
   /** Each entry names a unary predicate and an element of which it is true. */
   members: [string, number][];
 }
 
-export interface ModelSearch {
+interface ModelSearch {
   /** The size of the model, or the largest size searched if `facts` is null. */
   domainSize: number;
   facts: Facts | null;

@@ -3,7 +3,7 @@ import { createAtom, createBinary, createNegation, type Formula } from './formul
 import { isVariableTrue, listTrueAssignments } from './truthValues';
 
 /** A conjunction of literals: one rectangle of a Karnaugh map. */
-export interface Implicant {
+interface Implicant {
   /** Has a 1 bit for each variable that the conjunction fixes. */
   mask: number;
   assignments: number[];

@@ -10,7 +10,7 @@ export interface QuadraticProgram {
 }
 
 /** A constraint in the form g = normal · p − limit ≤ 0, or g = 0. */
-export interface StandardConstraint {
+interface StandardConstraint {
   normal: PlanePoint;
   limit: number;
   isEquality: boolean;

@@ -14,7 +14,7 @@ export interface Extremum {
 }
 
 /** A stretch on which the slope only rises (convex) or only falls. */
-export interface Bend {
+interface Bend {
   start: number;
   end: number;
   isConvex: boolean;

@@ -17,7 +17,7 @@ export interface Reduction {
   discarded: Bracket;
 }
 
-export const GOLDEN_SHARE = (Math.sqrt(5) - 1) / 2;
+const GOLDEN_SHARE = (Math.sqrt(5) - 1) / 2;
 
 const TIE_RATIO = 4 * Number.EPSILON;
 

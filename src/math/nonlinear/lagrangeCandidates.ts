@@ -90,7 +90,7 @@ export function listLevelPoints(g: Surface, level: number): PlanePoint[] {
 }
 
 /** Returns the unit tangent of the level curve of `g`, a quarter turn anticlockwise from ∇g. */
-export function getLevelTangent(g: Surface, point: PlanePoint): PlanePoint {
+function getLevelTangent(g: Surface, point: PlanePoint): PlanePoint {
   'worklet';
   const gradient = evaluateGradient(g, point);
   const length = measureLength(gradient);

@@ -11,7 +11,7 @@ import {
 
 export type DescentMethod = 'gradient' | 'lineSearch' | 'momentum' | 'newton';
 
-export interface DescentOptions {
+interface DescentOptions {
   method: DescentMethod;
   alpha: number;
   beta: number;
@@ -25,7 +25,7 @@ export interface Iterate {
 }
 
 /** "noStep" is a singular Hessian for Newton's method, and no minimum for a line search. */
-export type DescentOutcome = 'level' | 'escaped' | 'undefined' | 'noStep' | 'unfinished';
+type DescentOutcome = 'level' | 'escaped' | 'undefined' | 'noStep' | 'unfinished';
 
 export interface DescentRun {
   /** The start, then one entry per step. */

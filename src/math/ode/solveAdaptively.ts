@@ -7,7 +7,7 @@ export interface InitialValueProblem {
   y0: number;
 }
 
-export interface StepControl {
+interface StepControl {
   /** One step's error is at most `absoluteTolerance` + `relativeTolerance`·|y|. */
   absoluteTolerance: number;
   relativeTolerance: number;

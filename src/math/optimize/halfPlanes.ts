@@ -18,7 +18,7 @@ export interface Edge {
   tMax: number;
 }
 
-export const RELATIVE_TOLERANCE = 1e-11;
+const RELATIVE_TOLERANCE = 1e-11;
 export const PARALLEL_TOLERANCE = 1e-14;
 
 export function createHalfPlane(a: number, b: number, limit: number): HalfPlane {

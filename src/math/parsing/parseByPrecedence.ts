@@ -1,8 +1,8 @@
 import { InputError } from '../InputError';
 
-export const MAX_SOURCE_LENGTH = 200;
+const MAX_SOURCE_LENGTH = 200;
 
-export interface UnaryRole<Node> {
+interface UnaryRole<Node> {
   precedence: number;
   build: (operand: Node) => Node;
 }
@@ -13,7 +13,7 @@ export interface InfixRole<Node> {
   build: (left: Node, right: Node) => Node;
 }
 
-export interface GroupRole<Node> {
+interface GroupRole<Node> {
   closer: string;
   build?: (content: Node) => Node;
 }
@@ -33,7 +33,7 @@ export interface Token<Node> extends TokenRoles<Node> {
   start: number;
 }
 
-export interface Grammar<Node> {
+interface Grammar<Node> {
   tokenize: (source: string) => Token<Node>[];
   /** The operator between two adjacent operands, as in "2x". */
   implied?: InfixRole<Node>;

@@ -3,12 +3,12 @@ import Fraction from 'fraction.js';
 /** Coefficients from the highest power down: [1, 0, −2] is x² − 2. The zero polynomial is []. */
 export type ExactPolynomial = Fraction[];
 
-export interface PolynomialDivision {
+interface PolynomialDivision {
   quotient: ExactPolynomial;
   remainder: ExactPolynomial;
 }
 
-export interface SquareFreeFactor {
+interface SquareFreeFactor {
   /** Monic, with simple roots only. */
   factor: ExactPolynomial;
   multiplicity: number;

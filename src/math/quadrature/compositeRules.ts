@@ -13,7 +13,7 @@ export const SIMPSON_RULE: ClosedRule = { weights: [1, 4, 1], factor: 1 / 3 };
 export const THREE_EIGHTHS_RULE: ClosedRule = { weights: [1, 3, 3, 1], factor: 3 / 8 };
 
 /** Where a Riemann sum takes each height, as a fraction of the strip from its left end. */
-export const SAMPLE_OFFSETS = { left: 0, midpoint: 0.5, right: 1 };
+const SAMPLE_OFFSETS = { left: 0, midpoint: 0.5, right: 1 };
 
 export type SamplePosition = keyof typeof SAMPLE_OFFSETS;
 

@@ -7,7 +7,7 @@ import { sumValues } from '../scalars';
 export type IntegralFailure = 'divergent' | 'undefined' | 'unresolved';
 
 /** "converged" is right to 8 decimals, or to 13 digits if large. "estimate" has a larger `error`. */
-export type IntegralStatus = 'converged' | 'estimate' | IntegralFailure;
+type IntegralStatus = 'converged' | 'estimate' | IntegralFailure;
 
 export interface Integral {
   status: IntegralStatus;

@@ -5,7 +5,7 @@ import type { PanelIntegral } from './kronrodPanel';
 import { refinePanels, type RefinementBudget } from './refinePanels';
 import { integrateTail, locatePeak } from './singularTail';
 
-export interface IntegrationOptions {
+interface IntegrationOptions {
   /** Each panel costs 17 evaluations. Use fewer for the inner integral of a double integral. */
   initialPanelCount?: number;
   /** Each split costs 34 evaluations, and a jump or a pole needs about 35 splits. */

@@ -9,7 +9,7 @@ export interface RefinementBudget {
   remainingSplitCount: number;
 }
 
-export type Refinement =
+type Refinement =
   { kind: 'finished'; integral: PartialIntegral } | { kind: 'singular'; panel: PanelIntegral };
 
 const TARGET_ERROR = 1e-10;

@@ -2,7 +2,7 @@ import { listIndices } from '../scalars';
 import { createRelation, listIndexPairs, type Pair, type RelationMatrix } from './relationMatrix';
 
 /** The join or the meet of each pair of elements, or null where it does not exist. */
-export type BoundTable = (number | null)[][];
+type BoundTable = (number | null)[][];
 
 export interface LatticeAnalysis {
   joins: BoundTable;

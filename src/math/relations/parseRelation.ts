@@ -9,7 +9,7 @@ import { createRelation, type RelationMatrix } from './relationMatrix';
 export type NamedPair = [string, string];
 
 /** A condition on x and y. `symbol` is a key of COMPARISONS, or "|" for "divides". */
-export interface RelationRule {
+interface RelationRule {
   left: Expression;
   symbol: string;
   right: Expression;

@@ -1,7 +1,7 @@
 import type { RealFunction } from '../expression/evaluateExpression';
 
 export const MAX_ITERATIONS = 50;
-export const STEP_TOLERANCE = 1e-8;
+const STEP_TOLERANCE = 1e-8;
 
 /** Far enough from an iterate to show the local scale of f, in units of max(1, |x|). */
 const PROBE_DISTANCE = 1.37e-5;

@@ -6,7 +6,7 @@ import { sampleAdaptively, type BatchFunction } from './sampleAdaptively';
 import type { PlotWindow } from './samples';
 import { splitIntoPieces } from './splitIntoPieces';
 
-export interface SamplingOptions {
+interface SamplingOptions {
   /** Limits the curve to [start, end]. The default is the window's width. */
   start?: number;
   end?: number;

@@ -23,7 +23,7 @@ import {
 } from './powerSeries';
 
 /** The change of variable x = center + direction·t^power, for small t > 0. */
-export interface Substitution {
+interface Substitution {
   center: number;
   direction: number;
   power: number;

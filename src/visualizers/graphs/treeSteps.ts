@@ -7,14 +7,14 @@ import {
 } from '@/math/graphs/spanningForest';
 import { formatCount } from '@/study/formatText';
 
+import type { ColorRole } from '../model/marks';
 import { formatEdge, formatVertices, formatWeight } from './editor/formatGraph';
 import { toGraph, type GraphData } from './editor/graphData';
 import { EDGE_STYLES, VERTEX_STYLES } from './editor/graphStyles';
-import type { ColorRole } from '../model/marks';
 import type { EdgeStyle, GraphStep, VertexStyle } from './editor/presentation';
 
 /** The state of a growing forest at one step. */
-export interface ForestSnapshot {
+interface ForestSnapshot {
   sentence: string;
   /** In the order in which they were added. */
   forestEdges: number[];

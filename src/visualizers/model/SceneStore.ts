@@ -6,16 +6,16 @@ import { chooseFit, createScene, type Scene } from './scene';
 import { clearStep } from './state';
 import type { AnyProblem, AnyState, Visualizer } from './visualizer';
 
-export interface SceneSnapshot extends Scene {
+interface SceneSnapshot extends Scene {
   /** Why the last change was refused. */
   notice: string | null;
 }
 
 /** What a gesture changed on the UI thread. */
-export type DragUpdate = Pick<Scene, 'state' | 'zoomedBounds' | 'isDragging'>;
+type DragUpdate = Pick<Scene, 'state' | 'zoomedBounds' | 'isDragging'>;
 
 /** Copies `patch` to the UI thread; `animatesView` eases the view to its new bounds. */
-export type ScenePublisher = (patch: Partial<Scene>, animatesView: boolean) => void;
+type ScenePublisher = (patch: Partial<Scene>, animatesView: boolean) => void;
 
 const DRAG_THROTTLE_MS = 80;
 

@@ -12,7 +12,7 @@ export type ResolvedControl = Exclude<Control<unknown>, ParamControl>;
 /** Anything edited on the keypad: an expression, a slider's value or a table cell. */
 export type Field = Omit<TextControl<unknown>, 'kind'>;
 
-export interface DisplayUnit {
+interface DisplayUnit {
   /** Multiplies a stored value to give the displayed one. */
   factor: number;
   suffix: string;

@@ -9,7 +9,7 @@ import type { View } from '../model/view';
 export type PlaneColumns = { x: number[]; y: number[] };
 
 export const FIELD_SPACING_PX = 32;
-export const FIELD_ARROW_LENGTH_PX = 25;
+const FIELD_ARROW_LENGTH_PX = 25;
 
 const REFERENCE_QUANTILE = 0.9;
 const MIN_ARROW_LENGTH_PX = 2;
@@ -53,7 +53,7 @@ export function getReferenceMagnitude(values: number[]): number {
  * the square root of the magnitude, up to `maxLengthPx`; with `isUniform` all have that length.
  * Zero and undefined vectors are omitted.
  */
-export function traceFieldArrows(
+function traceFieldArrows(
   points: PlaneColumns,
   vectors: PlaneColumns,
   view: View,

@@ -17,7 +17,7 @@ export interface Grid {
   cellHeight: number;
 }
 
-export interface GridOptions {
+interface GridOptions {
   rowCount: number;
   columnCount: number;
   /** Relative sizes by index, such as `{ 0: 0.6 }` for a narrow header. The default is 1. */

@@ -5,7 +5,7 @@ import type { Integral } from '@/math/quadrature/integralResult';
 import type { ReadoutTable } from '../model/readout';
 import { formatFieldIntegral } from './fieldReadout';
 
-export interface ProbeMeasurement {
+interface ProbeMeasurement {
   radius: number;
   total: Integral;
   /** `total` per unit of enclosed area or volume. */

@@ -2,7 +2,7 @@ import type { LinearProgram, Relation } from '../linearProgram';
 
 export type VariableSign = 'nonNegative' | 'nonPositive' | 'free';
 
-export interface DualProgram extends Omit<LinearProgram, 'free'> {
+interface DualProgram extends Omit<LinearProgram, 'free'> {
   signs: VariableSign[];
 }
 

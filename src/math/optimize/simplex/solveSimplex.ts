@@ -20,7 +20,7 @@ export interface SimplexStep extends TableauStep {
   phase: 1 | 2;
 }
 
-export interface SimplexOptimum {
+interface SimplexOptimum {
   tableau: Tableau;
   point: Fraction[];
   value: Fraction;

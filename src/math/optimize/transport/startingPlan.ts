@@ -16,7 +16,7 @@ export const START_RULES = ['north-west', 'least-cost', 'vogel'] as const;
 export type StartRule = (typeof START_RULES)[number];
 
 /** The gap between the two cheapest open cells of a row or a column. */
-export interface Penalty {
+interface Penalty {
   axis: keyof Cell;
   index: number;
   value: Fraction;

@@ -31,7 +31,7 @@ export interface GraphStep {
 }
 
 /** A toolbar button that stores the name of the selected vertex in `data[key]`. */
-export interface VertexRole {
+interface VertexRole {
   key: string;
   label: string;
 }

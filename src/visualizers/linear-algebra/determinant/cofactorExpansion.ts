@@ -9,7 +9,7 @@ import type { GridCell } from '../../parts/gridLayout';
 import type { MatrixData } from '../matrixSchema';
 import { bracketFactor, formatCell } from '../matrixText';
 
-export interface ExpansionLine {
+interface ExpansionLine {
   axis: 'row' | 'column';
   index: number;
 }
@@ -28,7 +28,7 @@ export interface ExpansionTerm {
   sentence: string;
 }
 
-export interface Expansion {
+interface Expansion {
   entryTexts: string[][];
   terms: ExpansionTerm[];
   totalText: string;

@@ -7,7 +7,7 @@ import { traceCircle } from '../../parts/shapes';
 import { transformCoordinates } from '../vectorMarks';
 
 /** The image of the unit circle part of the way through A = UΣVᵀ. */
-export interface StageEllipse {
+interface StageEllipse {
   /** Perpendicular unit vectors along the lines on which v₁ and v₂ now lie. */
   directions: number[][];
   /** The second is negative after a reflection. */

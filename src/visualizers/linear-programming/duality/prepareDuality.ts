@@ -27,7 +27,7 @@ export interface CurvePiece {
   isCurrent: boolean;
 }
 
-export interface SolvedProgram extends WrittenProgram {
+interface SolvedProgram extends WrittenProgram {
   status: SimplexSolution['status'];
   value: number | null;
   pointText: string | null;

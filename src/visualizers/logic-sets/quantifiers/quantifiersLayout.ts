@@ -6,7 +6,7 @@ import type { Size } from '../../model/view';
 import { getGridArea, layOutGrid, type Grid, type GridCell } from '../../parts/gridLayout';
 import type { Evaluation, QuantifiersProblem, Sentence } from './quantifiersModel';
 
-export interface QuantifiersLayout {
+interface QuantifiersLayout {
   grid: Grid;
   /** The sentences whose outer variable runs down the rows, and along the columns. */
   rowSentences: Sentence[];

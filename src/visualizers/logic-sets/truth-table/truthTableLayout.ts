@@ -11,7 +11,7 @@ import {
 } from '../../parts/gridLayout';
 import type { TruthTable } from './truthTableModel';
 
-export interface TruthTableLayout {
+interface TruthTableLayout {
   table: Grid;
   /** One Karnaugh map per formula. */
   maps: Grid[];

@@ -6,7 +6,7 @@ import type { Frame, Size } from '../../model/view';
 import { traceArc } from '../../parts/shapes';
 import { getArrangement } from './vennArrangements';
 
-export interface VennCircle extends Point {
+interface VennCircle extends Point {
   name: string;
   /** The direction from the diagram's centre to the circle's, in radians. */
   outwardAngle: number;

@@ -30,7 +30,7 @@ export const fluxDataSchema = z.strictObject({
 
 export type FluxData = z.infer<typeof fluxDataSchema>;
 
-export interface FaceIntegrals {
+interface FaceIntegrals {
   name: string;
   flux: Integral;
   area: Integral;

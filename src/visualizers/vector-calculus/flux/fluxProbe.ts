@@ -21,7 +21,7 @@ import {
   type FluxProblem,
 } from './fluxModel';
 
-export interface ProbeSample {
+interface ProbeSample {
   point: Vector3;
   normal: Vector3;
   vector: Vector3;
