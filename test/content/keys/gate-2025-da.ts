@@ -1,26 +1,5 @@
 import { jStat } from 'jstat';
-import {
-  add,
-  complex,
-  deepEqual,
-  det,
-  diag,
-  divide,
-  dot,
-  eigs,
-  factorial,
-  inv,
-  mean,
-  multiply,
-  norm,
-  pow,
-  sinh,
-  subtract,
-  sum,
-  trace,
-  transpose,
-} from 'mathjs';
-import { QR, SVD } from 'ml-matrix';
+import { complex, divide, factorial, mean, multiply, pow, sinh, sum } from 'mathjs';
 
 import { isClose, judgeChoices, matchChoices } from '../../support/choices';
 import {
@@ -28,14 +7,7 @@ import {
   isDifferentiableAt,
   isStrictLocalMinimum,
 } from '../../support/differentialCalculus';
-import {
-  listCombinations,
-  listEvenlySpaced,
-  listIntegers,
-  listTuples,
-  sumBy,
-} from '../../support/enumeration';
-import { computeRank, listMatrices, listSingularValues } from '../../support/matrices';
+import { listEvenlySpaced, listIntegers, listTuples, sumBy } from '../../support/enumeration';
 import {
   differentiate,
   findMaximum,
@@ -44,32 +16,16 @@ import {
   integrate,
   integrateOverCircle,
 } from '../../support/numerics';
+import { linearAlgebraChecks } from './gate-2025-da-linear-algebra';
 
 /** Computes E[f(Z)] for a standard normal Z. */
 function computeNormalExpectation(f) {
   return integrate((z) => f(z) * jStat.normal.pdf(z, 0, 1), -10, 10);
 }
 
-function isOrthonormalPair([first, second]) {
-  return isClose(norm(first), 1) && isClose(norm(second), 1) && isClose(dot(first, second), 0);
-}
-
-/** Solves an upper triangular system of order `size`, counting additions and multiplications. */
-function countBackSubstitutionOperations(size) {
-  const getEntry = (row, column) => 1 + row + column;
-  const solution = Array(size).fill(1);
-  let operationCount = 0;
-  for (let row = size - 1; row >= 0; row -= 1) {
-    for (let column = row + 1; column < size; column += 1) {
-      solution[row] -= getEntry(row, column) * solution[column];
-      operationCount += 2;
-    }
-    solution[row] /= getEntry(row, row);
-  }
-  return operationCount;
-}
-
 export const checks = {
+  ...linearAlgebraChecks,
+
   'gate-2025-da-q11': () => {
     const outcomes = listTuples(listIntegers(1, 6), 2).map((dice) => ({
       x: sum(dice),
@@ -87,27 +43,6 @@ export const checks = {
       B: isClose(iteratedMean, meanOfX / meanOfY),
       C: isClose(iteratedMean, meanOfX),
       D: isClose(iteratedMean, meanOfY),
-    };
-  },
-
-  'gate-2025-da-q12': () => {
-    const doublingRatio =
-      countBackSubstitutionOperations(200) / countBackSubstitutionOperations(100);
-    const exponent = Math.round(Math.log2(doublingRatio));
-    return { A: exponent === 1, B: exponent === 2, C: exponent === 3, D: exponent === 4 };
-  },
-
-  'gate-2025-da-q13': () => {
-    const rowsWithUnitSum = listIntegers(-3, 3).map((entry) => [entry, 1 - entry]);
-    const solutionCounts = listTuples(rowsWithUnitSum, 2).map((a) => {
-      const b = add(subtract(pow(a, 3), multiply(2, pow(a, 2))), a);
-      return isClose(det(b), 0) ? Infinity : 1;
-    });
-    return {
-      A: solutionCounts.every((count) => count === 0),
-      B: solutionCounts.every((count) => count === 2),
-      C: solutionCounts.every((count) => count === Infinity),
-      D: solutionCounts.every((count) => count === 1),
     };
   },
 
@@ -156,37 +91,6 @@ export const checks = {
     };
   },
 
-  'gate-2025-da-q25': () => {
-    const vectorPairs = listCombinations(listTuples([-0.6, 0, 0.6, 0.8, 1], 2), 2);
-    const isIndependentPair = (pair) => !isClose(det(pair), 0);
-    const orthonormalPairs = vectorPairs.filter(isOrthonormalPair);
-    return {
-      A: orthonormalPairs.length === 1,
-      B: orthonormalPairs.length > 1,
-      C: vectorPairs.filter(isIndependentPair).every(isOrthonormalPair),
-      D: orthonormalPairs.every(isIndependentPair),
-    };
-  },
-
-  'gate-2025-da-q28': () => {
-    const directions = [
-      [3, 4],
-      [1, -2, 2],
-      [1, 0, 5, -3],
-    ];
-    const matrices = directions.map((direction) => {
-      const rowVector = [divide(direction, norm(direction))];
-      const identity = diag(direction.map(() => 1));
-      return add(identity, multiply(transpose(rowVector), rowVector));
-    });
-    return {
-      A: matrices.every((matrix) => computeRank(matrix) === matrix.length),
-      B: matrices.every((matrix) => !isClose(det(matrix), 0)),
-      C: matrices.every((matrix) => eigs(matrix).values.some((value) => isClose(value, 0))),
-      D: matrices.every((matrix) => eigs(inv(matrix)).values.some((value) => value < 0)),
-    };
-  },
-
   'gate-2025-da-q31': () => {
     // One fair die picks the box. A second picks the ball, as every box size divides 6.
     const boxByFace = [1, 1, 1, 2, 3, 3];
@@ -231,34 +135,6 @@ export const checks = {
     const meanOfY = computeNormalExpectation((z) => z ** 2);
     const varianceOfY = computeNormalExpectation((z) => (z ** 2 - meanOfY) ** 2);
     return matchChoices(question, varianceOfY);
-  },
-
-  'gate-2025-da-q37': () => {
-    const matrices = listMatrices(listIntegers(-2, 2), 2).filter((matrix) =>
-      deepEqual(pow(matrix, 3), matrix),
-    );
-    return {
-      A: matrices.every((matrix) => det(matrix) !== 0),
-      B: matrices.every((matrix) => det(matrix) === 0),
-      C: matrices.every((matrix) => trace(matrix) === 1),
-      D: matrices.every((matrix) => computeRank(matrix) === computeRank(pow(matrix, 2))),
-    };
-  },
-
-  'gate-2025-da-q38': () => {
-    const gramMatrices = listMatrices([-1, 0, 2], 2)
-      .filter((vectors) => det(vectors) !== 0)
-      .map((vectors) => vectors.map((first) => vectors.map((second) => dot(first, second))));
-    function isDefinite(matrix) {
-      const [first, second] = eigs(matrix).values;
-      return first * second > 0;
-    }
-    return {
-      A: gramMatrices.every((matrix) => computeRank(matrix) === 2),
-      B: gramMatrices.every((matrix) => isClose(Math.min(...listSingularValues(matrix)), 0)),
-      C: gramMatrices.every((matrix) => det(matrix) === 0),
-      D: gramMatrices.every((matrix) => !isDefinite(matrix)),
-    };
   },
 
   'gate-2025-da-q39': (question) => {
@@ -324,22 +200,6 @@ export const checks = {
     };
   },
 
-  'gate-2025-da-q50': () => {
-    const vandermondeRows = listIntegers(1, 10).map((node) =>
-      listIntegers(0, 4).map((power) => node ** power),
-    );
-    const orthonormalColumns = new QR(vandermondeRows).orthogonalMatrix.to2DArray();
-    const matrix = multiply(orthonormalColumns, transpose(orthonormalColumns));
-    const singularValues = listSingularValues(matrix);
-    const eigenvalues = eigs(matrix).values.sort((first, second) => second - first);
-    return {
-      A: singularValues.every((value, index) => isClose(value, eigenvalues[index])),
-      B: singularValues.every((value) => isClose(value, 0) || isClose(value, 1)),
-      C: isClose(det(matrix), 1),
-      D: !isClose(det(matrix), 0),
-    };
-  },
-
   'gate-2025-da-q51': () => {
     // Each sample has f'' > 0 everywhere, and any stationary point lies on the grid.
     const samples = [Math.exp, Math.cosh, (x) => (x - 1) ** 2, (x) => x ** 4 + x ** 2];
@@ -357,24 +217,6 @@ export const checks = {
       B: summaries.every(({ stationaryPoints }) => stationaryPoints.length <= 1),
       C: summaries.every(({ globalMinima }) => globalMinima.length <= 1),
       D: summaries.every(({ localMinima }) => localMinima.length <= 1),
-    };
-  },
-
-  'gate-2025-da-q52': () => {
-    const identity = diag([1, 1]);
-    // A quadratic form in two variables is determined by its values on these vectors.
-    const testVectors = listTuples([0, 1], 2);
-    const isometries = listMatrices([-1, -0.6, 0, 0.6, 0.8, 1], 2).filter((matrix) =>
-      testVectors.every((vector) => isClose(norm(multiply(matrix, vector)), norm(vector))),
-    );
-    const isPlusOrMinusOne = (value) => isClose(value, 1) || isClose(value, -1);
-    return {
-      A: isometries.every((matrix) => isOrthonormalPair(transpose(matrix))),
-      B: isometries.every((matrix) => deepEqual(matrix, identity)),
-      C: isometries.every((matrix) =>
-        eigs(matrix, { eigenvectors: false }).values.every(isPlusOrMinusOne),
-      ),
-      D: isometries.every((matrix) => computeRank(matrix) === 2),
     };
   },
 
@@ -407,19 +249,6 @@ export const checks = {
       pathLengths.push(Math.min(...candidates));
     }
     return pathLengths.at(-1);
-  },
-
-  'gate-2025-da-q60': () => {
-    const dimension = 100;
-    // Two opposite observations per axis give zero mean and the stated covariance eigenvalues.
-    const lengths = listIntegers(1, dimension).map((index) =>
-      Math.sqrt(dimension * 100 ** (2 - index)),
-    );
-    const axisPoints = diag(lengths);
-    const observations = axisPoints.flatMap((point) => [point, multiply(-1, point)]);
-    const svd = new SVD(observations, { computeLeftSingularVectors: false });
-    const direction = svd.rightSingularVectors.getColumn(0);
-    return mean(observations.map((observation) => dot(direction, observation) ** 2));
   },
 
   'gate-2025-da-q61': () =>
