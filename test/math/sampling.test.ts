@@ -1,5 +1,5 @@
 import { parseExpression } from '@/math/expression/parseExpression';
-import { sampleExpression, sampleFunction } from '@/math/sampling/sampleCurve';
+import { sampleCurve, sampleExpression } from '@/math/sampling/sampleCurve';
 import { createView } from '@/visualizers/model/view';
 
 import { createSeededRandom } from '../support/seededRandom';
@@ -15,6 +15,10 @@ function splitCoordinates(piece) {
     xs: piece.filter((_, index) => index % 2 === 0),
     ys: piece.filter((_, index) => index % 2 === 1),
   };
+}
+
+function sampleFunction(f, plotWindow) {
+  return sampleCurve(f, (xs) => xs.map((x) => f(x)), plotWindow, {});
 }
 
 function samplePieces(source, plotWindow) {

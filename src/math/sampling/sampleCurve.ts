@@ -14,7 +14,8 @@ interface SamplingOptions {
   variable?: string;
 }
 
-function sampleCurve(
+/** Samples the graph of `f` as polylines that break at poles, jumps and gaps in the domain. */
+export function sampleCurve(
   f: RealFunction,
   evaluateAll: BatchFunction,
   plotWindow: PlotWindow,
@@ -30,17 +31,6 @@ function sampleCurve(
   return splitIntoPieces(f, locateSingularities(f, samples, plotWindow), plotWindow);
 }
 
-/** Samples the graph of `f` as polylines that break at poles, jumps and gaps in the domain. */
-export function sampleFunction(
-  f: RealFunction,
-  plotWindow: PlotWindow,
-  options: SamplingOptions = {},
-): number[][] {
-  'worklet';
-  return sampleCurve(f, (xs) => xs.map((x) => f(x)), plotWindow, options);
-}
-
-/** Like `sampleFunction`, and faster, for a parsed expression. */
 export function sampleExpression(
   expression: Expression,
   parameters: Scope,
