@@ -5,12 +5,10 @@ import type { Paper } from './content/packSchema';
 import type { Question } from './content/questionSchema';
 import { getQuestionStatus, type QuestionStatus } from './questionStatus';
 import type { StudyHistory } from './records/StudyHistory';
+import { listSearchPrefixes, normalizeText, splitWords } from './searchTerms';
 import { matchesSelection, matchesTopics } from './selectionFilters';
 
 const FORMULAS_AND_BOLD_MARKS = /\$\$[^]+?\$\$|\$[^$]+\$|\*\*/g;
-const COMBINING_MARKS_AND_APOSTROPHES = /[\u0300-\u036f'’]/g;
-const WORDS = /[a-z]+|\d+/g;
-const PLURAL_ENDING = /([a-z]{3})s$/;
 const YEAR = /^20\d\d$/;
 
 /** An empty list matches everything. */
@@ -39,14 +37,6 @@ export interface ExamIndexEntry {
   words: string;
 }
 
-function normalizeText(text: string): string {
-  return text.normalize('NFD').replace(COMBINING_MARKS_AND_APOSTROPHES, '').toLowerCase().trim();
-}
-
-function splitWords(text: string): string[] {
-  return text.match(WORDS) ?? [];
-}
-
 function createEntry(catalog: Catalog, paper: Paper, question: Question): ExamIndexEntry {
   const fields = [
     question.title,
@@ -65,7 +55,11 @@ export function createExamIndex(catalog: Catalog): ExamIndexEntry[] {
   );
 }
 
-/** Each word of `query` must start a word of the entry. Symbols alone are matched literally. */
+function hasAnyPrefix(entry: ExamIndexEntry, prefixes: string[]): boolean {
+  return prefixes.some((prefix) => entry.words.includes(` ${prefix}`));
+}
+
+/** Each word of `query`, stemmed, must start a word of the entry. Symbols alone match literally. */
 function createQueryMatcher(query: string): (entry: ExamIndexEntry) => boolean {
   const text = normalizeText(query);
   const words = splitWords(text);
@@ -77,10 +71,10 @@ function createQueryMatcher(query: string): (entry: ExamIndexEntry) => boolean {
   const branchCodes = words
     .map((word) => word.toUpperCase())
     .filter((code) => hasYear && code in BRANCH_NAMES);
-  const prefixes = words.map((word) => ` ${word.replace(PLURAL_ENDING, '$1')}`);
+  const prefixLists = words.map(listSearchPrefixes);
   return (entry) =>
     matchesSelection(branchCodes, entry.paper.branch) &&
-    prefixes.every((prefix) => entry.words.includes(prefix));
+    prefixLists.every((prefixes) => hasAnyPrefix(entry, prefixes));
 }
 
 export function filterExamQuestions(

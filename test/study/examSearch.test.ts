@@ -35,9 +35,27 @@ test.each([
   expect(findIds({ query })).toEqual(listExamIds((question) => question.id.startsWith(idPrefix)));
 });
 
-test('a plural finds what its singular finds', () => {
-  expect(findIds({ query: 'coins' })).toEqual(findIds({ query: 'coin' }));
+test.each([
+  ['coins', 'coin'],
+  ['linear programming', 'linear program'],
+  ['eigen value', 'eigenvalues'],
+  ['Eigen-vectors', 'eigenvector'],
+  ['matrices', 'matrix'],
+  ['vertices', 'vertex'],
+  ['coloring', 'colouring'],
+])('"%s" finds what "%s" finds', (query, equivalentQuery) => {
+  const expectedIds = findIds({ query: equivalentQuery });
+  expect(expectedIds).not.toEqual([]);
+  expect(findIds({ query })).toEqual(expectedIds);
 });
+
+test.each(['linear programming', 'eigen values', 'matrices'])(
+  'every prefix of "%s" has results',
+  (query) => {
+    const prefixes = [...query].map((_character, index) => query.slice(0, index + 1));
+    expect(prefixes.filter((prefix) => findIds({ query: prefix }).length === 0)).toEqual([]);
+  },
+);
 
 test('finds words of the stem in any order', () => {
   expect(findIds({ query: 'undirected weighted' })).toContain('gate-2025-cs1-q64');
