@@ -1,5 +1,6 @@
 import { renderGraphFigure } from '@/components/formula/html/renderGraphFigure';
 import { renderMarkup } from '@/components/formula/html/renderMarkup';
+import { renderPlotFigure } from '@/components/formula/html/renderPlotFigure';
 import { renderQuestion } from '@/components/formula/html/renderQuestion';
 import { renderSolution } from '@/components/formula/html/renderSolution';
 import { catalog } from '@/services/catalog';
@@ -89,5 +90,56 @@ describe('figures', () => {
     );
     const controlPoints = svg.match(/Q[\d.,-]+/g);
     expect(new Set(controlPoints).size).toBe(2);
+  });
+});
+
+describe('a plot figure', () => {
+  function renderPlot(curve, points) {
+    return renderPlotFigure({
+      kind: 'plot',
+      description: 'A plot',
+      xRange: [-2, 2],
+      yRange: [0, 2],
+      xLabel: 'x',
+      yLabel: 'y',
+      xTicks: [],
+      yTicks: [{ value: 1, label: 'k' }],
+      curves: [curve],
+      points,
+    });
+  }
+
+  function getTickLabelY(html) {
+    return Number(html.match(/y="([\d.]+)">k</)[1]);
+  }
+
+  test('lifts a tick label off a level curve that runs through it', () => {
+    const crossedHtml = renderPlot({
+      points: [
+        [-1, 1],
+        [1, 1],
+      ],
+    });
+    const uncrossedHtml = renderPlot({
+      points: [
+        [0, 1],
+        [1, 1],
+      ],
+    });
+    expect(getTickLabelY(crossedHtml)).toBeLessThan(getTickLabelY(uncrossedHtml));
+  });
+
+  test('draws no dot over an arrowhead', () => {
+    const html = renderPlot(
+      {
+        arrow: true,
+        points: [
+          [0, 0],
+          [1, 1],
+        ],
+      },
+      [{ x: 1, y: 1, label: 'u' }],
+    );
+    expect(html).not.toContain('<circle');
   });
 });

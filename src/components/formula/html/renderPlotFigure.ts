@@ -15,6 +15,7 @@ const MAX_INNER_HEIGHT = 170;
 const VERTICAL_MARGIN = 24;
 const TICK_LENGTH = 4;
 const LABEL_OFFSET = 8;
+const LABEL_LIFT = 11;
 const LINE_HEIGHT = 14;
 const POINT_RADIUS = 3.5;
 
@@ -44,8 +45,17 @@ function renderAxes({ xRange, yRange, xLabel, yLabel }: PlotFigure, project: Pro
   ];
 }
 
+/** True if a level segment of `curve` reaches (x, y) from the left, where a y tick's label goes. */
+function crossesTickLabel({ points }: PlotCurve, x: number, y: number): boolean {
+  return points.slice(1).some(([endX, endY], index) => {
+    const [startX, startY] = points[index];
+    const isLevel = startY === y && endY === y;
+    return isLevel && Math.min(startX, endX) < x && Math.max(startX, endX) >= x;
+  });
+}
+
 function renderTicks(
-  { xRange, yRange, xTicks, yTicks }: PlotFigure,
+  { xRange, yRange, xTicks, yTicks, curves }: PlotFigure,
   project: Projection,
 ): string[] {
   const xTickShapes = xTicks.flatMap(({ value, label }) => {
@@ -58,9 +68,13 @@ function renderTicks(
   });
   const yTickShapes = yTicks.flatMap(({ value, label }) => {
     const position = project(getAxisCrossing(xRange), value);
+    const isCrossed = curves.some((curve) =>
+      crossesTickLabel(curve, getAxisCrossing(xRange), value),
+    );
+    const labelPosition = offsetPoint(position, -LABEL_OFFSET, isCrossed ? -LABEL_LIFT : 0);
     return [
       renderPath('L', [position, offsetPoint(position, -TICK_LENGTH, 0)], 'line'),
-      renderLabel(offsetPoint(position, -LABEL_OFFSET, 0), label, 'tick outlined align-end'),
+      renderLabel(labelPosition, label, 'tick outlined align-end'),
     ];
   });
   return [...xTickShapes, ...yTickShapes];
@@ -76,11 +90,22 @@ function renderCurve(curve: PlotCurve, project: Projection): string[] {
   ];
 }
 
-function renderPoint({ x, y, label, open }: PlotPoint, project: Projection): string[] {
+function hasArrowTipAt({ arrow, points }: PlotCurve, x: number, y: number): boolean {
+  const [endX, endY] = points[points.length - 1];
+  return arrow === true && endX === x && endY === y;
+}
+
+function renderPoint(
+  { x, y, label, open }: PlotPoint,
+  curves: PlotCurve[],
+  project: Projection,
+): string[] {
+  // A point on a vector's tip only labels it. Its dot would hide the arrowhead.
+  const isArrowTip = curves.some((curve) => hasArrowTipAt(curve, x, y));
   const position = project(x, y);
-  const labelPosition = offsetPoint(position, LABEL_OFFSET, -LABEL_OFFSET - POINT_RADIUS);
+  const labelPosition = offsetPoint(position, LABEL_OFFSET, -LABEL_LIFT);
   return [
-    renderCircle(position, POINT_RADIUS, open ? 'point open' : 'point'),
+    isArrowTip ? '' : renderCircle(position, POINT_RADIUS, open ? 'point open' : 'point'),
     label ? renderLabel(labelPosition, label, 'outlined align-start') : '',
   ];
 }
@@ -99,6 +124,6 @@ export function renderPlotFigure(figure: PlotFigure): string {
     ...renderAxes(figure, project),
     ...figure.curves.flatMap((curve) => renderCurve(curve, project)),
     ...renderTicks(figure, project),
-    ...(figure.points ?? []).flatMap((point) => renderPoint(point, project)),
+    ...(figure.points ?? []).flatMap((point) => renderPoint(point, figure.curves, project)),
   ]);
 }
