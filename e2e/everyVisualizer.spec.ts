@@ -9,7 +9,7 @@ async function touchPicture(page) {
     await dragBy(page, dragHandles.first(), -40, 35);
     return;
   }
-  const { x, y } = await getCenter(page.getByTestId(/^tap-handle-/).last());
+  const { x, y } = await getCenter(page.getByTestId(/^tap-handle-/).nth(1));
   await page.mouse.click(x, y);
 }
 

@@ -62,3 +62,10 @@ test('a pole does not take every level', () => {
 test.each([7, NaN])('the constant %d has no levels', (value) => {
   expect(chooseLevels(new Array(100).fill(value), 9)).toEqual([]);
 });
+
+test('a saddle whose corners cancel up to rounding gives closed outlines', () => {
+  const grid = createGrid({ xMin: 0, xMax: 1, yMin: 0, yMax: 1 }, 2, 2);
+  const [{ polygons }] = traceContours(grid, [-0.1, 0.2, 0.3, -0.4], [0]);
+  // Each of the two low nodes is enclosed by four crossings.
+  expect(polygons.flatMap(listPoints)).toHaveLength(8);
+});

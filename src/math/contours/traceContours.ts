@@ -123,9 +123,11 @@ function traceLoop(field: PaddedField, start: number, levelIndex: number, contou
     const aheadOfLow = values[low + forward];
     const aheadOfHigh = values[high + forward];
     // In a saddle cell, the mean of the corners decides whether the two low nodes are joined.
+    // Summing by diagonals rounds alike from every edge; otherwise the loop might never close.
+    const lowDiagonal = lowValue + aheadOfHigh;
+    const highDiagonal = highValue + aheadOfLow;
     const turnsAroundHigh =
-      aheadOfHigh < level &&
-      (aheadOfLow < level || lowValue + highValue + aheadOfLow + aheadOfHigh < 4 * level);
+      aheadOfHigh < level && (aheadOfLow < level || lowDiagonal + highDiagonal < 4 * level);
     if (turnsAroundHigh) {
       low = high + forward;
       forward = across;

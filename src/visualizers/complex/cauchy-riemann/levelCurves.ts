@@ -21,12 +21,8 @@ const MIN_RELATIVE_SPACING = 1e-12;
 const MIN_DRAGGING_CELL_PX = 18;
 /** In square pixels. A longer formula gets larger cells, so a drag frame has a bounded cost. */
 const CELL_AREA_PER_NODE = 64;
-/** Harmonic functions have symmetric saddles. Fixed-point values make ties at a saddle exact. */
-const UNITS_PER_LEVEL = 1e6;
-const MAX_UNIT_COUNT = 1e15;
-const RESTING_LEVELS = listIndices(LEVEL_COUNT).map(
-  (index) => (index - Math.floor(LEVEL_COUNT / 2)) * UNITS_PER_LEVEL,
-);
+/** In units of the spacing, from the middle level. */
+const RESTING_LEVELS = listIndices(LEVEL_COUNT).map((index) => index - Math.floor(LEVEL_COUNT / 2));
 const DRAGGING_LEVELS = RESTING_LEVELS.filter((_, index) => index % 3 === 0);
 
 interface ValueRange {
@@ -72,12 +68,11 @@ function traceLevels(
     return [];
   }
   const middleLevel = Math.round(range.median / spacing) * spacing;
-  const fixedPointValues: number[] = [];
-  for (let index = 0; index < values.length; index += 1) {
-    const unitCount = Math.round(((values[index] - middleLevel) / spacing) * UNITS_PER_LEVEL);
-    fixedPointValues.push(Math.abs(unitCount) < MAX_UNIT_COUNT ? unitCount : NaN);
-  }
-  return traceContours(grid, fixedPointValues, levels);
+  return traceContours(
+    grid,
+    values,
+    levels.map((level) => middleLevel + level * spacing),
+  );
 }
 
 /** Draws level curves of u and v at one spacing, so that an analytic function shows squares. */
