@@ -1,40 +1,19 @@
-import formulaPage from '@assets/generated/formulaPage.json';
-
 import { renderMarkup } from '@/components/formula/html/renderMarkup';
-import { PALETTES } from '@/theme/tokens';
 
 import { expect, test } from './fixtures';
+import { loadFormulaPage, sendHtml } from './formulaPageActions';
 
 const MATRIX_STEM = String.raw`Find the rank. $$\begin{bmatrix}1&2&3&4\\5&6&7&8\\1&0&1&0\\0&1&0&1\end{bmatrix}$$`;
 
-/** Delivers content as the WebView does: on `document` for Android, and on `window` for iOS. */
-async function sendMarkup(page, markup, { targetName = 'window', fontScale = 1 } = {}) {
-  const content = {
-    html: renderMarkup(markup),
-    selectedKeys: [],
-    palette: PALETTES.dark,
-    fontScale,
-  };
-  await page.evaluate(
-    ([name, data]) => window[name].dispatchEvent(new MessageEvent('message', { data })),
-    [targetName, JSON.stringify(content)],
-  );
+async function sendMarkup(page, markup, options) {
+  await sendHtml(page, renderMarkup(markup), options);
 }
 
 function pollReportedHeight(page) {
   return expect.poll(() => page.evaluate(() => window.lastPageEvent?.height ?? 0));
 }
 
-test.beforeEach(async ({ page }) => {
-  await page.evaluate(() => {
-    window.ReactNativeWebView = {
-      postMessage(json) {
-        window.lastPageEvent = JSON.parse(json);
-      },
-    };
-  });
-  await page.setContent(formulaPage.html);
-});
+test.beforeEach(({ page }) => loadFormulaPage(page));
 
 for (const targetName of ['window', 'document']) {
   test(`shows content that is delivered on ${targetName}`, async ({ page }) => {
@@ -63,4 +42,11 @@ test('scrolls a wide formula inside its own block', async ({ page }) => {
   await sendMarkup(page, `$$${'x+'.repeat(60)}1$$`);
   expect(await page.locator('.formula').evaluate(measureOverflow)).toBeGreaterThan(0);
   expect(await page.locator('body').evaluate(measureOverflow)).toBe(0);
+});
+
+test('marks a formula as scrollable only while it is too wide', async ({ page }) => {
+  await sendMarkup(page, `$$${'x+'.repeat(20)}1$$`);
+  await expect(page.locator('.formula')).toContainClass('scrollable');
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await expect(page.locator('.formula')).not.toContainClass('scrollable');
 });

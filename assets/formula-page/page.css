@@ -18,7 +18,7 @@ body {
 }
 #content {
   display: flow-root;
-  padding: 0 16px;
+  padding: 0.25rem 16px;
 }
 strong,
 h2,
@@ -45,12 +45,27 @@ th {
   gap: 8px;
   min-width: 0;
 }
-/* A block that is too wide scrolls sideways. The padding keeps tall symbols from being clipped. */
+/*
+ * A block that is too wide scrolls sideways. KaTeX's tall symbols and trailing subscripts extend
+ * past their line, so the padding gives them room, and the negative margin keeps the spacing.
+ */
 .markup > * {
-  margin: 0;
-  padding-block: 2px;
+  margin: -0.25rem -2px;
+  padding: 0.375rem 2px;
   overflow: auto hidden;
   scrollbar-width: thin;
+}
+/* Set by page.js. Positioned, so that a choice's input does not cover it and take the swipe. */
+.scrollable {
+  position: relative;
+}
+/* Phones hide scrollbars at rest, and a formula that is cut between two terms looks complete. */
+.scrollable::after {
+  content: 'Swipe for the rest ›';
+  display: block;
+  color: var(--accent);
+  font-size: 0.6875rem;
+  text-align: right;
 }
 .markup > h2 {
   margin-top: 16px;
@@ -59,7 +74,7 @@ th {
 }
 .markup > ul,
 .markup > ol {
-  padding-left: 22px;
+  padding-left: 1.5rem;
 }
 .markup li + li {
   margin-top: 6px;
@@ -72,6 +87,7 @@ th {
   margin: 4px 0;
 }
 .markup > .callout {
+  margin: 0;
   padding: 12px 14px;
   border-radius: 16px;
   background: var(--fill);
@@ -83,7 +99,7 @@ table {
 }
 th,
 td {
-  padding: 6px;
+  padding: 6px 4px;
 }
 td {
   border-bottom: 1px solid var(--outline);
@@ -97,4 +113,11 @@ th:first-child {
 }
 th:last-child {
   border-radius: 0 10px 10px 0;
+}
+/* Content is written to fit 360 px. This keeps it whole on the smallest phones. */
+@media (max-width: 359px) {
+  .formula,
+  table {
+    font-size: 0.87em;
+  }
 }

@@ -15,10 +15,26 @@ function measureHeight() {
   return Math.ceil(contentElement.getBoundingClientRect().height);
 }
 
+function markScrollableBlocks() {
+  const blocks = [...contentElement.querySelectorAll('.markup > *')];
+  // Reading every width before the first write takes one layout, not one for each block.
+  const wideBlocks = blocks.filter((block) => block.scrollWidth > block.clientWidth);
+  for (const block of blocks) {
+    const isScrollable = wideBlocks.includes(block);
+    block.classList.toggle('scrollable', isScrollable);
+    if (isScrollable) {
+      block.setAttribute('tabindex', '0');
+    } else {
+      block.removeAttribute('tabindex');
+    }
+  }
+}
+
 async function reportHeight() {
   // Measuring forces a layout, which starts the font loads that fonts.ready then waits for.
   measureHeight();
   await document.fonts.ready;
+  markScrollableBlocks();
   const height = measureHeight();
   // A covered screen measures 0. Reporting that would lose its scroll position.
   if (height > 0) {
@@ -52,5 +68,6 @@ contentElement.addEventListener('change', (event) => {
   sendMessage({ type: 'choice', key: event.target.value });
 });
 
-new ResizeObserver(reportHeight).observe(contentElement);
+// Deferred, because resizing the observed element inside its callback raises a loop error.
+new ResizeObserver(() => setTimeout(reportHeight)).observe(contentElement);
 sendMessage({ type: 'ready' });
