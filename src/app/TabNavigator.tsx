@@ -35,6 +35,8 @@ export function TabNavigator(): ReactNode {
     const icons = TAB_ICONS[tabName];
     return {
       headerShown: false,
+      // Five labels fill a small phone's width, so any scaling would truncate them.
+      tabBarAllowFontScaling: false,
       tabBarInactiveTintColor: palette.quiet,
       tabBarLabelPosition: 'below-icon',
       tabBarLabelStyle: { fontSize: 12, lineHeight: 18 },

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { OptionFilter } from '@/components/filters/OptionFilter';
 import { TopicFilter } from '@/components/filters/TopicFilter';
@@ -12,6 +12,7 @@ import { BRANCH_NAMES } from '@/study/content/labels';
 import type { ExamFilter } from '@/study/examSearch';
 import type { QuestionStatus } from '@/study/questionStatus';
 import { toggleSelection } from '@/study/selectionFilters';
+import { READING_WIDTH } from '@/theme/tokens';
 
 import { SearchField } from './SearchField';
 
@@ -32,9 +33,10 @@ const FilterChips = memo(function FilterChips({
   onChange,
   ...filter
 }: Omit<ExamFiltersProps, 'query'>): ReactNode {
+  const { width } = useWindowDimensions();
   return (
     <>
-      <ChipRow label="Years">
+      <ChipRow label="Years" scrolls={width < READING_WIDTH}>
         {EXAM_YEARS.map((year) => (
           <Chip
             key={year}

@@ -33,7 +33,7 @@ export function ScoreRing({ ratio, label }: { ratio: number; label: string }): R
         <AppText variant="heading" maxFontSizeMultiplier={1.2}>
           {formatPercent(ratio)}
         </AppText>
-        <AppText variant="caption" color="quiet" maxFontSizeMultiplier={1.2} className="-mt-1">
+        <AppText variant="caption" color="quiet" maxFontSizeMultiplier={1} className="-mt-1">
           {label}
         </AppText>
       </View>

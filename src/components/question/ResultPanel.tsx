@@ -33,7 +33,7 @@ export function ResultPanel({ question, attempt, children }: ResultPanelProps): 
         <View className="flex-row items-center gap-2">
           <Icon name={icon} color={color} size={26} />
           <View className="flex-1">
-            <AppText testID="verdict" variant="heading" color={color}>
+            <AppText testID="verdict" variant="heading" color={color} maxFontSizeMultiplier={1.3}>
               {verdict}
             </AppText>
             {question.type === 'numeric' && (

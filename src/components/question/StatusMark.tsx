@@ -25,7 +25,7 @@ export function StatusMark({ status }: { status: RowStatus }): ReactNode {
   return (
     <View className="min-w-14 items-center">
       <Icon name={icon} color={color} />
-      <AppText variant="caption" color={color}>
+      <AppText variant="caption" color={color} maxFontSizeMultiplier={1.2}>
         {label}
       </AppText>
     </View>

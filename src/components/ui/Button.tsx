@@ -1,27 +1,30 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button as PaperButton } from 'react-native-paper';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 
 import { usePalette } from '@/contexts/ThemeContext';
-import { FONT_FAMILIES, RADII, TOUCH_TARGET, type ColorToken } from '@/theme/tokens';
+import { RADII, type ColorToken } from '@/theme/tokens';
 
-import type { IconName } from './Icon';
+import { AppText } from './AppText';
 
 /** "inset" is the secondary button for use on a raised fill. */
-type ButtonVariant = 'primary' | 'secondary' | 'inset' | 'danger';
+export type ButtonVariant = 'primary' | 'secondary' | 'inset' | 'danger';
 
-const VARIANT_COLORS: Record<ButtonVariant, { background: ColorToken; text: ColorToken }> = {
+const VARIANT_COLORS: Record<
+  ButtonVariant | 'disabled',
+  { background: ColorToken; text: ColorToken }
+> = {
   primary: { background: 'accentFill', text: 'onAccent' },
   secondary: { background: 'fill', text: 'ink' },
   inset: { background: 'page', text: 'ink' },
   danger: { background: 'coral', text: 'page' },
+  disabled: { background: 'outline', text: 'quiet' },
 };
 
 interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
-  icon?: IconName;
   disabled?: boolean;
   isCompact?: boolean;
   /** Shares a row's width with its siblings. */
@@ -29,43 +32,53 @@ interface ButtonProps {
   accessibilityLabel?: string;
 }
 
+// Built on Paper's TouchableRipple because Paper's Button truncates its label to one line.
 export function Button({
   label,
+  onPress,
   variant = 'primary',
+  disabled = false,
   isCompact = false,
   grows = false,
-  onPress,
-  ...buttonProps
+  accessibilityLabel,
 }: ButtonProps): ReactNode {
   const palette = usePalette();
-  const colors = VARIANT_COLORS[variant];
+  const { fontScale } = useWindowDimensions();
+  const colors = VARIANT_COLORS[disabled ? 'disabled' : variant];
+  // With large text, an equal share of the row can be narrower than one word.
+  const growingStyle = fontScale > 1 ? styles.proportionalWidth : styles.equalWidth;
+  const heightClass = isCompact ? 'min-h-11' : 'min-h-[52px]';
+  const paddingClass = grows ? 'px-2' : 'px-3.5';
   return (
-    <PaperButton
-      mode="contained"
-      buttonColor={palette[colors.background]}
-      textColor={palette[colors.text]}
-      style={[styles.button, grows && styles.growing]}
-      contentStyle={isCompact ? styles.compactContent : styles.content}
-      labelStyle={[
-        styles.label,
-        isCompact && styles.compactLabel,
-        buttonProps.icon && styles.labelAfterIcon,
-      ]}
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={accessibilityLabel}
+      disabled={disabled}
       onPress={() => onPress()}
-      {...buttonProps}
+      style={[
+        styles.button,
+        { backgroundColor: palette[colors.background] },
+        grows && growingStyle,
+      ]}
     >
-      {label}
-    </PaperButton>
+      <View className={`justify-center py-1.5 ${heightClass} ${paddingClass}`}>
+        <AppText
+          variant={isCompact ? 'captionStrong' : 'strong'}
+          color={colors.text}
+          maxFontSizeMultiplier={1.5}
+          className="text-center"
+        >
+          {label}
+        </AppText>
+      </View>
+    </TouchableRipple>
   );
 }
 
-// Paper's Button ignores className.
+// Paper's components ignore className.
 const styles = StyleSheet.create({
-  button: { borderRadius: RADII.control },
-  growing: { flex: 1 },
-  content: { minHeight: 52 },
-  compactContent: { minHeight: TOUCH_TARGET },
-  label: { fontFamily: FONT_FAMILIES.semibold, fontSize: 15, lineHeight: 22, marginHorizontal: 14 },
-  compactLabel: { fontSize: 13 },
-  labelAfterIcon: { marginLeft: 22 },
+  button: { justifyContent: 'center', borderRadius: RADII.control },
+  equalWidth: { flex: 1 },
+  proportionalWidth: { flexGrow: 1, flexShrink: 1 },
 });

@@ -24,6 +24,7 @@ export function Chip({
   trailingIcon,
 }: ChipProps): ReactNode {
   const color = isSelected ? 'onAccent' : 'ink';
+  const paddingClass = trailingIcon ? 'pl-3 pr-2' : 'px-4';
   return (
     <TouchableRipple
       borderless
@@ -34,7 +35,7 @@ export function Chip({
       style={styles.touchable}
     >
       <View
-        className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1 px-4 ${isSelected ? 'bg-accentFill' : 'bg-fill'}`}
+        className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1 ${paddingClass} ${isSelected ? 'bg-accentFill' : 'bg-fill'}`}
       >
         <AppText color={color} className="shrink">
           {label}

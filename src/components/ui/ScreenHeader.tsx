@@ -16,9 +16,10 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, children }: ScreenHeaderProps): ReactNode {
   const navigation = useAppNavigation();
-  const isCrowded = useWindowDimensions().width < NARROW_WIDTH && children !== undefined;
+  const { width, fontScale } = useWindowDimensions();
+  const isCrowded = width / fontScale < NARROW_WIDTH && children !== undefined;
   return (
-    <View className="min-h-14 flex-row items-center gap-1 pl-1 pr-3">
+    <View className="min-h-14 flex-row items-center gap-1 py-1.5 pl-1 pr-3">
       <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
       <AppText
         role="heading"
