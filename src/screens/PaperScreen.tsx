@@ -49,6 +49,7 @@ export function PaperScreen({ route }: RootScreenProps<'Paper'>): ReactNode {
       <Footer>
         <StartSessionButton
           label={isInProgress ? 'Start again' : 'Start paper'}
+          variant={isInProgress ? 'secondary' : 'primary'}
           createPlan={() => plan}
         />
       </Footer>

@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StorageNotice } from '@/components/ui/StorageNotice';
 import { useRecordStore } from '@/contexts/RecordsContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFocusedRecords } from '@/hooks/useFocusedRecords';
 import { catalog } from '@/services/catalog';
 import { listTopicsOfQuestions } from '@/study/content/catalogQueries';
@@ -26,6 +27,7 @@ import { GUTTER, RADII } from '@/theme/tokens';
 const SNACKBAR_STYLE = { borderRadius: RADII.control, marginHorizontal: GUTTER };
 
 export function ReviewListScreen(): ReactNode {
+  const navigation = useAppNavigation();
   const store = useRecordStore();
   const records = useFocusedRecords();
   const [chosenTopicIds, setChosenTopicIds] = useState<string[]>([]);
@@ -65,6 +67,10 @@ export function ReviewListScreen(): ReactNode {
               icon="checkmark-done-outline"
               title="Nothing to review"
               message="Questions that you flag or get wrong are collected here."
+              action={{
+                label: 'Start practicing',
+                onPress: () => navigation.navigate('PracticeSetup'),
+              }}
             />
           }
           contentContainerClassName="grow px-4"

@@ -39,6 +39,31 @@ test('the Papers segment lists papers by year', async () => {
   expect(screen.getByText('GATE 2025')).toBeOnTheScreen();
 });
 
+test('setup offers no question count for a set below the minimum count', async () => {
+  await launchApp(TWO_QUESTION_SETUP);
+  expect(screen.getByText('Your set of 2 questions')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Question count')).toBeNull();
+});
+
+test('an empty Review List leads to Practice setup', async () => {
+  await launchApp('review');
+  await pressText('Start practicing');
+  expect(screen.getByLabelText('Question count')).toBeOnTheScreen();
+});
+
+test('tab labels ignore the system font scale', async () => {
+  await launchApp('');
+  expect(screen.getByText('Exams')).toHaveProp('allowFontScaling', false);
+});
+
+test('a paper review explains why its topic marks exceed the total', async () => {
+  await launchApp('paper/gate-2025-cs1');
+  await pressText('Start paper');
+  await pressText('Hand in');
+  await pressText('Hand in');
+  expect(screen.getByText(/counts in each of them/)).toBeOnTheScreen();
+});
+
 test('a practice session runs through to its summary', async () => {
   await launchApp(TWO_QUESTION_SETUP);
   await pressText('Start');

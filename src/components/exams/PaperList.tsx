@@ -58,7 +58,7 @@ function PaperRow({ paper, isInProgress, lastSitting }: PaperRowProps): ReactNod
       title={BRANCH_NAMES[paper.branch] + setSuffix}
       subtitle={caveat === null ? size : `${size}\n${caveat}`}
       leading={branchMark}
-      trailing={isInProgress ? <Badge label="Open" color="accent" /> : scoreBadge}
+      trailing={isInProgress ? <Badge label="Started" color="accent" /> : scoreBadge}
       onPress={() => navigation.navigate('Paper', { paperId: paper.id })}
     />
   );

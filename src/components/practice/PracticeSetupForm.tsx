@@ -10,6 +10,7 @@ import type { SessionMode } from '@/study/records/recordSchemas';
 import {
   getInitialQuestionCount,
   listMatchingQuestions,
+  MIN_QUESTION_COUNT,
   pickQuestions,
   planPractice,
   SECONDS_PER_QUESTION,
@@ -56,6 +57,8 @@ export function PracticeSetupForm({
   const [count, setCount] = useState(getInitialQuestionCount(chosenQuestions));
   const [mode, setMode] = useState<SessionMode>('untimed');
   const questions = chosenQuestions ?? listMatchingQuestions(catalog, filter);
+  // Every allowed count would take the whole of a set this small.
+  const isCountFixed = chosenQuestions !== undefined && questions.length <= MIN_QUESTION_COUNT;
   const timeLimit = formatMinutes(Math.min(count, questions.length) * SECONDS_PER_QUESTION);
   const timedHint = `${formatMinutes(SECONDS_PER_QUESTION)} a question, ${timeLimit} in all`;
 
@@ -68,10 +71,10 @@ export function PracticeSetupForm({
       <ScreenBody>
         {children}
         {!chosenQuestions && <PracticeFilterFields filter={filter} onChange={setFilter} />}
-        <QuestionCountField count={count} onChange={setCount} />
+        {!isCountFixed && <QuestionCountField count={count} onChange={setCount} />}
         <ModeField mode={mode} timedHint={timedHint} onChange={setMode} />
       </ScreenBody>
-      <Footer caption={describeMatches(questions.length, count)}>
+      <Footer caption={isCountFixed ? undefined : describeMatches(questions.length, count)}>
         <StartSessionButton
           label="Start"
           disabled={questions.length === 0}

@@ -44,6 +44,9 @@ export function SessionSummary({ session, results }: SessionSummaryProps): React
   const labels = isPaper ? PAPER_LABELS : PRACTICE_LABELS;
   const wrongQuestions = listWrongQuestions(results);
   const canRetry = wrongQuestions.length > 0;
+  const hasSharedQuestions = results.questionResults.some(
+    ({ question }) => question.topicIds.length > 1,
+  );
   const stats = [
     { label: labels.score, value: formatScore(results) },
     { label: 'Time taken', value: formatClock(results.timeTakenSec) },
@@ -76,6 +79,12 @@ export function SessionSummary({ session, results }: SessionSummaryProps): React
               color={getAccuracyColor(getScoreRatio(score))}
             />
           ))}
+          {hasSharedQuestions && (
+            <Hint
+              icon="information-circle-outline"
+              text="A question on several topics counts in each of them."
+            />
+          )}
         </Card>
         <QuestionResultList results={results.questionResults} showsMarks={isPaper} />
       </ScreenBody>
@@ -87,8 +96,9 @@ export function SessionSummary({ session, results }: SessionSummaryProps): React
             createPlan={() => planPractice(wrongQuestions, 'untimed')}
           />
         )}
-        <View className={canRetry ? 'min-w-[30%]' : 'flex-1'}>
+        <View className={`flex-row ${canRetry ? 'w-[30%]' : 'flex-1'}`}>
           <Button
+            grows
             variant={canRetry ? 'secondary' : 'primary'}
             label="Done"
             onPress={navigation.goBack}

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonVariant } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useRecordStore } from '@/contexts/RecordsContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -14,6 +14,7 @@ const PAPER_MESSAGE = 'The paper you are sitting will be handed in as it stands.
 interface StartSessionButtonProps {
   label: string;
   createPlan: () => SessionPlan;
+  variant?: ButtonVariant;
   disabled?: boolean;
   /** Removes the current screen from the stack, so that Back from the session skips it. */
   replacesScreen?: boolean;
@@ -23,6 +24,7 @@ interface StartSessionButtonProps {
 export function StartSessionButton({
   label,
   createPlan,
+  variant,
   disabled,
   replacesScreen = false,
 }: StartSessionButtonProps): ReactNode {
@@ -55,7 +57,7 @@ export function StartSessionButton({
 
   return (
     <>
-      <Button grows label={label} disabled={disabled} onPress={handlePress} />
+      <Button grows label={label} variant={variant} disabled={disabled} onPress={handlePress} />
       {sessionToClose && (
         <ConfirmDialog
           title="Start a new session?"

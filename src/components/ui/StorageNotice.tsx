@@ -9,7 +9,7 @@ import { Icon } from './Icon';
 
 const MESSAGES: Partial<Record<StorageStatus, string>> = {
   writeFailed: 'Could not save. Your work is kept while the app is open.',
-  unreadable: 'Not being saved. Open Progress to fix this.',
+  unreadable: 'Your work is not being saved. Fix this in the Progress tab.',
 };
 
 /** A short inline warning while changes are held only in memory. Otherwise it renders nothing. */
