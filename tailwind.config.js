@@ -16,6 +16,8 @@ module.exports = {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's base styles colour an empty input with gray.400, whose default has low contrast.
+      gray: { 400: 'var(--color-quiet)' },
       ...mapValues(PALETTES.dark, (_color, token) => `var(--color-${token})`),
     },
     fontFamily: mapValues(FONT_FAMILIES, (family) => [family, FONT_FAMILIES.math, 'sans-serif']),

@@ -36,6 +36,8 @@ export function QuestionBody({
     <ScrollView
       ref={scrollViewRef}
       testID={`question:${question.id}`}
+      // A numeric stem has nothing focusable, so a keyboard could not scroll it otherwise.
+      tabIndex={0}
       keyboardShouldPersistTaps="always"
       contentContainerClassName="gap-2 py-3"
     >
