@@ -105,3 +105,17 @@ test('an unreadable number cannot be submitted', async ({ page }) => {
   await expect(page.getByRole('alert')).toContainText('ambiguous');
   await expect(page.getByRole('button', { name: 'Submit' })).toBeDisabled();
 });
+
+test('a double tap on Skip skips one question', async ({ page }) => {
+  await startLinearProgramming(page);
+  await page.getByRole('button', { name: 'Skip' }).dblclick();
+  await expect(getVisibleText(page, 'Question 2 of 10')).toBeVisible();
+});
+
+test('a double tap on Submit stays on the result', async ({ page }) => {
+  await page.goto('/setup?questionIds=linear-programming-01');
+  await pressButton(page, 'Start');
+  await getChoice(page, 'D').check();
+  await page.getByRole('button', { name: 'Submit' }).dblclick();
+  await expect(page.getByTestId('verdict')).toBeVisible();
+});

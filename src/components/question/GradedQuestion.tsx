@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { StorageNotice } from '@/components/ui/StorageNotice';
 import type { Question } from '@/study/content/questionSchema';
 import { gradeInput, type Grade } from '@/study/grading';
@@ -48,17 +49,19 @@ export function GradedQuestion({
     <>
       <QuestionBody {...inputProps} response={attempt?.response} />
       <StorageNotice />
-      {attempt ? (
-        <ResultPanel question={question} attempt={attempt}>
-          <Button grows label="See solution" onPress={() => onOpenSolution(attempt)} />
-          <Button grows variant="inset" {...nextAction} />
-        </ResultPanel>
-      ) : (
-        <AnswerPanel {...inputProps} onSubmit={handleSubmit}>
-          {onSkip && <Button grows variant="inset" label="Skip" onPress={onSkip} />}
-          <Button grows label="Submit" disabled={!result.ok} onPress={handleSubmit} />
-        </AnswerPanel>
-      )}
+      <DoubleTapGuard contentKey={attempt?.id ?? question.id}>
+        {attempt ? (
+          <ResultPanel question={question} attempt={attempt}>
+            <Button grows label="See solution" onPress={() => onOpenSolution(attempt)} />
+            <Button grows variant="inset" {...nextAction} />
+          </ResultPanel>
+        ) : (
+          <AnswerPanel {...inputProps} onSubmit={handleSubmit}>
+            {onSkip && <Button grows variant="inset" label="Skip" onPress={onSkip} />}
+            <Button grows label="Submit" disabled={!result.ok} onPress={handleSubmit} />
+          </AnswerPanel>
+        )}
+      </DoubleTapGuard>
     </>
   );
 }
