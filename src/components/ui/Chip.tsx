@@ -24,7 +24,7 @@ export function Chip({
   trailingIcon,
 }: ChipProps): ReactNode {
   const color = isSelected ? 'onAccent' : 'ink';
-  const paddingClass = trailingIcon ? 'pl-3 pr-2' : 'px-4';
+  const paddingClass = trailingIcon ? 'pl-3 pr-2' : 'px-3.5';
   return (
     <TouchableRipple
       borderless
