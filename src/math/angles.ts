@@ -1,3 +1,3 @@
 export const FULL_TURN = 2 * Math.PI;
-
 export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const DEGREES_PER_RADIAN = 180 / Math.PI;

@@ -1,4 +1,5 @@
 import { expectComplexCloseTo } from './support/expectComplex';
+import { findMark } from './support/findMark';
 import { openVisualizer } from './support/openVisualizer';
 
 function openAt(expr, x0, y0) {
@@ -11,7 +12,7 @@ function openDisc(expr, centerRe, radius) {
 }
 
 function getBoundaryImagePieces({ pictures }) {
-  return pictures[1].marks.find(({ kind, color }) => kind === 'curve' && color === 'accent').pieces;
+  return findMark(pictures[1], 'curve', 'accent').pieces;
 }
 
 test.each([

@@ -1,4 +1,5 @@
 import { computeCirculation } from '../support/parametricIntegrals';
+import { findMark } from './support/findMark';
 import { openShippedState, openVisualizer } from './support/openVisualizer';
 import { compileFormula, VORTEX } from './support/vectorCalculus';
 
@@ -30,8 +31,8 @@ test.each([
 });
 
 test('a shear flow turns the wheel clockwise', () => {
-  const [{ marks }] = openPlaneField(['y', '0'], { x0: 0, y0: 0, time: 2 }).pictures;
-  const { coordinates } = marks.find(({ kind, color }) => kind === 'arrows' && color === 'yellow');
+  const [picture] = openPlaneField(['y', '0'], { x0: 0, y0: 0, time: 2 }).pictures;
+  const { coordinates } = findMark(picture, 'arrows', 'yellow');
   expect(Math.atan2(coordinates[3], coordinates[2])).toBeCloseTo(-1, 10);
 });
 

@@ -1,6 +1,4 @@
-import { catalog } from '@/services/catalog';
-
-import { openVisualizer } from './support/openVisualizer';
+import { openQuestion, openVisualizer } from './support/openVisualizer';
 
 const { PI } = Math;
 
@@ -9,11 +7,6 @@ function openSeries(expr, start, end, values = {}, extension = 'periodic') {
     values,
     data: { start, pieces: [{ expr, end }], extension },
   });
-}
-
-function openQuestion(id) {
-  const question = catalog.questions.find((candidate) => candidate.id === id);
-  return openVisualizer('fourier-series', question.visualizerState);
 }
 
 function getCoefficients({ readout }, n) {

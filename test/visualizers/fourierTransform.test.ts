@@ -1,7 +1,6 @@
-import { catalog } from '@/services/catalog';
 import { bindSpectrum } from '@/visualizers/transforms/fourier-transform/signalProblem';
 
-import { openVisualizer } from './support/openVisualizer';
+import { openQuestion, openVisualizer } from './support/openVisualizer';
 
 const OPERATIONS = { amplitude: -1.5, scale: 1.7, delay: 0.6, carrier: 0.8, omega: 1.3 };
 
@@ -92,9 +91,5 @@ test.each([
   ['fourier-transform-06', 'Re X(ω)', (Math.PI / 2) * Math.exp(-2)],
   ['gate-2023-ee-q18', 'Re X(ω)', 1],
 ])('%s reads %s', (id, label, expected) => {
-  const { visualizerState } = catalog.questions.find((question) => question.id === id);
-  expect(openVisualizer('fourier-transform', visualizerState).values[label]).toBeCloseTo(
-    expected,
-    8,
-  );
+  expect(openQuestion(id).values[label]).toBeCloseTo(expected, 8);
 });

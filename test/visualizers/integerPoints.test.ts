@@ -1,5 +1,6 @@
 import { listIntegers, listTuples } from '../support/enumeration';
 import { isFeasiblePoint } from '../support/linearProgram';
+import { findMark } from './support/findMark';
 import { createProgram, listConstraintRows, listSeededPrograms } from './support/linearPrograms';
 import { openQuestion, openVisualizer } from './support/openVisualizer';
 
@@ -47,8 +48,8 @@ test('the default optimum is not any rounding of the relaxed one', () => {
 });
 
 test('the highlighted dots are the feasible lattice points, boundary included', () => {
-  const [{ marks }] = openProgram('max', [1, 1], [0.1, 0.2, '<=', 0.3]).pictures;
-  const dots = marks.find(({ kind, color }) => kind === 'points' && color === 'accent');
+  const [picture] = openProgram('max', [1, 1], [0.1, 0.2, '<=', 0.3]).pictures;
+  const dots = findMark(picture, 'points', 'accent');
   expect(dots.coordinates.map(Math.abs)).toEqual([0, 0, 0, 1, 1, 0, 1, 1, 2, 0, 3, 0]);
 });
 

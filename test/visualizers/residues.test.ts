@@ -1,20 +1,17 @@
 import { createSeededRandom } from '../support/seededRandom';
+import { findControl, typeText } from './support/controlInput';
 import { expectComplexCloseTo } from './support/expectComplex';
 import { openVisualizer } from './support/openVisualizer';
 
 const { PI, E } = Math;
 const INTEGRAL = '∮ f(z) dz';
 
-function getIntegrandControl({ visualizer, scene }) {
-  return visualizer.listControls(scene).find(({ label }) => label === 'f(z)');
-}
-
 function openIntegrand(text, values = {}, data = {}) {
   const opened = openVisualizer('residues', {
     values: { centerRe: 0, radius: 1, ...values },
     data,
   });
-  return openVisualizer('residues', getIntegrandControl(opened).apply(text));
+  return typeText(opened, 'f(z)', text);
 }
 
 test.each([
@@ -87,7 +84,7 @@ test.each(['-z/(1-z^2)', 'sqrt(i)^3/((1+2i)z-1)^2', 'e^(iz)z^(-2)/(z^2+2)'])(
   'retyping the displayed form of %s keeps its integral',
   (text) => {
     const original = openIntegrand(text, { radius: 1.2, centerRe: 0.5 });
-    const retyped = openIntegrand(getIntegrandControl(original).text, original.scene.state.values);
+    const retyped = openIntegrand(findControl(original, 'f(z)').text, original.scene.state.values);
     const { re, im } = original.values[INTEGRAL];
     expectComplexCloseTo(retyped.values[INTEGRAL], re, im);
   },

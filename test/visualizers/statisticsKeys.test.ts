@@ -1,6 +1,4 @@
-import { catalog } from '@/services/catalog';
-
-import { openVisualizer } from './support/openVisualizer';
+import { openQuestion } from './support/openVisualizer';
 
 test.each([
   ['gate-2021-xe-q7', 'P(H₁ | E)', 0.375],
@@ -52,7 +50,6 @@ test.each([
   ['regression-05', 'R²', 0.7],
   ['regression-07', 'Best a', 1.866066],
 ])('the state linked from %s gives %s as in its solution', (questionId, label, expected) => {
-  const question = catalog.questions.find(({ id }) => id === questionId);
-  const { values } = openVisualizer(question.relatedVisualizerId, question.visualizerState);
+  const { values } = openQuestion(questionId);
   expect(values[label]).toBeCloseTo(expected, 4);
 });

@@ -1,4 +1,4 @@
-import { interpolatePolyline } from '@/visualizers/differential-equations/polylines';
+import { interpolatePolyline } from '@/visualizers/parts/polylines';
 
 import { createSeededRandom } from '../support/seededRandom';
 import { findMark } from './support/findMark';

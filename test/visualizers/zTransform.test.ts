@@ -1,12 +1,11 @@
 import { complex } from 'mathjs';
 
-import { catalog } from '@/services/catalog';
 import {
   formatZTransform,
   parseZTransform,
 } from '@/visualizers/transforms/z-transform/rationalText';
 
-import { openVisualizer } from './support/openVisualizer';
+import { openQuestion, openVisualizer } from './support/openVisualizer';
 
 const MIXED_SOURCE = '(z^8+2z^3-z+1)/(z(z-0.5)(z^2-2z+2)^2)';
 
@@ -120,6 +119,5 @@ test.each([
   ['gate-2023-ee-q19', 'ROC from', 2 / 3],
   ['gate-2024-ec-q24', 'x[0]', 2],
 ])('%s reads %s', (id, label, expected) => {
-  const { visualizerState } = catalog.questions.find((question) => question.id === id);
-  expect(openVisualizer('z-transform', visualizerState).values[label]).toBeCloseTo(expected, 8);
+  expect(openQuestion(id).values[label]).toBeCloseTo(expected, 8);
 });

@@ -1,3 +1,4 @@
+import { FULL_TURN } from '../angles';
 import type { Expression } from '../expression/expressionTree';
 import {
   addComplex,
@@ -8,7 +9,7 @@ import {
   subtractComplex,
 } from './complexNumber';
 import { evaluateComplex } from './evaluateComplex';
-import { FULL_TURN, getDistance, getPathPoint, type Circle } from './planeShapes';
+import { getDistance, getPathPoint, type Circle } from './planeShapes';
 
 /** Whole radians avoid the round points of a circle, where a pole is likely to lie. */
 const SAMPLE_ANGLES = [1, 3, 5, 2, 4, 6, 7, 8, 9, 10, 12, 13];

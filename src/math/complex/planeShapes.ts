@@ -1,3 +1,4 @@
+import { FULL_TURN } from '../angles';
 import { interpolate } from '../scalars';
 import { createFromPolar, subtractComplex, type Complex } from './complexNumber';
 
@@ -19,7 +20,6 @@ export type Shape = Circle | Rectangle;
 /** Parametrized by a fraction from 0 to 1. A circle runs anticlockwise. */
 export type Path = Circle | { kind: 'segment'; start: Complex; end: Complex };
 
-export const FULL_TURN = 2 * Math.PI;
 /** Points closer than this are treated as one. */
 export const COINCIDENCE_DISTANCE = 1e-11;
 

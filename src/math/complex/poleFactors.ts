@@ -2,6 +2,7 @@ import {
   createBinary,
   createNumber,
   dependsOn,
+  hasValue,
   type Expression,
 } from '../expression/expressionTree';
 import {
@@ -60,12 +61,8 @@ function multiplyFactors(factors: Factor[], initial = ONE): Expression {
     .reduce(buildProduct, initial);
 }
 
-function isOne(expression: Expression): boolean {
-  return expression.kind === 'number' && expression.value === 1;
-}
-
 function buildFraction(numerator: Expression, denominator: Expression): Expression {
-  return isOne(denominator) ? numerator : createBinary('/', numerator, denominator);
+  return hasValue(denominator, 1) ? numerator : createBinary('/', numerator, denominator);
 }
 
 function roundComplex({ re, im }: Complex): Complex {
@@ -108,7 +105,7 @@ export function extractPoles(expression: Expression): FactoredFunction {
       continue;
     }
     poles.push(...roots);
-    if (!isOne(factored.scale)) {
+    if (!hasValue(factored.scale, 1)) {
       divisors.push({ base: factored.scale, exponent: -exponent });
     }
   }

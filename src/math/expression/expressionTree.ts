@@ -61,3 +61,7 @@ export function dependsOn(expression: Expression, variable: string): boolean {
       return dependsOn(expression.operand, variable);
   }
 }
+
+export function hasValue(expression: Expression, value: number): boolean {
+  return expression.kind === 'number' && expression.value === value;
+}

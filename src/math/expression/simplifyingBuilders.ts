@@ -1,12 +1,14 @@
-import { createBinary, createNegation, createNumber, type Expression } from './expressionTree';
+import {
+  createBinary,
+  createNegation,
+  createNumber,
+  hasValue,
+  type Expression,
+} from './expressionTree';
 
 export const ZERO = createNumber(0);
 export const ONE = createNumber(1);
 export const TWO = createNumber(2);
-
-function hasValue(expression: Expression, value: number): boolean {
-  return expression.kind === 'number' && expression.value === value;
-}
 
 export function buildNegation(operand: Expression): Expression {
   if (operand.kind === 'number') {

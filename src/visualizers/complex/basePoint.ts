@@ -1,10 +1,8 @@
 import type { Complex } from '@/math/complex/complexNumber';
 
 import type { ParamControl } from '../model/controls';
-import type { ColorRole, Handle, Point } from '../model/marks';
-import { setValues, type State } from '../model/state';
-import type { View } from '../model/view';
-import { snapPoint } from '../parts/snapping';
+import type { ColorRole, Handle } from '../model/marks';
+import type { State } from '../model/state';
 
 export const BASE_POINT_COLOR: ColorRole = 'yellow';
 
@@ -22,10 +20,4 @@ export function getBasePoint({ values }: State<unknown>): Complex {
 export function getBasePointHandle({ values }: State<unknown>): Handle {
   'worklet';
   return { id: 'z0', label: 'The point z₀', x: values.x0, y: values.y0, color: BASE_POINT_COLOR };
-}
-
-export function moveBasePoint<Data>(state: State<Data>, point: Point, view: View): State<Data> {
-  'worklet';
-  const { x, y } = snapPoint(point, view);
-  return setValues(state, { x0: x, y0: y });
 }

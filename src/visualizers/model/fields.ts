@@ -1,3 +1,4 @@
+import { DEGREES_PER_RADIAN } from '@/math/angles';
 import { formatEditable } from '@/math/exactFraction';
 import { parseNumber } from '@/math/expression/parseExpression';
 import { formatCompact } from '@/math/formatNumber';
@@ -19,7 +20,7 @@ interface DisplayUnit {
 }
 
 const PLAIN_UNIT: DisplayUnit = { factor: 1, suffix: '' };
-const DEGREE_UNIT: DisplayUnit = { factor: 180 / Math.PI, suffix: '°' };
+const DEGREE_UNIT: DisplayUnit = { factor: DEGREES_PER_RADIAN, suffix: '°' };
 
 function resolveControl(control: Control<unknown>, info: VisualizerInfo): ResolvedControl {
   if (control.kind !== 'param') {

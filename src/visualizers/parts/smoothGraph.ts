@@ -25,7 +25,7 @@ export function clampHeights(piece: Coordinates, view: View): Coordinates {
 }
 
 /**
- * Samples `f` evenly on the visible part of [start, end]. It is cheaper than `sampleFunction`, and
+ * Samples `f` evenly on the visible part of [start, end]. It is cheaper than `sampleCurve`, and
  * suits a polynomial, which has no pole, jump or gap. Returns no piece if a sample is NaN.
  */
 export function traceSmoothGraph(

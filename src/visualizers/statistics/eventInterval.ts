@@ -14,7 +14,7 @@ import { setValues, type State } from '../model/state';
 import type { View } from '../model/view';
 import { buildChoiceControl } from '../parts/controlBuilders';
 import { getReachableX } from '../parts/graphHandles';
-import { limitMagnitude } from './valueRanges';
+import { clampMagnitude } from '../parts/snapping';
 
 export const eventSchema = z.enum(['atMost', 'between', 'atLeast']);
 
@@ -77,8 +77,8 @@ export function centerEventBounds<Data>(
       ? 1
       : getRoundStep(Math.sqrt(distribution.variance) / STEPS_PER_DEVIATION);
   return setValues(state, {
-    x1: limitMagnitude(roundToStep(start, step)),
-    x2: limitMagnitude(roundToStep(end, step)),
+    x1: clampMagnitude(roundToStep(start, step)),
+    x2: clampMagnitude(roundToStep(end, step)),
   });
 }
 

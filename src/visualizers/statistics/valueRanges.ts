@@ -1,9 +1,9 @@
 import { InputError } from '@/math/InputError';
-import { clamp, getRoundStep, roundToStep } from '@/math/scalars';
+import { getRoundStep, roundToStep } from '@/math/scalars';
 
 import type { ParamControl, SliderRange } from '../model/controls';
-import { MAX_MAGNITUDE } from '../model/loadProblem';
 import type { ColorRole } from '../model/marks';
+import { clampMagnitude } from '../parts/snapping';
 
 /** The least standard deviation, rate or interval width that a plot can resolve. */
 export const MIN_SCALE = 1e-6;
@@ -12,18 +12,12 @@ const MAX_SLIDER_STEP_COUNT = 200;
 const UNIFORM_STEP = 0.1;
 const UNIFORM_SLIDER_SPAN = 10;
 
-/** Clamps a derived value to the range that a state accepts. */
-export function limitMagnitude(value: number): number {
-  'worklet';
-  return clamp(value, -MAX_MAGNITUDE, MAX_MAGNITUDE);
-}
-
 /** Spans [start, end] in round steps of at least `minStep`. */
 export function getRoundRange(start: number, end: number, minStep = 0): SliderRange {
   const step = getRoundStep(Math.max(minStep, (end - start) / MAX_SLIDER_STEP_COUNT));
   return {
-    min: limitMagnitude(roundToStep(start, step)),
-    max: limitMagnitude(roundToStep(end, step)),
+    min: clampMagnitude(roundToStep(start, step)),
+    max: clampMagnitude(roundToStep(end, step)),
     step,
   };
 }

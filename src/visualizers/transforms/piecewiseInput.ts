@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { parseExpression } from '@/math/expression/parseExpression';
 import { formatCompact } from '@/math/formatNumber';
 import { InputError } from '@/math/InputError';
+import { removeItemAt } from '@/math/removeItemAt';
 import {
   integratePiecewise,
   splitAtBreakpoints,
@@ -87,7 +88,7 @@ function buildIntervalTable<Data extends PiecewiseInput>(
   const { start, pieces } = state.data;
   const { end } = pieces[pieces.length - 1];
   const rows = names.map((name, index): TableRow<Data> => {
-    const otherPieces = pieces.filter((_, otherIndex) => otherIndex !== index);
+    const otherPieces = removeItemAt(pieces, index);
     const remove: Action<Data> = {
       label: `Remove ${name}`,
       apply: () => setAtPath(state, PIECES_PATH, otherPieces),

@@ -11,9 +11,10 @@ import type { Handle, Mark } from '../../model/marks';
 import { setValues, type State } from '../../model/state';
 import type { View, ViewFit } from '../../model/view';
 import type { HandleMove } from '../../model/visualizer';
+import { moveBasePoint } from '../../parts/graphHandles';
 import { traceCircle } from '../../parts/shapes';
 import { snapValue } from '../../parts/snapping';
-import { BASE_POINT_COLOR, getBasePoint, getBasePointHandle, moveBasePoint } from '../basePoint';
+import { BASE_POINT_COLOR, getBasePoint, getBasePointHandle } from '../basePoint';
 import { buildPointLabel, fitPoints, toPieces, toPoint } from '../complexPlane';
 import { buildLevelCurves, U_COLOR, V_COLOR } from './levelCurves';
 import {
@@ -68,7 +69,7 @@ function listHandles({ state }: QuotientProblem): Handle[] {
 function moveHandle({ state }: QuotientProblem, move: HandleMove, view: View): State {
   'worklet';
   if (move.handleId !== 'step') {
-    return moveBasePoint(state, move, view);
+    return moveBasePoint({ state }, move, view);
   }
   const step = subtractComplex(createComplex(move.x, move.y), getBasePoint(state));
   return setValues(state, {

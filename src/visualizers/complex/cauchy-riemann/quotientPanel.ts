@@ -1,3 +1,4 @@
+import { FULL_TURN } from '@/math/angles';
 import {
   addComplex,
   createFromPolar,
@@ -7,7 +8,6 @@ import {
   type Complex,
 } from '@/math/complex/complexNumber';
 import { evaluateComplex } from '@/math/complex/evaluateComplex';
-import { FULL_TURN } from '@/math/complex/planeShapes';
 import { listIndices } from '@/math/scalars';
 
 import type { Mark } from '../../model/marks';

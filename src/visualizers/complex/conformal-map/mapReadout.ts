@@ -1,3 +1,4 @@
+import { DEGREES_PER_RADIAN } from '@/math/angles';
 import { findCircleImage } from '@/math/complex/circleImage';
 import { createComplex, getArgument, getModulus, type Complex } from '@/math/complex/complexNumber';
 import { classifyDifferentiability, getPartialDerivative } from '@/math/complex/differentiability';
@@ -8,8 +9,6 @@ import type { Readout, ReadoutFigure, ReadoutMessage, ReadoutTable } from '../..
 import { BASE_POINT_COLOR, getBasePoint } from '../basePoint';
 import { getShape, SHAPE_COLOR } from '../shapeEditing';
 import { findCriticalPointAt, type MapProblem, type PreparedMap } from './mapProblem';
-
-const DEGREES_PER_RADIAN = 180 / Math.PI;
 
 /** Returns NaN at a pole and on a branch cut. */
 function getDerivativeAt(prepared: PreparedMap, z: Complex): Complex {

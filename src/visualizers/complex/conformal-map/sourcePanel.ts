@@ -1,14 +1,15 @@
 import { createComplex } from '@/math/complex/complexNumber';
 import { getDistance, getEnclosingCircle, type Path } from '@/math/complex/planeShapes';
-import { clamp, roundToStep } from '@/math/scalars';
+import { roundToStep } from '@/math/scalars';
 
-import { MAX_MAGNITUDE } from '../../model/loadProblem';
 import type { Coordinates, Handle, Mark } from '../../model/marks';
 import { setValues } from '../../model/state';
 import type { View, ViewFit } from '../../model/view';
 import type { HandleMove } from '../../model/visualizer';
+import { moveBasePoint } from '../../parts/graphHandles';
 import { traceCircle } from '../../parts/shapes';
-import { BASE_POINT_COLOR, getBasePoint, getBasePointHandle, moveBasePoint } from '../basePoint';
+import { clampMagnitude } from '../../parts/snapping';
+import { BASE_POINT_COLOR, getBasePoint, getBasePointHandle } from '../basePoint';
 import { buildPointLabel, fitPoints, toCoordinates, toPieces, toPoint } from '../complexPlane';
 import { getShape, listShapeHandles, moveShapeHandle, sampleBoundary } from '../shapeEditing';
 import { FRAMES, type MapPanel, type MapProblem, type MapState } from './mapProblem';
@@ -56,7 +57,7 @@ function listHandles({ state }: MapProblem): Handle[] {
 
 function roundCoordinate(value: number): number {
   'worklet';
-  return clamp(roundToStep(value, CRITICAL_PRECISION), -MAX_MAGNITUDE, MAX_MAGNITUDE);
+  return clampMagnitude(roundToStep(value, CRITICAL_PRECISION));
 }
 
 function moveHandle({ state, prepared }: MapProblem, move: HandleMove, view: View): MapState {
@@ -73,7 +74,7 @@ function moveHandle({ state, prepared }: MapProblem, move: HandleMove, view: Vie
         x0: roundCoordinate(criticalPoint.re),
         y0: roundCoordinate(criticalPoint.im),
       })
-    : moveBasePoint(state, move, view);
+    : moveBasePoint({ state }, move, view);
 }
 
 export const sourcePanel: MapPanel = {

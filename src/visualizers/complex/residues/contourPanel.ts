@@ -5,8 +5,10 @@ import type { ColorRole, Handle, Mark } from '../../model/marks';
 import { setAtPath } from '../../model/state';
 import type { View, ViewFit } from '../../model/view';
 import type { HandleMove } from '../../model/visualizer';
+import { buildDirectionArrows } from '../../parts/directionArrows';
+import { buildPoleMarks, type PoleStyle } from '../../parts/poleMarks';
+import { traceCross } from '../../parts/shapes';
 import { snapPoint } from '../../parts/snapping';
-import { buildDirectionArrows } from '../../vector-calculus/directionArrows';
 import { buildPointLabel, fitPoints, toCoordinates, toPoint } from '../complexPlane';
 import {
   getShape,
@@ -27,8 +29,7 @@ import {
   type ResidueState,
 } from './residueProblem';
 
-const CROSS_RADIUS_PX = 4.5;
-const HALO_RADIUS_PX = 12;
+const POLE_STYLE: PoleStyle = { crossRadiusPx: 4.5, haloRadiusPx: 12, strokeWidth: 2.5 };
 const ARROWHEAD_COUNT = 4;
 const MAX_LABEL_COUNT = 3;
 const LABEL_DIGIT_COUNT = 3;
@@ -61,30 +62,10 @@ function buildContourMarks(state: ResidueState, view: View): Mark[] {
   ];
 }
 
-function buildCross({ re, im }: Complex, color: ColorRole, view: View): Mark {
+function buildCross(pole: Complex, color: ColorRole, view: View): Mark {
   'worklet';
-  const radius = CROSS_RADIUS_PX / view.xScale;
-  const pieces = [
-    [re - radius, im - radius, re + radius, im + radius],
-    [re - radius, im + radius, re + radius, im - radius],
-  ];
-  return { kind: 'curve', pieces, color, width: 2.5 };
-}
-
-function buildDraggablePole(pole: Complex, color: ColorRole, view: View): Mark[] {
-  'worklet';
-  const coordinates = [pole.re, pole.im];
-  return [
-    {
-      kind: 'points',
-      coordinates,
-      color,
-      radius: HALO_RADIUS_PX,
-      opacity: 0.22,
-      repelsLabels: true,
-    },
-    buildCross(pole, color, view),
-  ];
+  const pieces = traceCross(toPoint(pole), POLE_STYLE.crossRadiusPx, view);
+  return { kind: 'curve', pieces, color, width: POLE_STYLE.strokeWidth };
 }
 
 function buildFixedSingularity(
@@ -121,7 +102,7 @@ function buildMarks({ state, prepared }: ResidueProblem, view: View): Mark[] {
       buildFixedSingularity(singularity, getPointColor(state, singularity.point), view),
     ),
     ...state.data.poles.flatMap((pole) =>
-      buildDraggablePole(pole, getPointColor(state, pole), view),
+      buildPoleMarks([toPoint(pole)], getPointColor(state, pole), POLE_STYLE, view),
     ),
     { kind: 'legend', entries: [{ text: 'Contour C', color: SHAPE_COLOR }] },
     ...labelledSingularities.flatMap((singularity) => buildResidueLabel(state, singularity)),

@@ -1,3 +1,4 @@
+import { FULL_TURN } from '@/math/angles';
 import { multiplyComplex, type Complex } from '@/math/complex/complexNumber';
 import {
   FAILED_INTEGRAL,
@@ -7,7 +8,6 @@ import {
 } from '@/math/complex/contourIntegral';
 import {
   COINCIDENCE_DISTANCE,
-  FULL_TURN,
   getEnclosingCircle,
   getInteriorDepth,
   type Shape,

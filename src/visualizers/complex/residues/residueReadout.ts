@@ -1,6 +1,7 @@
+import { FULL_TURN } from '@/math/angles';
 import { addComplex, createComplex, getModulus } from '@/math/complex/complexNumber';
 import { formatCompactComplex } from '@/math/complex/formatComplex';
-import { FULL_TURN, getDistance } from '@/math/complex/planeShapes';
+import { getDistance } from '@/math/complex/planeShapes';
 import { classifyComplexAccuracy, type BoundedComplex } from '@/math/complex/principalPart';
 import { sumValues } from '@/math/scalars';
 

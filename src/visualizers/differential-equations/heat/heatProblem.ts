@@ -9,7 +9,7 @@ import { clamp } from '@/math/scalars';
 import { MAX_MAGNITUDE } from '../../model/loadProblem';
 import type { State } from '../../model/state';
 import type { Panel, Problem } from '../../model/visualizer';
-import { listSamplePositions } from '../polylines';
+import { listSamplePositions } from '../../parts/polylines';
 
 export const END_CONDITIONS = ['zero', 'held', 'insulated'] as const;
 

@@ -9,8 +9,8 @@ import {
 } from '@/math/pde/heatSeries';
 
 import type { Readout, ReadoutMessage } from '../../model/readout';
+import { formatBoundedValue, formatCall } from '../../parts/formatSolution';
 import { formatTerms } from '../../parts/formatSum';
-import { formatBoundedValue, formatCall } from '../formatSolution';
 import { getProbeX, getRod, listModes, type HeatProblem } from './heatProblem';
 
 const FORMULA_MODE_COUNT = 3;

@@ -5,9 +5,9 @@ import type { Handle, Mark } from '../../model/marks';
 import type { View, ViewFit } from '../../model/view';
 import { fitBounds } from '../../parts/fitting';
 import { getReachableY } from '../../parts/graphHandles';
+import { addTextMargins, LOWER_LEFT_FRAME } from '../../parts/panelLayout';
+import { listSamplePositions, traceSamples } from '../../parts/polylines';
 import { moveAlongPositiveAxis } from '../moveAlongPositiveAxis';
-import { addTextMargins, LOWER_LEFT_FRAME } from '../panelLayout';
-import { listSamplePositions, traceSamples } from '../polylines';
 import {
   getDuration,
   getProbeX,

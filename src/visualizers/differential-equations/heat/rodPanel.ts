@@ -7,10 +7,10 @@ import type { View, ViewFit } from '../../model/view';
 import type { HandleMove } from '../../model/visualizer';
 import { fitBounds } from '../../parts/fitting';
 import { getReachableY } from '../../parts/graphHandles';
+import { addTextMargins, UPPER_FRAME } from '../../parts/panelLayout';
+import { listSamplePositions, traceSamples } from '../../parts/polylines';
 import { closeToAxis } from '../../parts/shapes';
 import { snapPoint } from '../../parts/snapping';
-import { addTextMargins, UPPER_FRAME } from '../panelLayout';
-import { listSamplePositions, traceSamples } from '../polylines';
 import {
   getProbeX,
   getRod,

@@ -2,7 +2,7 @@ import { listIndices } from '@/math/scalars';
 
 import type { Coordinates, Mark } from '../../model/marks';
 import type { View } from '../../model/view';
-import { LOWER_RIGHT_FRAME } from '../panelLayout';
+import { LOWER_RIGHT_FRAME } from '../../parts/panelLayout';
 import { listModes, type HeatPanel, type HeatProblem } from './heatProblem';
 
 const BAR_COUNT = 7;

@@ -5,13 +5,13 @@ import { InputError } from '@/math/InputError';
 import { findPolynomialRoots } from '@/math/polynomial/polynomialRoots';
 import { formatSubscript } from '@/math/unicodeScripts';
 
-import type { Control, SliderControl, TextControl } from '../../model/controls';
-import { setData } from '../../model/state';
+import type { Control, SliderControl } from '../../model/controls';
 import type { Visualizer } from '../../model/visualizer';
 import { buildExampleControl, type Example } from '../../parts/exampleControl';
 import { getSeriesColor } from '../../parts/seriesColors';
 import { polePanel } from './polePanel';
 import { signalPanel } from './signalPanel';
+import { buildTransformControl } from './transformControl';
 import {
   IMPROPER_MESSAGE,
   listPoles,
@@ -26,8 +26,6 @@ import {
 import { getReadout } from './transformReadout';
 import { formatTransform, parseTransform } from './transformText';
 
-const EDITABLE_DIGITS = 10;
-const DISPLAYED_DIGITS = 5;
 const REAL_RANGE = { min: -5, max: 2, step: 0.05 };
 const IMAGINARY_RANGE = { min: 0, max: 8, step: 0.05 };
 
@@ -58,21 +56,6 @@ function prepare({ data }: TransformState): PreparedTransform {
   return { zeros: findPolynomialRoots(data.numerator.map(toFraction)) };
 }
 
-function buildTransformControl(state: TransformState): TextControl<Transform> {
-  const currentText = formatTransform(state.data, EDITABLE_DIGITS);
-  // `currentText` is rounded, so parsing it would move irrational poles.
-  const readTransform = (text: string): Transform =>
-    text === currentText ? state.data : parseTransform(text);
-  return {
-    kind: 'text',
-    label: 'F(s)',
-    text: currentText,
-    keypad: { kind: 'expression', variables: ['s'] },
-    interpret: (text) => formatTransform(readTransform(text), DISPLAYED_DIGITS),
-    apply: (text) => setData(state, readTransform(text)),
-  };
-}
-
 function listPoleSliders(pole: PoleFactor, index: number): SliderControl[] {
   const path = ['data', 'poles', index];
   const color = getSeriesColor(index);
@@ -95,7 +78,7 @@ function listPoleSliders(pole: PoleFactor, index: number): SliderControl[] {
 
 function listControls({ state }: TransformProblem): Control<Transform>[] {
   return [
-    buildTransformControl(state),
+    buildTransformControl(state, { label: 'F(s)', variable: 's', parseTransform, formatTransform }),
     ...state.data.poles.flatMap(listPoleSliders),
     { kind: 'param', key: 't', color: 'yellow' },
     buildExampleControl(state, EXAMPLES),

@@ -7,25 +7,24 @@ import { setAtPath } from '../../model/state';
 import type { View, ViewFit } from '../../model/view';
 import type { HandleMove } from '../../model/visualizer';
 import { fitBounds } from '../../parts/fitting';
+import { formatRoot } from '../../parts/formatSolution';
+import { buildPoleMarks, type PoleStyle } from '../../parts/poleMarks';
+import { snapRoot } from '../../parts/rootDragging';
 import { getSeriesColor } from '../../parts/seriesColors';
-import { traceCross } from '../../parts/shapes';
-import { formatRoot } from '../formatSolution';
-import { snapRoot } from '../rootDragging';
 import {
   getAbscissa,
   listModes,
+  listPolePoints,
   listPoles,
-  type PoleFactor,
   type TransformPanel,
   type TransformProblem,
   type TransformState,
 } from './transformProblem';
 
 const FRAME = { left: 0, top: 0, width: 1, height: 0.54 };
-const CROSS_RADIUS_PX = 5;
+const POLE_STYLE: PoleStyle = { crossRadiusPx: 5, haloRadiusPx: 13, strokeWidth: 3 };
 const MIN_HEIGHT_RATIO = 2;
 const CORNER_INSET_PX = 4;
-const HALO_RADIUS_PX = 13;
 /** Room to drag into on each side, as a share of the poles' extent. */
 const DRAG_MARGIN_SHARE = 0.35;
 
@@ -37,25 +36,6 @@ function fitView({ state, prepared }: TransformProblem): ViewFit {
   const minHeights = state.data.poles.map(({ re }) => MIN_HEIGHT_RATIO * Math.abs(re));
   const height = Math.max(...ys, ...minHeights) + margin;
   return fitBounds([Math.min(...xs) - margin, Math.max(...xs) + margin], [-height, height]);
-}
-
-function buildPoleMarks({ re, im }: PoleFactor, index: number, view: View): Mark[] {
-  'worklet';
-  const color = getSeriesColor(index);
-  const ys = im ? [im, -im] : [0];
-  const strokes = ys.flatMap((y) => traceCross({ x: re, y }, CROSS_RADIUS_PX, view));
-  const coordinates = ys.flatMap((y) => [re, y]);
-  return [
-    {
-      kind: 'points',
-      coordinates,
-      color,
-      radius: HALO_RADIUS_PX,
-      opacity: 0.22,
-      repelsLabels: true,
-    },
-    { kind: 'curve', pieces: strokes, color, width: 3 },
-  ];
 }
 
 function buildZeroLabels(zeros: Complex[]): Mark[] {
@@ -101,7 +81,9 @@ function buildMarks({ state, prepared }: TransformProblem, view: View): Mark[] {
     },
     { kind: 'axes', x: { label: 'Re s' }, hidesGrid: true },
     { kind: 'points', coordinates: zeroCoordinates, color: 'ink', radius: 6, open: true },
-    ...state.data.poles.flatMap((pole, index) => buildPoleMarks(pole, index, view)),
+    ...state.data.poles.flatMap((pole, index) =>
+      buildPoleMarks(listPolePoints(pole), getSeriesColor(index), POLE_STYLE, view),
+    ),
     { kind: 'legend', entries: [{ text: 'Poles', color: 'ink' }] },
     ...labels,
     ...buildZeroLabels(prepared.zeros),

@@ -5,10 +5,10 @@ import type { Handle, Mark } from '../../model/marks';
 import type { View, ViewFit } from '../../model/view';
 import { fitBounds } from '../../parts/fitting';
 import { getReachableY } from '../../parts/graphHandles';
+import { addTextMargins } from '../../parts/panelLayout';
+import { listSamplePositions, traceSamples } from '../../parts/polylines';
 import { getSeriesColor } from '../../parts/seriesColors';
 import { moveAlongPositiveAxis } from '../moveAlongPositiveAxis';
-import { addTextMargins } from '../panelLayout';
-import { listSamplePositions, traceSamples } from '../polylines';
 import { listModes, type TransformPanel, type TransformProblem } from './transformProblem';
 
 const FRAME = { left: 0, top: 0.54, width: 1, height: 0.46 };

@@ -1,6 +1,7 @@
 import { conjugateComplex, createComplex, type Complex } from '@/math/complex/complexNumber';
 import { invertTransform, type Mode } from '@/math/laplace/modes';
 
+import type { Point } from '../../model/marks';
 import type { State } from '../../model/state';
 import type { Panel, Problem } from '../../model/visualizer';
 
@@ -37,6 +38,12 @@ export function listPoles({ poles }: Transform): Complex[] {
     const pole = createComplex(re, im);
     return im === undefined ? [pole] : [pole, conjugateComplex(pole)];
   });
+}
+
+/** Lists the distinct points of a factor in the complex plane. */
+export function listPolePoints({ re, im }: PoleFactor): Point[] {
+  'worklet';
+  return (im ? [im, -im] : [0]).map((y) => ({ x: re, y }));
 }
 
 export function listModes(transform: Transform): Mode[] {

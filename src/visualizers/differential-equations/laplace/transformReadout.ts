@@ -10,7 +10,7 @@ import {
 import { expandPartialFractions } from '@/math/laplace/partialFractions';
 
 import type { Readout, ReadoutMessage, ReadoutTable } from '../../model/readout';
-import { formatBoundedValue, formatComplex, formatModes } from '../formatSolution';
+import { formatBoundedValue, formatComplex, formatModes } from '../../parts/formatSolution';
 import {
   getAbscissa,
   listModes,

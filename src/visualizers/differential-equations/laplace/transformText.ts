@@ -4,6 +4,7 @@ import { parseExpression } from '@/math/expression/parseExpression';
 import { InputError } from '@/math/InputError';
 import { mergePoles } from '@/math/laplace/partialFractions';
 import { toRationalFunction } from '@/math/laplace/rationalFunction';
+import type { ExactPolynomial } from '@/math/polynomial/exactPolynomial';
 import { findPolynomialRoots } from '@/math/polynomial/polynomialRoots';
 import { listIndices } from '@/math/scalars';
 import { formatPower } from '@/math/unicodeScripts';
@@ -17,6 +18,20 @@ import {
   type Transform,
 } from './transformProblem';
 
+/** Writes the quotient over a monic denominator that is given by its poles. */
+export function factorDenominator(
+  numerator: ExactPolynomial,
+  denominator: ExactPolynomial,
+): Transform {
+  const upperRoots = findPolynomialRoots(denominator).filter(({ im }) => im >= 0);
+  return {
+    numerator: numerator.map((coefficient) => toNumber(coefficient.div(denominator[0]))),
+    poles: upperRoots.flatMap(({ re, im, multiplicity }) =>
+      listIndices(multiplicity).map(() => (im === 0 ? { re } : { re, im })),
+    ),
+  };
+}
+
 /** Throws an InputError unless `source` is a proper rational function of s. */
 export function parseTransform(source: string): Transform {
   const { numerator, denominator } = toRationalFunction(parseExpression(source, ['s']), 's');
@@ -29,13 +44,7 @@ export function parseTransform(source: string): Transform {
   if (denominator.length - 1 > MAX_POLE_COUNT) {
     throw new InputError(POLE_LIMIT_MESSAGE);
   }
-  const upperRoots = findPolynomialRoots(denominator).filter(({ im }) => im >= 0);
-  return {
-    numerator: numerator.map((coefficient) => toNumber(coefficient.div(denominator[0]))),
-    poles: upperRoots.flatMap(({ re, im, multiplicity }) =>
-      listIndices(multiplicity).map(() => (im === 0 ? { re } : { re, im })),
-    ),
-  };
+  return factorDenominator(numerator, denominator);
 }
 
 /** Brackets the polynomial if it has several terms. */

@@ -6,8 +6,8 @@ import type { Handle, Mark } from '../../model/marks';
 import { setValues, type State } from '../../model/state';
 import type { View } from '../../model/view';
 import type { HandleMove, Panel } from '../../model/visualizer';
-import { LOWER_FRAME } from '../panelLayout';
-import { interpolatePolyline, traceSamples } from '../polylines';
+import { LOWER_FRAME } from '../../parts/panelLayout';
+import { interpolatePolyline, traceSamples } from '../../parts/polylines';
 import {
   MAX_STEP_COUNT,
   METHOD_COLORS,

@@ -8,9 +8,9 @@ import type { View, ViewFit } from '../../model/view';
 import type { Panel } from '../../model/visualizer';
 import { fitBounds, fitInterval } from '../../parts/fitting';
 import { moveBasePoint } from '../../parts/graphHandles';
+import { addTextMargins, UPPER_FRAME } from '../../parts/panelLayout';
+import { limitPolyline, traceSamples } from '../../parts/polylines';
 import { keepFinite } from '../../parts/shapes';
-import { addTextMargins, UPPER_FRAME } from '../panelLayout';
-import { limitPolyline, traceSamples } from '../polylines';
 import { bindInitialValueProblem, listFittedYs, traceSolution } from '../traceSolution';
 import {
   getStepSize,

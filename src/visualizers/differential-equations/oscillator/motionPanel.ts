@@ -7,10 +7,10 @@ import type { View, ViewFit } from '../../model/view';
 import type { HandleMove } from '../../model/visualizer';
 import { fitInterval } from '../../parts/fitting';
 import { getReachableY } from '../../parts/graphHandles';
+import { addTextMargins, UPPER_FRAME } from '../../parts/panelLayout';
+import { listSamplePositions, traceSamples } from '../../parts/polylines';
 import { snapValue } from '../../parts/snapping';
 import { moveAlongPositiveAxis } from '../moveAlongPositiveAxis';
-import { addTextMargins, UPPER_FRAME } from '../panelLayout';
-import { listSamplePositions, traceSamples } from '../polylines';
 import {
   FIT_INTERVAL_COUNT,
   getCurrentPhase,

@@ -13,7 +13,7 @@ import { MAX_MAGNITUDE } from '../../model/loadProblem';
 import type { State } from '../../model/state';
 import type { View } from '../../model/view';
 import type { Panel, Problem } from '../../model/visualizer';
-import { listSamplePositions } from '../polylines';
+import { listSamplePositions } from '../../parts/polylines';
 
 export const FORCINGS = ['none', 'cosine', 'typed'] as const;
 

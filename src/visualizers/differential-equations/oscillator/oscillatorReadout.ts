@@ -10,8 +10,8 @@ import {
 } from '@/math/ode/secondOrder';
 
 import type { Readout, ReadoutFigure, ReadoutMessage, ReadoutValue } from '../../model/readout';
+import { formatBoundedValue, formatCall, formatModes } from '../../parts/formatSolution';
 import { formatTerms } from '../../parts/formatSum';
-import { formatBoundedValue, formatCall, formatModes } from '../formatSolution';
 import {
   getEquation,
   listModes,

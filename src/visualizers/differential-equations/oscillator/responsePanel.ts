@@ -4,10 +4,10 @@ import type { Handle, Mark } from '../../model/marks';
 import type { View, ViewFit } from '../../model/view';
 import { fitBounds } from '../../parts/fitting';
 import { getReachableY } from '../../parts/graphHandles';
+import { addTextMargins, LOWER_RIGHT_FRAME } from '../../parts/panelLayout';
+import { listSamplePositions, traceSamples } from '../../parts/polylines';
 import { closeToAxis, keepFinite } from '../../parts/shapes';
 import { moveAlongPositiveAxis } from '../moveAlongPositiveAxis';
-import { addTextMargins, LOWER_RIGHT_FRAME } from '../panelLayout';
-import { listSamplePositions, traceSamples } from '../polylines';
 import {
   FIT_INTERVAL_COUNT,
   getCurrentPhase,

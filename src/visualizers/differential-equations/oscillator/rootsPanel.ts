@@ -6,9 +6,9 @@ import { setValues } from '../../model/state';
 import type { View, ViewFit } from '../../model/view';
 import type { HandleMove } from '../../model/visualizer';
 import { fitBounds } from '../../parts/fitting';
+import { addTextMargins, LOWER_LEFT_FRAME } from '../../parts/panelLayout';
+import { snapRoot } from '../../parts/rootDragging';
 import { clampMagnitude } from '../../parts/snapping';
-import { addTextMargins, LOWER_LEFT_FRAME } from '../panelLayout';
-import { snapRoot } from '../rootDragging';
 import {
   getEquation,
   type OscillatorPanel,

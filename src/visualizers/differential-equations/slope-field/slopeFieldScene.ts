@@ -11,7 +11,7 @@ import type { Problem } from '../../model/visualizer';
 import { listFieldGrid } from '../../parts/fieldArrows';
 import { fitBounds } from '../../parts/fitting';
 import { getReachableY } from '../../parts/graphHandles';
-import { interpolatePolyline, limitPolyline } from '../polylines';
+import { interpolatePolyline, limitPolyline } from '../../parts/polylines';
 import { bindInitialValueProblem, listFittedYs, traceSolution } from '../traceSolution';
 
 export interface PreparedField {

@@ -6,9 +6,9 @@ import type { View, ViewFit } from '../../model/view';
 import type { HandleMove } from '../../model/visualizer';
 import { fitBounds } from '../../parts/fitting';
 import { getReachableY } from '../../parts/graphHandles';
+import { addTextMargins } from '../../parts/panelLayout';
+import { listSamplePositions, traceSamples } from '../../parts/polylines';
 import { snapValue } from '../../parts/snapping';
-import { addTextMargins } from '../panelLayout';
-import { listSamplePositions, traceSamples } from '../polylines';
 import {
   clampToString,
   getString,

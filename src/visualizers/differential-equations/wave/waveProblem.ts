@@ -9,7 +9,7 @@ import type { Coordinates } from '../../model/marks';
 import type { State } from '../../model/state';
 import type { Bounds } from '../../model/view';
 import type { Panel, Problem } from '../../model/visualizer';
-import { listSamplePositions } from '../polylines';
+import { listSamplePositions } from '../../parts/polylines';
 
 export const END_CONDITIONS = ['fixed', 'endless'] as const;
 

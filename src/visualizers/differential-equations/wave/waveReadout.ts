@@ -3,8 +3,8 @@ import { bindFunction } from '@/math/expression/evaluateExpression';
 import { evaluateDisplacement, type Displacement } from '@/math/pde/dAlembert';
 
 import type { Readout, ReadoutFigure, ReadoutMessage } from '../../model/readout';
+import { formatBoundedValue } from '../../parts/formatSolution';
 import { formatTerms } from '../../parts/formatSum';
-import { formatBoundedValue } from '../formatSolution';
 import { clampToString, getDuration, getString, type WaveProblem } from './waveProblem';
 
 /** A smaller jump at a fixed end, as a share of the range of u, cannot be seen. */

@@ -1,4 +1,5 @@
 import { formatEditable } from '@/math/exactFraction';
+import { removeItemAt } from '@/math/removeItemAt';
 import { getRemainingPrior } from '@/math/statistics/posterior';
 
 import type {
@@ -63,8 +64,8 @@ function addCause(state: BayesState): BayesState {
 
 /** The last remaining cause takes the prior of the removed one. */
 function removeCause(state: BayesState, causeIndex: number): BayesState {
-  const likelihoods = state.data.likelihoods.filter((_, index) => index !== causeIndex);
-  const priors = state.data.priors.filter((_, index) => index !== causeIndex);
+  const likelihoods = removeItemAt(state.data.likelihoods, causeIndex);
+  const priors = removeItemAt(state.data.priors, causeIndex);
   return setData(state, {
     priors: priors.slice(0, likelihoods.length - 1),
     likelihoods,

@@ -1,3 +1,5 @@
+import { removeItemAt } from '@/math/removeItemAt';
+
 import type { Control, TableControl, TableRow } from '../../model/controls';
 import { setAtPath, setData } from '../../model/state';
 import { buildChoiceControl, buildExpressionControl } from '../../parts/controlBuilders';
@@ -69,7 +71,7 @@ const SUPPORT_TABLE: TableControl<DistributionData> = {
 
 function buildOutcomeRow(state: DistributionState, rowIndex: number): TableRow<DistributionData> {
   const path = ['data', 'rows', rowIndex];
-  const otherRows = state.data.rows.filter((_, index) => index !== rowIndex);
+  const otherRows = removeItemAt(state.data.rows, rowIndex);
   return {
     cells: [
       { kind: 'number', label: `Value ${rowIndex + 1}`, path: [...path, 'x'] },

@@ -14,6 +14,7 @@ import type { HandleMove, Panel } from '../../model/visualizer';
 import { fitInterval } from '../../parts/fitting';
 import { moveAlongXAxis } from '../../parts/graphHandles';
 import { traceSmoothGraph } from '../../parts/smoothGraph';
+import { clampMagnitude } from '../../parts/snapping';
 import { addVerticalMargins } from '../../parts/verticalMargins';
 import {
   buildAreaMarks,
@@ -23,7 +24,6 @@ import {
   traceDensity,
 } from '../densityMarks';
 import { buildBoundLines, formatEvent, getEventInterval, listEventHandles } from '../eventInterval';
-import { limitMagnitude } from '../valueRanges';
 import {
   createDistribution,
   hasIntegerOutcomes,
@@ -142,7 +142,7 @@ function moveHandle(problem: DistributionProblem, move: HandleMove, view: View):
   if (distribution.kind === 'continuous') {
     return moveAlongXAxis(problem, move, view);
   }
-  const candidates = distribution.outcomes ?? [limitMagnitude(Math.round(move.x))];
+  const candidates = distribution.outcomes ?? [clampMagnitude(Math.round(move.x))];
   const distances = candidates.map((x) => Math.abs(x - move.x));
   const nearestX = candidates[distances.indexOf(Math.min(...distances))];
   return setValues(problem.state, { [move.handleId]: nearestX });

@@ -1,3 +1,4 @@
+import { removeItemAt } from '@/math/removeItemAt';
 import type { Observation } from '@/math/statistics/leastSquares';
 
 import type { Control, TableControl, TableRow } from '../../model/controls';
@@ -41,7 +42,7 @@ const EXAMPLES = [
 ];
 
 function buildPointRow(state: RegressionState, rowIndex: number): TableRow<RegressionData> {
-  const otherPoints = state.data.points.filter((_, index) => index !== rowIndex);
+  const otherPoints = removeItemAt(state.data.points, rowIndex);
   return {
     label: String(rowIndex + 1),
     cells: ['x', 'y'].map((key) => ({

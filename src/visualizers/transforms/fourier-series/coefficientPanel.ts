@@ -1,11 +1,11 @@
 import { clamp } from '@/math/scalars';
 import { MAX_HARMONIC } from '@/math/transforms/fourierSeries';
 
-import { addTextMargins, LOWER_FRAME } from '../../differential-equations/panelLayout';
 import type { ColorRole, Coordinates, Handle, Mark, Point } from '../../model/marks';
 import { setValues } from '../../model/state';
 import type { View, ViewFit } from '../../model/view';
 import { fitInterval } from '../../parts/fitting';
+import { addTextMargins, LOWER_FRAME } from '../../parts/panelLayout';
 import { addVerticalMargins } from '../../parts/verticalMargins';
 import type { SeriesPanel, SeriesProblem, SeriesState } from './seriesProblem';
 

@@ -1,17 +1,17 @@
 import { formatFixed } from '@/math/formatNumber';
-import { clamp, listIndices } from '@/math/scalars';
+import { listIndices } from '@/math/scalars';
 import { evaluatePartialSum, type FourierSeries } from '@/math/transforms/fourierSeries';
 import { findNearestRepeat, findOvershoot, getJumpSize } from '@/math/transforms/jumps';
 
-import { addTextMargins, UPPER_FRAME } from '../../differential-equations/panelLayout';
-import { listSamplePositions, traceSamples } from '../../differential-equations/polylines';
-import { MAX_MAGNITUDE } from '../../model/loadProblem';
 import type { Coordinates, Handle, LegendMark, Mark } from '../../model/marks';
 import { setValues } from '../../model/state';
 import type { View, ViewFit } from '../../model/view';
 import type { HandleMove } from '../../model/visualizer';
 import { fitBounds } from '../../parts/fitting';
 import { getReachableY, moveAlongXAxis } from '../../parts/graphHandles';
+import { addTextMargins, UPPER_FRAME } from '../../parts/panelLayout';
+import { listSamplePositions, traceSamples } from '../../parts/polylines';
+import { clampMagnitude } from '../../parts/snapping';
 import { addVerticalMargins } from '../../parts/verticalMargins';
 import type { SeriesPanel, SeriesProblem, SeriesState } from './seriesProblem';
 
@@ -125,7 +125,7 @@ function moveHandle(problem: SeriesProblem, move: HandleMove, view: View): Serie
     .find((x) => Math.abs(x - move.x) * view.xScale < JUNCTION_SNAP_PX);
   return junctionX === undefined
     ? moveAlongXAxis(problem, move, view)
-    : setValues(problem.state, { x: clamp(junctionX, -MAX_MAGNITUDE, MAX_MAGNITUDE) });
+    : setValues(problem.state, { x: clampMagnitude(junctionX) });
 }
 
 export const partialSumPanel: SeriesPanel = {

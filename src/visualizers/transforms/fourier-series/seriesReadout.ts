@@ -12,8 +12,8 @@ import {
   type Junction,
 } from '@/math/transforms/jumps';
 
-import { formatBoundedValue } from '../../differential-equations/formatSolution';
 import type { Readout, ReadoutMessage, ReadoutTable, ReadoutValue } from '../../model/readout';
+import { formatBoundedValue } from '../../parts/formatSolution';
 import type { PreparedSeries, SeriesProblem } from './seriesProblem';
 
 const MIN_LISTED_HARMONIC = 5;

@@ -1,11 +1,11 @@
 import { getModulus } from '@/math/complex/complexNumber';
 
-import { addTextMargins } from '../../differential-equations/panelLayout';
-import { listSamplePositions, traceSamples } from '../../differential-equations/polylines';
 import type { Handle, LegendMark, Mark } from '../../model/marks';
 import type { View, ViewFit } from '../../model/view';
 import { fitBounds } from '../../parts/fitting';
 import { getReachableY, moveAlongXAxis } from '../../parts/graphHandles';
+import { addTextMargins } from '../../parts/panelLayout';
+import { listSamplePositions, traceSamples } from '../../parts/polylines';
 import { closeToAxis } from '../../parts/shapes';
 import {
   bindSpectrum,

@@ -11,8 +11,8 @@ import {
   type Spectrum,
 } from '@/math/transforms/transformPairs';
 
-import { formatBoundedValue } from '../../differential-equations/formatSolution';
 import type { Readout, ReadoutFigure, ReadoutMessage, ReadoutValue } from '../../model/readout';
+import { formatBoundedValue } from '../../parts/formatSolution';
 import { bindSpectrum, getOperations, type SignalProblem, type SignalState } from './signalProblem';
 import { STANDARD_SIGNALS } from './standardSignals';
 

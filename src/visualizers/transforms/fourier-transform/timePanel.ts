@@ -2,8 +2,6 @@ import { evaluateBatch } from '@/math/expression/evaluateBatch';
 import type { Samples } from '@/math/sampling/samples';
 import { clamp } from '@/math/scalars';
 
-import { addTextMargins } from '../../differential-equations/panelLayout';
-import { listSamplePositions, traceSamples } from '../../differential-equations/polylines';
 import { MAX_MAGNITUDE } from '../../model/loadProblem';
 import type { Handle, Mark } from '../../model/marks';
 import { setValues } from '../../model/state';
@@ -11,6 +9,8 @@ import type { View, ViewFit } from '../../model/view';
 import type { HandleMove } from '../../model/visualizer';
 import { fitBounds } from '../../parts/fitting';
 import { moveAlongXAxis } from '../../parts/graphHandles';
+import { addTextMargins } from '../../parts/panelLayout';
+import { listSamplePositions, traceSamples } from '../../parts/polylines';
 import { closeToAxis } from '../../parts/shapes';
 import {
   chooseAxisRadius,

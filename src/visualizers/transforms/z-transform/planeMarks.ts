@@ -3,20 +3,20 @@ import { mergePoles } from '@/math/laplace/partialFractions';
 import type { Sequence } from '@/math/transforms/inverseZTransform';
 
 import {
+  listPolePoints,
   listPoles,
-  type PoleFactor,
   type TransformProblem,
 } from '../../differential-equations/laplace/transformProblem';
 import type { Mark } from '../../model/marks';
 import type { View } from '../../model/view';
+import { buildPoleMarks, type PoleStyle } from '../../parts/poleMarks';
 import { getSeriesColor } from '../../parts/seriesColors';
 import { traceArc, traceCircle } from '../../parts/shapes';
 import { getSequence } from './sequenceProblem';
 import { formatRegion } from './sequenceText';
 
 const ORIGIN = { x: 0, y: 0 };
-const CROSS_RADIUS_PX = 4.5;
-const HALO_RADIUS_PX = 12;
+const POLE_STYLE: PoleStyle = { crossRadiusPx: 4.5, haloRadiusPx: 12, strokeWidth: 3 };
 
 function buildRegionMarks({ innerRadius, outerRadius }: Sequence, view: View): Mark[] {
   'worklet';
@@ -30,29 +30,6 @@ function buildRegionMarks({ innerRadius, outerRadius }: Sequence, view: View): M
   return [
     { kind: 'region', pieces: [outerEdge.concat(innerEdge)], color: 'accent', opacity: 0.18 },
     { kind: 'curve', pieces: edges, color: 'accent', width: 1.5 },
-  ];
-}
-
-function buildPoleMarks({ re, im }: PoleFactor, index: number, view: View): Mark[] {
-  'worklet';
-  const color = getSeriesColor(index);
-  const ys = im ? [im, -im] : [0];
-  const offset = CROSS_RADIUS_PX / view.xScale;
-  const strokes = ys.flatMap((y) => [
-    [re - offset, y - offset, re + offset, y + offset],
-    [re - offset, y + offset, re + offset, y - offset],
-  ]);
-  const coordinates = ys.flatMap((y) => [re, y]);
-  return [
-    {
-      kind: 'points',
-      coordinates,
-      color,
-      radius: HALO_RADIUS_PX,
-      opacity: 0.22,
-      repelsLabels: true,
-    },
-    { kind: 'curve', pieces: strokes, color, width: 3 },
   ];
 }
 
@@ -76,7 +53,9 @@ export function buildPlaneMarks({ state, prepared }: TransformProblem, view: Vie
     { kind: 'axes', x: { label: 'Re z' }, y: { ticks: 'none' }, hidesGrid: true },
     { kind: 'curve', pieces: [traceCircle(ORIGIN, 1)], color: 'ink', width: 1.25, dashed: true },
     { kind: 'points', coordinates: zeroCoordinates, color: 'ink', radius: 5, open: true },
-    ...state.data.poles.flatMap((pole, index) => buildPoleMarks(pole, index, view)),
+    ...state.data.poles.flatMap((pole, index) =>
+      buildPoleMarks(listPolePoints(pole), getSeriesColor(index), POLE_STYLE, view),
+    ),
     { kind: 'legend', entries: [{ text: formatRegion(sequence), color: 'accent' }] },
     { kind: 'label', text: 'z', x: point.re, y: point.im, color: 'yellow', side: 'left' },
     ...orderLabels,

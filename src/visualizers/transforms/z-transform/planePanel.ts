@@ -7,12 +7,12 @@ import {
   type TransformProblem,
   type TransformState,
 } from '../../differential-equations/laplace/transformProblem';
-import { snapRoot } from '../../differential-equations/rootDragging';
 import type { Handle, Point } from '../../model/marks';
 import { setAtPath, setValues } from '../../model/state';
 import type { View, ViewFit } from '../../model/view';
 import type { HandleMove } from '../../model/visualizer';
 import { fitBounds } from '../../parts/fitting';
+import { snapRoot } from '../../parts/rootDragging';
 import { snapValue } from '../../parts/snapping';
 import { buildPlaneMarks } from './planeMarks';
 import { MIN_RADIUS, PLANE_FRAME } from './sequenceProblem';

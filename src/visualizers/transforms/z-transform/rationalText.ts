@@ -1,13 +1,13 @@
-import { toNumber } from '@/math/bigQuotient';
 import { parseExpression } from '@/math/expression/parseExpression';
 import { InputError } from '@/math/InputError';
 import { toRationalFunction } from '@/math/laplace/rationalFunction';
-import { findPolynomialRoots } from '@/math/polynomial/polynomialRoots';
-import { listIndices } from '@/math/scalars';
 import { formatPower } from '@/math/unicodeScripts';
 
 import type { Transform } from '../../differential-equations/laplace/transformProblem';
-import { formatTransform } from '../../differential-equations/laplace/transformText';
+import {
+  factorDenominator,
+  formatTransform,
+} from '../../differential-equations/laplace/transformText';
 import { formatTerms } from '../../parts/formatSum';
 
 /** Throws an InputError unless `source` is a rational function of z. It may be improper. */
@@ -16,13 +16,7 @@ export function parseZTransform(source: string): Transform {
   if (numerator.length === 0) {
     throw new InputError('X(z) = 0 has no sequence to show');
   }
-  const upperRoots = findPolynomialRoots(denominator).filter(({ im }) => im >= 0);
-  return {
-    numerator: numerator.map((coefficient) => toNumber(coefficient.div(denominator[0]))),
-    poles: upperRoots.flatMap(({ re, im, multiplicity }) =>
-      listIndices(multiplicity).map(() => (im === 0 ? { re } : { re, im })),
-    ),
-  };
+  return factorDenominator(numerator, denominator);
 }
 
 export function formatZTransform(transform: Transform, significantDigits: number): string {

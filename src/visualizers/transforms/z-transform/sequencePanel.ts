@@ -6,13 +6,13 @@ import type {
   TransformProblem,
   TransformState,
 } from '../../differential-equations/laplace/transformProblem';
-import { addTextMargins } from '../../differential-equations/panelLayout';
 import type { Coordinates, Handle, Mark } from '../../model/marks';
 import { setValues } from '../../model/state';
 import type { View, ViewFit } from '../../model/view';
 import type { HandleMove } from '../../model/visualizer';
 import { fitInterval } from '../../parts/fitting';
 import { getReachableY } from '../../parts/graphHandles';
+import { addTextMargins } from '../../parts/panelLayout';
 import { clampHeights } from '../../parts/smoothGraph';
 import { addVerticalMargins } from '../../parts/verticalMargins';
 import { getSequence, MAX_INDEX, PLANE_FRAME } from './sequenceProblem';

@@ -11,9 +11,9 @@ import {
   type Sequence,
 } from '@/math/transforms/inverseZTransform';
 
-import { formatBoundedValue, formatComplex } from '../../differential-equations/formatSolution';
 import type { TransformProblem } from '../../differential-equations/laplace/transformProblem';
 import type { Readout, ReadoutMessage, ReadoutTable, ReadoutValue } from '../../model/readout';
+import { formatBoundedValue, formatComplex } from '../../parts/formatSolution';
 import { getSequence } from './sequenceProblem';
 import { formatSequence } from './sequenceText';
 

@@ -8,10 +8,10 @@ import {
 import { removeNoise } from '@/math/expression/denoisedArithmetic';
 import { formatCompact } from '@/math/formatNumber';
 import type { PartialFraction } from '@/math/laplace/partialFractions';
-import { listIndices } from '@/math/scalars';
+import { computeFactorial, listIndices } from '@/math/scalars';
 import { isCausal, type Impulse, type Sequence } from '@/math/transforms/inverseZTransform';
 
-import { formatCall } from '../../differential-equations/formatSolution';
+import { formatCall } from '../../parts/formatSolution';
 import { formatTerms, type Term } from '../../parts/formatSum';
 
 const BASE_DIGITS = 4;
@@ -23,10 +23,9 @@ function formatGeometricFactor(base: number): string {
 /** Writes sign·A·C(n, k − 1)·p^(n − k + 1) and its conjugate in real form. */
 function listFractionTerms({ pole, order, coefficient }: PartialFraction, sign: number): Term[] {
   const offsets = listIndices(order - 1);
-  const factorial = offsets.reduce((product, offset) => product * (offset + 1), 1);
   const polynomial = offsets.map((offset) => (offset === 0 ? 'n' : `(n − ${offset})`)).join('');
   const quotient = divideComplex(coefficient, raiseToIntegerPower(pole, order - 1));
-  const weight = scaleComplex(quotient, sign / factorial);
+  const weight = scaleComplex(quotient, sign / computeFactorial(order - 1));
   if (pole.im === 0) {
     return [{ coefficient: weight.re, factor: polynomial + formatGeometricFactor(pole.re) }];
   }

@@ -5,6 +5,7 @@ import { InputError } from '@/math/InputError';
 import { findPolynomialRoots } from '@/math/polynomial/polynomialRoots';
 import { formatSubscript } from '@/math/unicodeScripts';
 
+import { buildTransformControl } from '../../differential-equations/laplace/transformControl';
 import {
   listPoles,
   MAX_POLE_COUNT,
@@ -15,8 +16,7 @@ import {
   type TransformProblem,
   type TransformState,
 } from '../../differential-equations/laplace/transformProblem';
-import type { Control, SliderControl, TextControl } from '../../model/controls';
-import { setData } from '../../model/state';
+import type { Control, SliderControl } from '../../model/controls';
 import type { Visualizer } from '../../model/visualizer';
 import { buildExampleControl, type Example } from '../../parts/exampleControl';
 import { getSeriesColor } from '../../parts/seriesColors';
@@ -27,8 +27,6 @@ import { sequencePanel } from './sequencePanel';
 import { MAX_INDEX, MIN_RADIUS } from './sequenceProblem';
 import { getReadout } from './sequenceReadout';
 
-const EDITABLE_DIGITS = 10;
-const DISPLAYED_DIGITS = 5;
 const MAX_DEGREE = 8;
 const POLE_RANGE = { min: -2, max: 2, step: 0.05 };
 
@@ -68,21 +66,6 @@ function prepare({ data }: TransformState): PreparedTransform {
   return { zeros: findPolynomialRoots(data.numerator.map(toFraction)) };
 }
 
-function buildFormulaControl(state: TransformState): TextControl<Transform> {
-  const currentText = formatZTransform(state.data, EDITABLE_DIGITS);
-  // `currentText` is rounded, so parsing it would move irrational poles.
-  const readTransform = (text: string): Transform =>
-    text === currentText ? state.data : parseZTransform(text);
-  return {
-    kind: 'text',
-    label: 'X(z)',
-    text: currentText,
-    keypad: { kind: 'expression', variables: ['z'] },
-    interpret: (text) => formatZTransform(readTransform(text), DISPLAYED_DIGITS),
-    apply: (text) => setData(state, readTransform(text)),
-  };
-}
-
 function listPoleSliders(pole: PoleFactor, index: number): SliderControl[] {
   const partNames = pole.im === undefined ? { re: 'Pole' } : { re: 'Re', im: 'Im' };
   return Object.entries(partNames).map(([part, name]) => ({
@@ -97,7 +80,12 @@ function listPoleSliders(pole: PoleFactor, index: number): SliderControl[] {
 
 function listControls({ state }: TransformProblem): Control<Transform>[] {
   return [
-    buildFormulaControl(state),
+    buildTransformControl(state, {
+      label: 'X(z)',
+      variable: 'z',
+      parseTransform: parseZTransform,
+      formatTransform: formatZTransform,
+    }),
     buildRegionControl(state),
     { kind: 'param', key: 'n', color: 'coral' },
     ...state.data.poles.flatMap(listPoleSliders),

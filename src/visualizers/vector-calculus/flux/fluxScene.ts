@@ -2,6 +2,7 @@ import type { Handle, LegendMark, Mark } from '../../model/marks';
 import type { State } from '../../model/state';
 import type { View } from '../../model/view';
 import type { HandleMove } from '../../model/visualizer';
+import { buildDirectionArrows } from '../../parts/directionArrows';
 import { keepFinite } from '../../parts/shapes';
 import { buildSpaceAxisMarks } from '../../parts/spaceAxes';
 import { createSpaceCamera, projectSpaceCoordinates } from '../../parts/spaceCamera';
@@ -11,11 +12,10 @@ import {
   TURN_HANDLE_ID,
   turnCamera,
 } from '../../parts/spaceTurntable';
-import { buildDirectionArrows } from '../directionArrows';
+import { CIRCULATION_COLORS, FLUX_COLORS } from '../signedMarks';
 import type { FluxData, FluxProblem } from './fluxModel';
 import { buildProbeMarks, listProbeHandles, moveProbe } from './fluxProbe';
 import { buildSurfaceMarks } from './fluxSurface';
-import { CIRCULATION_COLORS, FLUX_COLORS } from '../signedMarks';
 
 const EDGE_ARROWHEAD_COUNT = 4;
 

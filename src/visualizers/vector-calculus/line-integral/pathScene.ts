@@ -5,6 +5,7 @@ import { computeWindingNumber } from '@/math/fields/polygons';
 
 import type { LegendMark, Mark } from '../../model/marks';
 import type { View, ViewFit } from '../../model/view';
+import { buildDirectionArrows } from '../../parts/directionArrows';
 import {
   buildFieldArrows,
   FIELD_SPACING_PX,
@@ -14,10 +15,9 @@ import {
 import { fitBounds } from '../../parts/fitting';
 import { keepFinite } from '../../parts/shapes';
 import { fitCircle } from '../circleProbe';
-import { buildDirectionArrows } from '../directionArrows';
+import { buildSignedCurves, CIRCULATION_COLORS } from '../signedMarks';
 import { listBendHandles } from './pathHandles';
 import { createPath, getVertexName, type Path, type PathData, type PathProblem } from './pathModel';
-import { buildSignedCurves, CIRCULATION_COLORS } from '../signedMarks';
 import { buildSwirlMarks, type Swirl } from './swirlMarks';
 
 /** The inside test uses one sample in this many. */

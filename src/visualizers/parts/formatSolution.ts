@@ -5,7 +5,7 @@ import type { Mode } from '@/math/laplace/modes';
 import { formatPower } from '@/math/unicodeScripts';
 
 import type { ReadoutValue } from '../model/readout';
-import { formatTerms } from '../parts/formatSum';
+import { formatTerms } from './formatSum';
 
 /** Keeps the factors of a term on one line. */
 const NO_BREAK_SPACE = '\u00a0';

@@ -2,7 +2,7 @@ import type { Complex } from '@/math/complex/complexNumber';
 
 import type { Point } from '../model/marks';
 import type { View } from '../model/view';
-import { snapPoint } from '../parts/snapping';
+import { snapPoint } from './snapping';
 
 const AXIS_SNAP_PX = 4;
 

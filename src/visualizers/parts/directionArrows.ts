@@ -1,5 +1,5 @@
 import type { ColorRole, Coordinates, RegionMark } from '../model/marks';
-import { keepFinite } from '../parts/shapes';
+import { keepFinite } from './shapes';
 
 const HALF_SIZE_PX = 6;
 
