@@ -32,6 +32,11 @@ test('reports a height that fits a 4×4 matrix, then shrinks for one line', asyn
   await pollReportedHeight(page).toBeLessThan(40);
 });
 
+test('gives each formula MathML', async ({ page }) => {
+  await sendMarkup(page, '$x$ and $$y$$');
+  await expect(page.locator('math')).toHaveCount(2);
+});
+
 test('follows the system font scale', async ({ page }) => {
   await sendMarkup(page, 'Large', { fontScale: 2 });
   await expect(page.getByText('Large')).toHaveCSS('font-size', '30px');

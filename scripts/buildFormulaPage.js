@@ -41,6 +41,8 @@ function readSource(fileName) {
   return fs.readFileSync(path.join(SOURCE_DIRECTORY, fileName), 'utf8');
 }
 
+const katexScript = fs.readFileSync(require.resolve('katex/dist/katex.min.js'), 'utf8');
+
 const html = `<!doctype html>
 <html lang="en">
 <head>
@@ -50,7 +52,7 @@ const html = `<!doctype html>
 <title>Slopewise</title>
 <style>${buildKatexCss()}${buildPoppinsCss()}${STYLESHEET_NAMES.map(readSource).join('')}</style>
 </head>
-<body><div id="content"></div><script>${readSource('page.js')}</script></body>
+<body><div id="content"></div><script>${katexScript}</script><script>${readSource('page.js')}</script></body>
 </html>`;
 
 fs.mkdirSync(path.dirname(OUTPUT_PATH), { recursive: true });

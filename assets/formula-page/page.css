@@ -36,7 +36,7 @@ th {
   display: inline-block;
   white-space: nowrap;
 }
-.no-break > .katex {
+.no-break .katex {
   white-space: normal;
 }
 .markup {

@@ -42,6 +42,14 @@ async function reportHeight() {
   }
 }
 
+// KaTeX runs here, under the WebView's JIT, so that it never blocks the app's JS thread.
+function typesetFormulas() {
+  for (const element of contentElement.querySelectorAll('[data-tex]')) {
+    const displayMode = element.dataset.tex === 'display';
+    window.katex.render(element.textContent, element, { displayMode, throwOnError: false });
+  }
+}
+
 function handleMessage(event) {
   const { html, selectedKeys, palette, fontScale } = JSON.parse(event.data);
   const rootStyle = document.documentElement.style;
@@ -53,6 +61,7 @@ function handleMessage(event) {
   if (html !== renderedHtml) {
     renderedHtml = html;
     contentElement.innerHTML = html;
+    typesetFormulas();
     reportHeight();
   }
   for (const input of contentElement.querySelectorAll('input')) {

@@ -26,13 +26,13 @@ describe('markup', () => {
     expect(renderMarkup(marker + HTML_TEXT)).toContain('&#34;&#62;&#60;img src=x&#62;');
   });
 
-  test('gives each formula MathML', () => {
-    expect(renderMarkup('$x$ and $$y$$').match(/<math/g)).toHaveLength(2);
+  test('escapes the TeX of a formula', () => {
+    expect(renderMarkup('$$a<b$$')).toContain('<span data-tex="display">a&#60;b</span>');
   });
 
   test('moves punctuation into the span of the adjacent formula', () => {
     expect(renderMarkup('So ($x$), then')).toMatch(
-      /<p>So <span class="no-break">\(<span class="katex">.*<\/span>\),<\/span> then<\/p>/,
+      /<p>So <span class="no-break">\(<span data-tex="inline">x<\/span>\),<\/span> then<\/p>/,
     );
   });
 });

@@ -1,5 +1,3 @@
-import katex from 'katex';
-
 import { parseMarkup, type InlineSpan, type MarkupBlock } from '@/study/content/parseMarkup';
 
 import { escapeHtml, renderElement } from './elements';
@@ -7,8 +5,9 @@ import { escapeHtml, renderElement } from './elements';
 const OPENING_PUNCTUATION = /[(“‘]+$/;
 const CLOSING_PUNCTUATION = /^(?:th\b|[.,;:!?)’”%-])+/;
 
+/** The page typesets each element that has a data-tex attribute. */
 function renderTex(tex: string, displayMode: boolean): string {
-  return katex.renderToString(tex, { displayMode, throwOnError: false });
+  return renderElement('span', { 'data-tex': displayMode ? 'display' : 'inline' }, escapeHtml(tex));
 }
 
 function matchText(span: InlineSpan | undefined, pattern: RegExp): string {
