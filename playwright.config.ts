@@ -25,7 +25,7 @@ export default defineConfig({
     // Just after a scroll, Chromium can route a click to where an out-of-process frame used to be.
     launchOptions: {
       ...launchOptions,
-      args: [...launchOptions.args, '--disable-site-isolation-trials'],
+      args: ['--disable-site-isolation-trials'],
     },
   },
 });

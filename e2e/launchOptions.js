@@ -12,8 +12,4 @@ function findChromium() {
   return process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
 }
 
-exports.launchOptions = {
-  executablePath: findChromium(),
-  // Skia needs WebGL, which a machine without a GPU provides only in software.
-  args: ['--enable-unsafe-swiftshader'],
-};
+exports.launchOptions = { executablePath: findChromium() };

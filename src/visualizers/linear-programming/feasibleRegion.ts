@@ -47,7 +47,7 @@ function buildOptimumMarks(program: LinearProgram, optimum: Vector2, view: View)
       dashed: true,
     },
     { kind: 'curve', pieces: optimalSegment, color: 'yellow', width: 5 },
-    { kind: 'points', coordinates: optimum, color: 'ink', radius: 6 },
+    { kind: 'points', coordinates: optimum, color: 'ink', radius: 6, repelsLabels: true },
     {
       kind: 'label',
       text: formatPoint(optimum[0], optimum[1]),
