@@ -4,7 +4,7 @@ const GAUSS_NODES = [-Math.sqrt(0.6), 0, Math.sqrt(0.6)];
 const GAUSS_WEIGHTS = [5 / 9, 8 / 9, 5 / 9];
 
 /** Composite three-point Gauss–Legendre quadrature. It never evaluates `f` at an endpoint. */
-export function integrate(f, start, end, panelCount = 200) {
+export function integrateFunction(f, start, end, panelCount = 200) {
   const halfWidth = (end - start) / panelCount / 2;
   let total = 0;
   for (let panel = 0; panel < panelCount; panel += 1) {
@@ -16,7 +16,7 @@ export function integrate(f, start, end, panelCount = 200) {
   return total * halfWidth;
 }
 
-export function differentiate(f, x, step = 1e-5) {
+export function differentiateFunction(f, x, step = 1e-5) {
   return (f(x + step) - f(x - step)) / (2 * step);
 }
 
@@ -26,7 +26,7 @@ export function differentiateTwice(f, x, step = 1e-4) {
 
 /** Differentiates `f(...point)` with respect to the coordinate at `index`. */
 export function differentiatePartially(f, point, index, step = 1e-5) {
-  return differentiate((value) => f(...point.with(index, value)), point[index], step);
+  return differentiateFunction((value) => f(...point.with(index, value)), point[index], step);
 }
 
 /** Bisects a sign change of `f`. */
@@ -106,7 +106,7 @@ export function integrateOverCircle(f, center, radius, nodeCount = 400) {
 /** Transforms a real `signal` that is zero or negligible outside [start, end]. */
 export function computeFourierIntegral(signal, frequency, start, end, panelCount) {
   const [cosinePart, sinePart] = [Math.cos, Math.sin].map((basis) =>
-    integrate((t) => signal(t) * basis(frequency * t), start, end, panelCount),
+    integrateFunction((t) => signal(t) * basis(frequency * t), start, end, panelCount),
   );
   return complex(cosinePart, -sinePart);
 }

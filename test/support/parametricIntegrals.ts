@@ -1,21 +1,21 @@
 import { cross } from 'mathjs';
 
 import { sumBy } from './enumeration';
-import { differentiate, integrate } from './numerics';
+import { differentiateFunction, integrateFunction } from './numerics';
 
 const PANEL_COUNT = 12;
 
 /** Differentiates the curve `getPoint(t)` with respect to `t`. */
 export function computeTangent(getPoint, t) {
-  return getPoint(t).map((_, axis) => differentiate((s) => getPoint(s)[axis], t));
+  return getPoint(t).map((_, axis) => differentiateFunction((s) => getPoint(s)[axis], t));
 }
 
 /** Integrates `f(u, v)` over the `u` range, with `v` between the bounds `getInnerRange(u)`. */
 export function integrateOverRegion(f, [start, end], getInnerRange) {
   function integrateInner(u) {
-    return integrate((v) => f(u, v), ...getInnerRange(u), PANEL_COUNT);
+    return integrateFunction((v) => f(u, v), ...getInnerRange(u), PANEL_COUNT);
   }
-  return integrate(integrateInner, start, end, PANEL_COUNT);
+  return integrateFunction(integrateInner, start, end, PANEL_COUNT);
 }
 
 function computeAreaVector(getPoint, u, v) {
@@ -49,7 +49,7 @@ export function integrateAlongPath(field, getPoint, start, end) {
     const tangent = computeTangent(getPoint, t);
     return sumBy(field(...getPoint(t)), (component, axis) => component * tangent[axis]);
   }
-  return integrate(evaluateIntegrand, start, end);
+  return integrateFunction(evaluateIntegrand, start, end);
 }
 
 /** Integrates `field` along the straight segments that join `vertices` in order. */

@@ -1,6 +1,6 @@
 import { formatReadoutValue } from '@/visualizers/model/formatReadout';
 
-import { differentiate } from '../support/numerics';
+import { differentiateFunction } from '../support/numerics';
 import { createSeededRandom } from '../support/seededRandom';
 import { openShippedState, openVisualizer } from './support/openVisualizer';
 import { compileFormula } from './support/vectorCalculus';
@@ -10,7 +10,8 @@ test.each([1, 2, 3, 4])('the rate along u matches a finite difference (seed %d)'
   const [x0, y0, ux, uy] = Array.from({ length: 4 }, () => 4 * random.getFraction() - 2);
   const expr = 'sin(x*y)+x^3/(2+y^2)';
   const f = compileFormula(expr);
-  const expected = differentiate((t) => f(x0 + t * ux, y0 + t * uy), 0) / Math.hypot(ux, uy);
+  const expected =
+    differentiateFunction((t) => f(x0 + t * ux, y0 + t * uy), 0) / Math.hypot(ux, uy);
   const { values } = openVisualizer('gradient', { expr, values: { x0, y0, ux, uy } });
   expect(values['Rate along u']).toBeCloseTo(expected, 7);
 });

@@ -7,7 +7,7 @@ import {
   parseTransform,
 } from '@/visualizers/differential-equations/laplace/transformText';
 
-import { integrate } from '../support/numerics';
+import { integrateFunction } from '../support/numerics';
 import { createSeededRandom } from '../support/seededRandom';
 import { openVisualizer } from './support/openVisualizer';
 
@@ -33,7 +33,7 @@ test('transforming the inverse numerically gives F(s) back', () => {
   for (let trial = 0; trial < 25; trial += 1) {
     const source = `${createCubic()}/(${createCubic()}*${createCubic()})`;
     const modes = listModes(parseTransform(source));
-    const actual = integrate((t) => sampleModes(modes, [t])[0] * Math.exp(-3 * t), 0, 14);
+    const actual = integrateFunction((t) => sampleModes(modes, [t])[0] * Math.exp(-3 * t), 0, 14);
     expect(actual).toBeCloseTo(evaluate(source, { s: 3 }), 8);
   }
 });

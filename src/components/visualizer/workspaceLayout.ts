@@ -1,4 +1,4 @@
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 import { GUTTER } from '@/theme/tokens';
 import type { Size } from '@/visualizers/model/view';
 
@@ -32,6 +32,7 @@ export function getEditingScale(area: Size, bottomInset: number): number {
   }
   const { height } = getCanvasSize(area);
   return (
-    clamp(area.height - KEYPAD_HEIGHT - bottomInset, MIN_EDITING_CANVAS_HEIGHT, height) / height
+    clampValue(area.height - KEYPAD_HEIGHT - bottomInset, MIN_EDITING_CANVAS_HEIGHT, height) /
+    height
   );
 }

@@ -1,5 +1,5 @@
 import { FULL_TURN } from '../angles';
-import { interpolate } from '../scalars';
+import { interpolateValue } from '../scalars';
 import { createFromPolar, subtractComplex, type Complex } from './complexNumber';
 
 export interface Circle {
@@ -37,8 +37,8 @@ export function getPathPoint(path: Path, fraction: number): Complex {
     };
   }
   return {
-    re: interpolate(path.start.re, path.end.re, fraction),
-    im: interpolate(path.start.im, path.end.im, fraction),
+    re: interpolateValue(path.start.re, path.end.re, fraction),
+    im: interpolateValue(path.start.im, path.end.im, fraction),
   };
 }
 

@@ -1,5 +1,5 @@
 import { FULL_TURN } from '../angles';
-import { interpolate } from '../scalars';
+import { interpolateValue } from '../scalars';
 import type { Vector3 } from '../vector3';
 
 /** A point, and the differential there per unit of the parameters. */
@@ -41,9 +41,9 @@ export function createSegment(start: Vector3, end: Vector3): Curve {
   const measure = [end[0] - start[0], end[1] - start[1], end[2] - start[2]];
   return (t) => ({
     point: [
-      interpolate(start[0], end[0], t),
-      interpolate(start[1], end[1], t),
-      interpolate(start[2], end[2], t),
+      interpolateValue(start[0], end[0], t),
+      interpolateValue(start[1], end[1], t),
+      interpolateValue(start[2], end[2], t),
     ],
     measure,
   });

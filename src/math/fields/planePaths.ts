@@ -1,6 +1,6 @@
 import { bindFunction, type Scope } from '../expression/evaluateExpression';
 import type { Expression } from '../expression/expressionTree';
-import { interpolate } from '../scalars';
+import { interpolateValue } from '../scalars';
 import type { Curve, Element } from './parametrization';
 
 export interface PathVertex {
@@ -17,8 +17,8 @@ function createEdge(start: PathVertex, end: PathVertex): Curve {
   return (t) => {
     const bendShare = 4 * t * (1 - t);
     const bendRate = 4 - 8 * t;
-    const x = interpolate(start.x, end.x, t) + bendShare * start.bendX;
-    const y = interpolate(start.y, end.y, t) + bendShare * start.bendY;
+    const x = interpolateValue(start.x, end.x, t) + bendShare * start.bendX;
+    const y = interpolateValue(start.y, end.y, t) + bendShare * start.bendY;
     const dx = end.x - start.x + bendRate * start.bendX;
     const dy = end.y - start.y + bendRate * start.bendY;
     return { point: [x, y, 0], measure: [dx, dy, 0] };

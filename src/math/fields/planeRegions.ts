@@ -1,5 +1,5 @@
 import { FULL_TURN } from '../angles';
-import { interpolate } from '../scalars';
+import { interpolateValue } from '../scalars';
 import type { Vector3 } from '../vector3';
 import { createCircle, createSegment, type Curve, type Patch } from './parametrization';
 
@@ -33,8 +33,8 @@ export function createRectangle(xRange: number[], yRange: number[]): PlaneRegion
   'worklet';
   const measure = [(xRange[1] - xRange[0]) * (yRange[1] - yRange[0])];
   const getPoint = (u: number, v: number): Vector3 => [
-    interpolate(xRange[0], xRange[1], u),
-    interpolate(yRange[0], yRange[1], v),
+    interpolateValue(xRange[0], xRange[1], u),
+    interpolateValue(yRange[0], yRange[1], v),
     0,
   ];
   const corners = [getPoint(0, 0), getPoint(1, 0), getPoint(1, 1), getPoint(0, 1)];

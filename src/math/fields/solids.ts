@@ -1,5 +1,5 @@
 import { FULL_TURN } from '../angles';
-import { clamp, interpolate } from '../scalars';
+import { clampValue, interpolateValue } from '../scalars';
 import type { Vector3 } from '../vector3';
 import type { Curve, Patch } from './parametrization';
 import { createDisc, type PlaneRegion } from './planeRegions';
@@ -39,7 +39,7 @@ function createBase({ interior }: PlaneRegion, z: number): Patch {
 /** The part of a ball with z ≥ `minZ`. Pass -Infinity for the whole ball. */
 export function createBall(center: Vector3, radius: number, minZ: number): Solid {
   'worklet';
-  const height = clamp(center[2] + radius - minZ, 0, 2 * radius);
+  const height = clampValue(center[2] + radius - minZ, 0, 2 * radius);
   const maxPolarAngle = Math.acos(1 - height / radius);
   const getSliceRadius = (depth: number): number => Math.sqrt(depth * (2 * radius - depth));
   const top: Patch = {
@@ -87,7 +87,7 @@ function createSide(curve: Curve, graph: Graph, baseZ: number, isPeriodic: boole
       const { point, measure } = curve(v);
       const topZ = graph.getHeight(point[0], point[1]);
       return {
-        point: [point[0], point[1], interpolate(topZ, baseZ, u)],
+        point: [point[0], point[1], interpolateValue(topZ, baseZ, u)],
         measure: [(topZ - baseZ) * measure[1], (baseZ - topZ) * measure[0], 0],
       };
     },

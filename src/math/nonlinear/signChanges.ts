@@ -1,7 +1,7 @@
 import { evaluateBatch } from '../expression/evaluateBatch';
 import { bindFunction, type RealFunction } from '../expression/evaluateExpression';
 import type { Expression } from '../expression/expressionTree';
-import { interpolate, listIndices, roundToStep } from '../scalars';
+import { interpolateValue, listIndices, roundToStep } from '../scalars';
 
 export interface SignChange {
   x: number;
@@ -16,7 +16,7 @@ const ROUND_ROOT_STEP = 0.001;
 /** Lists samples of [start, end]. They are densest near 0, so a wide interval keeps its detail. */
 export function listScanPoints(start: number, end: number): number[] {
   const innerXs = listIndices(CELL_COUNT - 1).map((index) =>
-    Math.sinh(interpolate(Math.asinh(start), Math.asinh(end), (index + 1) / CELL_COUNT)),
+    Math.sinh(interpolateValue(Math.asinh(start), Math.asinh(end), (index + 1) / CELL_COUNT)),
   );
   return [start, ...innerXs, end];
 }

@@ -1,4 +1,4 @@
-import { clamp } from '../scalars';
+import { clampValue } from '../scalars';
 import { stepByRk4, type SlopeFunction } from './explicitSteps';
 
 export interface InitialValueProblem {
@@ -37,7 +37,9 @@ const MAX_STEP_FACTOR = 4;
 function getStepFactor(error: number, tolerance: number): number {
   'worklet';
   const factor = SAFETY_FACTOR * (tolerance / Math.abs(error)) ** (1 / 5);
-  return Number.isNaN(factor) ? MIN_STEP_FACTOR : clamp(factor, MIN_STEP_FACTOR, MAX_STEP_FACTOR);
+  return Number.isNaN(factor)
+    ? MIN_STEP_FACTOR
+    : clampValue(factor, MIN_STEP_FACTOR, MAX_STEP_FACTOR);
 }
 
 /** Integrates from x0 to `xEnd`, in either direction, by RK4 with step doubling. */

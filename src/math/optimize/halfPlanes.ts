@@ -1,4 +1,4 @@
-import { interpolate } from '../scalars';
+import { interpolateValue } from '../scalars';
 import type { LinearProgram } from './linearProgram';
 
 export type Vector2 = [number, number];
@@ -95,8 +95,8 @@ export function clipPolygon(polygon: Vector2[], { a, b, limit }: HalfPlane): Vec
     if (startSlack * endSlack < 0) {
       const fraction = startSlack / (startSlack - endSlack);
       clipped.push([
-        interpolate(start[0], end[0], fraction),
-        interpolate(start[1], end[1], fraction),
+        interpolateValue(start[0], end[0], fraction),
+        interpolateValue(start[1], end[1], fraction),
       ]);
     }
   });

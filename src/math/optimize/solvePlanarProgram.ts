@@ -1,5 +1,5 @@
 import { computeInnerProduct } from '../linear/realMatrix';
-import { clamp } from '../scalars';
+import { clampValue } from '../scalars';
 import {
   clipBoundary,
   createHalfPlane,
@@ -72,7 +72,7 @@ function isUnbounded(halfPlanes: HalfPlane[], edges: Edge[], gain: Vector2): boo
 function findBestPoint(edges: Edge[], corners: Vector2[], gain: Vector2): Vector2 {
   'worklet';
   // A region with no corner is a strip, a half-plane or the whole plane.
-  const edgePoints = edges.map((edge) => getEdgePoint(edge, clamp(0, edge.tMin, edge.tMax)));
+  const edgePoints = edges.map((edge) => getEdgePoint(edge, clampValue(0, edge.tMin, edge.tMax)));
   const candidates = corners.length > 0 ? corners : edgePoints;
   let best: Vector2 = candidates[0] ?? [0, 0];
   for (const candidate of candidates) {

@@ -1,7 +1,7 @@
 import type { BoundedValue } from '../boundedValue';
 import type { RealFunction } from '../expression/evaluateExpression';
 import { integrateAdaptively } from '../quadrature/integrateAdaptively';
-import { interpolate, listIndices, sumValues } from '../scalars';
+import { interpolateValue, listIndices, sumValues } from '../scalars';
 
 /** The equation u_t = diffusivity·u_xx + growthRate·u on [0, length]. */
 export interface Rod {
@@ -82,7 +82,9 @@ export function sampleTemperatures(
 ): number[] {
   'worklet';
   const basis = rod.isInsulated ? Math.cos : Math.sin;
-  const temperatures = xs.map((x) => interpolate(rod.leftValue, rod.rightValue, x / rod.length));
+  const temperatures = xs.map((x) =>
+    interpolateValue(rod.leftValue, rod.rightValue, x / rod.length),
+  );
   for (let modeIndex = 0; modeIndex < modes.length; modeIndex += 1) {
     const mode = modes[modeIndex];
     const amplitude = mode.coefficient * Math.exp(mode.rate * t);
@@ -100,7 +102,7 @@ export function sampleTemperatures(
 export function sampleHistory(rod: Rod, modes: HeatMode[], x: number, times: number[]): number[] {
   'worklet';
   const basis = rod.isInsulated ? Math.cos : Math.sin;
-  const steadyValue = interpolate(rod.leftValue, rod.rightValue, x / rod.length);
+  const steadyValue = interpolateValue(rod.leftValue, rod.rightValue, x / rod.length);
   const temperatures = new Array<number>(times.length).fill(steadyValue);
   for (const { number, coefficient, rate } of modes) {
     const amplitude = coefficient * basis((number * Math.PI * x) / rod.length);

@@ -11,7 +11,7 @@ import {
   type Complex,
 } from '../complex/complexNumber';
 import { removeItemAt } from '../removeItemAt';
-import { clamp, listIndices } from '../scalars';
+import { clampValue, listIndices } from '../scalars';
 import type { ExactPolynomial } from './exactPolynomial';
 
 interface GaussianInteger {
@@ -46,7 +46,7 @@ function multiplyAndAdd(
 /** Computes p(z)/p′(z) in integers, as cancellation in doubles would blur roots that lie close. */
 function computeNewtonStep(coefficients: bigint[], z: Complex): Complex {
   const exponent = SIGNIFICAND_BITS - Math.floor(Math.log2(getModulus(z)));
-  const scale = 2 ** clamp(exponent, 0, MAX_SCALE_EXPONENT);
+  const scale = 2 ** clampValue(exponent, 0, MAX_SCALE_EXPONENT);
   const scaledZ = { re: BigInt(Math.round(z.re * scale)), im: BigInt(Math.round(z.im * scale)) };
   let value: GaussianInteger = { re: 0n, im: 0n };
   let slope: GaussianInteger = { re: 0n, im: 0n };

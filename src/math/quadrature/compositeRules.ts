@@ -1,6 +1,6 @@
 import { addDenoised } from '../expression/denoisedArithmetic';
 import type { RealFunction } from '../expression/evaluateExpression';
-import { interpolate, listIndices, sumValues } from '../scalars';
+import { interpolateValue, listIndices, sumValues } from '../scalars';
 
 /** A closed Newton–Cotes rule: factor·h·Σ weights[i]·fᵢ over one group of subintervals. */
 export interface ClosedRule {
@@ -79,5 +79,8 @@ export function applyClosedRule(rule: ClosedRule, ordinates: number[], length: n
 
 export function applyTwoPointGaussRule(f: RealFunction, a: number, b: number): number {
   const offset = 1 / (2 * Math.sqrt(3));
-  return ((b - a) / 2) * (f(interpolate(a, b, 0.5 - offset)) + f(interpolate(a, b, 0.5 + offset)));
+  return (
+    ((b - a) / 2) *
+    (f(interpolateValue(a, b, 0.5 - offset)) + f(interpolateValue(a, b, 0.5 + offset)))
+  );
 }

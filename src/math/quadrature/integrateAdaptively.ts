@@ -1,5 +1,5 @@
 import type { RealFunction } from '../expression/evaluateExpression';
-import { clamp } from '../scalars';
+import { clampValue } from '../scalars';
 import { createFailure, sumIntegrals, type Integral, type PartialIntegral } from './integralResult';
 import type { PanelIntegral } from './kronrodPanel';
 import { refinePanels, type RefinementBudget } from './refinePanels';
@@ -28,8 +28,8 @@ function locateSingularity(
 ): number {
   // The singularity can lie just outside the panel with the largest error.
   const margin = 2 * (panel.end - panel.start);
-  const low = clamp(panel.start - margin, start, end);
-  const high = clamp(panel.end + margin, start, end);
+  const low = clampValue(panel.start - margin, start, end);
+  const high = clampValue(panel.end + margin, start, end);
   return [start, end, 0].find((x) => x >= low && x <= high) ?? locatePeak(f, low, high);
 }
 

@@ -1,5 +1,5 @@
 import type { RealFunction } from '../expression/evaluateExpression';
-import { clamp, interpolate, listIndices } from '../scalars';
+import { clampValue, interpolateValue, listIndices } from '../scalars';
 import { createFailure, sumIntegrals, type PartialIntegral } from './integralResult';
 import { integratePanel, type PanelIntegral } from './kronrodPanel';
 
@@ -23,7 +23,7 @@ const DECADE_BREAKPOINTS = [-1e4, -1e3, -100, -10, -1, 0, 1, 10, 100, 1e3, 1e4];
 
 function listBreakpoints(start: number, end: number, panelCount: number): number[] {
   const uniformXs = listIndices(panelCount - 1).map((index) =>
-    interpolate(start, end, (index + 1 + BREAKPOINT_SHIFT) / panelCount),
+    interpolateValue(start, end, (index + 1 + BREAKPOINT_SHIFT) / panelCount),
   );
   // On a very long interval, uniform panels would step over a peak near the origin.
   const panelWidth = (end - start) / panelCount;
@@ -40,7 +40,7 @@ function isAccurate(panels: PanelIntegral[]): boolean {
     error += panels[index].error;
     magnitude += panels[index].magnitude;
   }
-  const targetError = clamp(TARGET_ERROR * magnitude, ROUNDING_ERROR, TARGET_ERROR);
+  const targetError = clampValue(TARGET_ERROR * magnitude, ROUNDING_ERROR, TARGET_ERROR);
   return error <= Math.max(targetError, ROUNDING_ERROR * magnitude);
 }
 

@@ -1,6 +1,6 @@
 import type { RealFunction } from '../expression/evaluateExpression';
 import { extrapolateSequence, hasDivergentTrend } from '../extrapolateSequence';
-import { interpolate, listIndices, sumValues } from '../scalars';
+import { interpolateValue, listIndices, sumValues } from '../scalars';
 import { createFailure, sumIntegrals, type PartialIntegral } from './integralResult';
 import { integratePanel } from './kronrodPanel';
 
@@ -13,8 +13,8 @@ export function locatePeak(f: RealFunction, start: number, end: number): number 
   let low = start;
   let high = end;
   for (let step = 0; step < PEAK_SEARCH_STEPS; step += 1) {
-    const leftX = interpolate(low, high, 1 / 3);
-    const rightX = interpolate(low, high, 2 / 3);
+    const leftX = interpolateValue(low, high, 1 / 3);
+    const rightX = interpolateValue(low, high, 2 / 3);
     const leftMagnitude = Math.abs(f(leftX));
     if (Number.isNaN(leftMagnitude) || leftMagnitude > Math.abs(f(rightX))) {
       high = rightX;

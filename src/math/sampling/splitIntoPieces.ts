@@ -1,5 +1,5 @@
 import type { RealFunction } from '../expression/evaluateExpression';
-import { clamp } from '../scalars';
+import { clampValue } from '../scalars';
 import type { PlotWindow, Samples } from './samples';
 
 const MAX_EDGE_STEPS = 44;
@@ -57,7 +57,7 @@ export function splitIntoPieces(
   let piece: number[] = [];
 
   function addPoint(x: number, y: number): void {
-    piece.push(x, y >= lowestY && y <= highestY ? y : clamp(y, lowestY, highestY));
+    piece.push(x, y >= lowestY && y <= highestY ? y : clampValue(y, lowestY, highestY));
   }
 
   function listEdgePoints(definedIndex: number, gapIndex: number): number[][] {

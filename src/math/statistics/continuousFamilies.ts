@@ -1,4 +1,4 @@
-import { clamp } from '../scalars';
+import { clampValue } from '../scalars';
 import type { ContinuousDistribution } from './distribution';
 import { computeNormalCdf, computeNormalDensity } from './standardNormal';
 
@@ -14,7 +14,7 @@ export function createUniform(start: number, end: number): ContinuousDistributio
     median: midpoint,
     mode: midpoint,
     getDensity: () => 1 / width,
-    getCdf: (x) => clamp((x - start) / width, 0, 1),
+    getCdf: (x) => clampValue((x - start) / width, 0, 1),
   };
 }
 

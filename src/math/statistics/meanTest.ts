@@ -1,4 +1,4 @@
-import { clamp } from '../scalars';
+import { clampValue } from '../scalars';
 import type { Interval } from './distribution';
 import { computeNormalCdf, computeNormalDensity } from './standardNormal';
 import {
@@ -99,5 +99,5 @@ export function computeTypeTwoError(test: MeanTest, shift: number): number {
       : computeNoncentralCdf(statistic, degreesOfFreedom, shift);
   }
   const { start, end } = findAcceptanceRegion(test);
-  return clamp(computeCdf(end) - computeCdf(start), 0, 1);
+  return clampValue(computeCdf(end) - computeCdf(start), 0, 1);
 }

@@ -1,5 +1,5 @@
 import { getGaussLegendreRule } from '../fields/gaussLegendre';
-import { clamp, interpolate, sumValues } from '../scalars';
+import { clampValue, interpolateValue, sumValues } from '../scalars';
 import { computeIncompleteBeta, computeLogGamma } from './specialFunctions';
 import { computeNormalCdf } from './standardNormal';
 
@@ -49,7 +49,7 @@ export function computeNoncentralCdf(t: number, degreesOfFreedom: number, shift:
   }
   function integratePiece(start: number, end: number): number {
     const terms = getGaussLegendreRule(CDF_NODE_COUNT).map(
-      ({ position, weight }) => weight * evaluateIntegrand(interpolate(start, end, position)),
+      ({ position, weight }) => weight * evaluateIntegrand(interpolateValue(start, end, position)),
     );
     return (end - start) * sumValues(terms);
   }
@@ -58,7 +58,7 @@ export function computeNoncentralCdf(t: number, degreesOfFreedom: number, shift:
   const maxU = 1 + radius;
   // For a large t, Φ changes over a narrow range of u, which needs nodes of its own.
   const transitionEnds = [-NEGLIGIBLE_REACH, NEGLIGIBLE_REACH].map((z) =>
-    clamp((shift + z) / t, minU, maxU),
+    clampValue((shift + z) / t, minU, maxU),
   );
   const edges = [...new Set([minU, ...transitionEnds, maxU])].sort(
     (first, second) => first - second,

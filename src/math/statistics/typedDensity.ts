@@ -2,7 +2,7 @@ import { bindFunction, type RealFunction } from '../expression/evaluateExpressio
 import type { Expression } from '../expression/expressionTree';
 import { InputError } from '../InputError';
 import { integrateAdaptively } from '../quadrature/integrateAdaptively';
-import { clamp, interpolate, listIndices } from '../scalars';
+import { clampValue, interpolateValue, listIndices } from '../scalars';
 import type { ContinuousDistribution, Interval } from './distribution';
 
 /** The density `constant` × `expression` on `support`, as plain data. */
@@ -30,7 +30,7 @@ const MEDIAN_INTEGRATION_OPTIONS = { initialPanelCount: 4 };
 
 function listGridPoints({ start, end }: Interval): number[] {
   return listIndices(SEGMENT_COUNT + 1).map((index) =>
-    Math.min(end, interpolate(start, end, index / SEGMENT_COUNT)),
+    Math.min(end, interpolateValue(start, end, index / SEGMENT_COUNT)),
   );
 }
 
@@ -100,7 +100,7 @@ export function analyzeDensity(expression: Expression, support: Interval): Typed
   checkSamples(heights, peak);
 
   // The graph is mapped to the unit square, as the quadrature's tolerance is absolute.
-  const getUnitHeight: RealFunction = (t) => f(interpolate(start, end, t)) / peak;
+  const getUnitHeight: RealFunction = (t) => f(interpolateValue(start, end, t)) / peak;
   const unitArea = integrateOrThrow(getUnitHeight, 0, 1);
   if (unitArea < MIN_AREA_SHARE) {
     throw new InputError('f(x) is too narrow for its range. Use a shorter range');
@@ -113,9 +113,9 @@ export function analyzeDensity(expression: Expression, support: Interval): Typed
     expression,
     support,
     constant: 1 / peak / (unitArea * (end - start)),
-    mean: interpolate(start, end, unitMean),
+    mean: interpolateValue(start, end, unitMean),
     variance: unitVariance * (end - start) ** 2,
-    median: interpolate(start, end, findUnitMedian(getUnitDensity)),
+    median: interpolateValue(start, end, findUnitMedian(getUnitDensity)),
     mode: refineMode(f, gridPoints, heights.indexOf(peak)),
     hasUniqueMode: isAtPeak.lastIndexOf(true) - isAtPeak.indexOf(true) <= 1,
     cdfSamples: accumulateTrapezoids(heights.map((height) => height / peak)),
@@ -129,9 +129,9 @@ export function createSampledDistribution(density: TypedDensity): ContinuousDist
   const f = bindFunction(expression, {});
   function getCdf(x: number): number {
     const position =
-      SEGMENT_COUNT * clamp((x - support.start) / (support.end - support.start), 0, 1);
+      SEGMENT_COUNT * clampValue((x - support.start) / (support.end - support.start), 0, 1);
     const index = Math.min(Math.floor(position), SEGMENT_COUNT - 1);
-    return interpolate(cdfSamples[index], cdfSamples[index + 1], position - index);
+    return interpolateValue(cdfSamples[index], cdfSamples[index + 1], position - index);
   }
   return {
     kind: 'continuous',
@@ -151,6 +151,7 @@ export function createIntegratedDistribution(density: TypedDensity): ContinuousD
   const { start, end } = density.support;
   return {
     ...distribution,
-    getCdf: (x) => integrateAdaptively(distribution.getDensity, start, clamp(x, start, end)).value,
+    getCdf: (x) =>
+      integrateAdaptively(distribution.getDensity, start, clampValue(x, start, end)).value,
   };
 }

@@ -37,7 +37,7 @@ const VARIABLES = ['x', 'a', 'b'];
 const HALF_WIDTH = 4;
 const TABLE_STEPS = [1, 0.1, 0.01, 0.001];
 
-function prepare({ expr }: State): Prepared {
+function prepareProblem({ expr }: State): Prepared {
   const expression = parseExpression(expr, VARIABLES);
   const derivative = differentiateExpression(expression, 'x');
   return { expression, derivative, plottedDerivative: restrictToDomain(derivative, expression) };
@@ -183,7 +183,7 @@ export const functionPlot: Visualizer<NoData, Prepared> = {
   id: 'function-plot',
   hint: 'Drag the secant point towards the tangent point and watch the two slopes meet.',
   detailsLabel: 'Slopes',
-  prepare,
+  prepare: prepareProblem,
   listControls,
   getReadout,
   panels: [{ fitView, buildMarks, listHandles, moveHandle }],

@@ -1,7 +1,7 @@
 import { bindFunction, evaluateExpression } from '@/math/expression/evaluateExpression';
 import { findDelta } from '@/math/limits/findDelta';
 import { evaluateValueAt } from '@/math/pointEvaluation';
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 
 import type { Handle, Point } from '../model/marks';
 import { setValues, type State } from '../model/state';
@@ -79,7 +79,8 @@ function fitXInterval({ state, prepared }: LimitProblem): [number, number] {
     return [a - halfWidth, a + halfWidth];
   }
   const threshold = Number.isNaN(prepared.delta) ? 0 : 1 / prepared.delta;
-  const width = VIEW_WIDTH_FACTOR * clamp(threshold, distance, MAX_THRESHOLD_FACTOR * distance);
+  const width =
+    VIEW_WIDTH_FACTOR * clampValue(threshold, distance, MAX_THRESHOLD_FACTOR * distance);
   return fitInterval([0, prepared.branches[0].direction * width]);
 }
 

@@ -1,6 +1,6 @@
 import { formatCompact, formatPoint } from '@/math/formatNumber';
 import { sampleExpression } from '@/math/sampling/sampleCurve';
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 
 import type { ColorRole, Coordinates, LegendMark, Mark } from '../model/marks';
 import type { Bounds, View } from '../model/view';
@@ -32,8 +32,8 @@ function buildBandMarks(band: Partial<Bounds>, color: ColorRole, view: View): Ma
   'worklet';
   const xOverhang = BAND_OVERHANG_PX / view.xScale;
   const yOverhang = BAND_OVERHANG_PX / view.yScale;
-  const clampX = (x: number): number => clamp(x, view.xMin - xOverhang, view.xMax + xOverhang);
-  const clampY = (y: number): number => clamp(y, view.yMin - yOverhang, view.yMax + yOverhang);
+  const clampX = (x: number): number => clampValue(x, view.xMin - xOverhang, view.xMax + xOverhang);
+  const clampY = (y: number): number => clampValue(y, view.yMin - yOverhang, view.yMax + yOverhang);
   const coordinates = [
     clampX(band.xMin ?? -Infinity),
     clampY(band.yMin ?? -Infinity),

@@ -45,7 +45,7 @@ const EXAMPLES: Example<RiemannData>[] = [
   { label: 'Bell curve', expr: 'exp(−x²)', values: { a: -3, b: 3, n: 12 } },
 ];
 
-function prepare(state: State<RiemannData>): RiemannPrepared {
+function prepareProblem(state: State<RiemannData>): RiemannPrepared {
   const { a, b } = state.values;
   const reference = prepareReferenceIntegral(state);
   const getMagnitude = bindFunction(createCall('abs', reference.expression), {});
@@ -140,7 +140,7 @@ export const riemannSum: Visualizer<RiemannData, RiemannPrepared> = {
   },
   valueLimits: { n: { min: 1, max: MAX_STRIP_COUNT, isInteger: true } },
   preparedValueKeys: ['a', 'b'],
-  prepare,
+  prepare: prepareProblem,
   listControls,
   getReadout,
   panels: [

@@ -26,7 +26,7 @@ const EXAMPLES: Example<NoData>[] = [
   { label: '√x', expr: 'sqrt(x)', values: { a: 4, n: 2, x: 1 } },
 ];
 
-function prepare({ expr, values }: State): TaylorPrepared {
+function prepareProblem({ expr, values }: State): TaylorPrepared {
   const expression = parseExpression(expr, ['x']);
   return {
     expression,
@@ -53,7 +53,7 @@ export const taylor: Visualizer<NoData, TaylorPrepared> = {
   detailsLabel: 'Terms',
   valueLimits: { n: { min: 0, max: MAX_DEGREE, isInteger: true } },
   preparedValueKeys: ['a', 'n'],
-  prepare,
+  prepare: prepareProblem,
   listControls,
   getReadout: getTaylorReadout,
   panels: [

@@ -2,7 +2,7 @@ import { bindFunction } from '@/math/expression/evaluateExpression';
 import type { Expression } from '@/math/expression/expressionTree';
 import { evaluateValueAt } from '@/math/pointEvaluation';
 import { sampleExpression } from '@/math/sampling/sampleCurve';
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 import { evaluateSeries, type PowerSeries } from '@/math/series/powerSeries';
 import { expandSide } from '@/math/series/taylorSeries';
 import { formatSubscript } from '@/math/unicodeScripts';
@@ -84,8 +84,8 @@ function traceLowerDegrees(coefficients: PowerSeries, center: number, view: View
 
 function buildConvergenceMarks(center: number, radius: number, view: View): Mark[] {
   'worklet';
-  const startX = clamp(center - radius, view.xMin, view.xMax);
-  const endX = clamp(center + radius, view.xMin, view.xMax);
+  const startX = clampValue(center - radius, view.xMin, view.xMax);
+  const endX = clampValue(center + radius, view.xMin, view.xMax);
   const edges = [center - radius, center + radius].flatMap((x) =>
     traceLine({ x, y: 0 }, 0, 1, view),
   );

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 
 import type { Control } from '../model/controls';
 import type { Handle } from '../model/marks';
@@ -59,8 +59,8 @@ function listHandles({ state }: LatticeProblem, view: View): Handle[] {
 function moveHandle({ state }: LatticeProblem, move: HandleMove): State<LatticeData> {
   'worklet';
   return setValues(state, {
-    m: clamp(Math.round(move.x), 1, MAX_LATTICE_SIZE),
-    n: clamp(Math.round(move.y), 1, MAX_LATTICE_SIZE),
+    m: clampValue(Math.round(move.x), 1, MAX_LATTICE_SIZE),
+    n: clampValue(Math.round(move.y), 1, MAX_LATTICE_SIZE),
   });
 }
 

@@ -1,6 +1,6 @@
 import type { Recurrence } from '@/math/combinatorics/recurrenceTerms';
 import { formatCompact } from '@/math/formatNumber';
-import { clamp, roundToStep } from '@/math/scalars';
+import { clampValue, roundToStep } from '@/math/scalars';
 
 import type { Handle, Mark, Point } from '../model/marks';
 import { setData, type State } from '../model/state';
@@ -116,7 +116,7 @@ function getMovedCoefficients(problem: RecurrenceProblem, move: HandleMove, view
 function moveHandle(problem: RecurrenceProblem, move: HandleMove, view: View): State<Recurrence> {
   'worklet';
   const coefficients = getMovedCoefficients(problem, move, view).map((coefficient) =>
-    clamp(roundToStep(coefficient, 1 / MAX_DENOMINATOR), -MAX_COEFFICIENT, MAX_COEFFICIENT),
+    clampValue(roundToStep(coefficient, 1 / MAX_DENOMINATOR), -MAX_COEFFICIENT, MAX_COEFFICIENT),
   );
   return setData(problem.state, { coefficients });
 }

@@ -1,6 +1,6 @@
 import { estimateTerms, type Recurrence } from '@/math/combinatorics/recurrenceTerms';
 import { formatCompact } from '@/math/formatNumber';
-import { clamp, getRoundStep, roundToStep } from '@/math/scalars';
+import { clampValue, getRoundStep, roundToStep } from '@/math/scalars';
 import { formatSubscript } from '@/math/unicodeScripts';
 
 import type { Handle, LabelMark, Mark } from '../model/marks';
@@ -69,7 +69,7 @@ function buildMarks(problem: RecurrenceProblem, view: View): Mark[] {
   const terms = listVisibleTerms(problem);
   // While a drag holds the view, a term can lie too far outside it for the renderer.
   const ySpan = view.yMax - view.yMin;
-  const ys = terms.map((term) => clamp(term, view.yMin - ySpan, view.yMax + ySpan));
+  const ys = terms.map((term) => clampValue(term, view.yMin - ySpan, view.yMax + ySpan));
   return [
     {
       kind: 'axes',

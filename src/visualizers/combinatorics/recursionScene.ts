@@ -1,6 +1,6 @@
 import { getMasterCase, listTreeLevels, type TreeLevel } from '@/math/combinatorics/masterTheorem';
 import { formatCompact } from '@/math/formatNumber';
-import { clamp, listIndices } from '@/math/scalars';
+import { clampValue, listIndices } from '@/math/scalars';
 
 import type { ColorRole, Coordinates, Handle, Mark } from '../model/marks';
 import { getStepIndex, type State } from '../model/state';
@@ -123,8 +123,8 @@ function buildBarMarks(
   const { callCount, workPerCall, work } = levels[level];
   const maxWork = Math.max(...levels.map((other) => other.work));
   const y = getRowY(level, layout);
-  const height = clamp((rowHeight - BAR_TEXT_LINE_PX) / 2, MIN_BAR_SIZE_PX, MAX_BAR_HEIGHT_PX);
-  const width = clamp((barWidth * work) / maxWork, MIN_BAR_SIZE_PX, barWidth);
+  const height = clampValue((rowHeight - BAR_TEXT_LINE_PX) / 2, MIN_BAR_SIZE_PX, MAX_BAR_HEIGHT_PX);
+  const width = clampValue((barWidth * work) / maxWork, MIN_BAR_SIZE_PX, barWidth);
   const product = `${formatCompact(callCount)} × ${formatCompact(workPerCall)} = ${formatCompact(work)}`;
   const text = product.length <= MAX_PRODUCT_LENGTH ? product : formatCompact(work);
   // The text and the bar under it are centred together on the row.

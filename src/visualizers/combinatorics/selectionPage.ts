@@ -4,7 +4,7 @@ import {
   isValidSelection,
   type SelectionRule,
 } from '@/math/combinatorics/selectionCounts';
-import { clamp, listIndices } from '@/math/scalars';
+import { clampValue, listIndices } from '@/math/scalars';
 
 import type { State } from '../model/state';
 import type { Problem } from '../model/visualizer';
@@ -78,7 +78,7 @@ function listPage({
   }
   const fittingColumnCount = Math.floor(ITEMS_PER_ROW / (k + CELL_GAP));
   const columnCount = Math.max(1, Math.min(fittingColumnCount, Math.ceil(count / MAX_ROWS)));
-  const rowCount = clamp(Math.ceil(count / columnCount), 1, MAX_ROWS);
+  const rowCount = clampValue(Math.ceil(count / columnCount), 1, MAX_ROWS);
   const pageSize = columnCount * rowCount;
   const firstRank = selectedRank - (selectedRank % pageSize);
   const cells = listIndices(Math.min(pageSize, count - firstRank)).map((index) => ({

@@ -1,5 +1,5 @@
 import { formatCompact } from '@/math/formatNumber';
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 
 import type { AxesMark } from '../model/marks';
 import { getProjection, type View } from '../model/view';
@@ -17,7 +17,7 @@ export function placeAxisText(mark: AxesMark, view: View, glyphWidths: GlyphWidt
   'worklet';
   const { xFactor, xOffset, yFactor, yOffset } = getProjection(view);
   const right = view.left + view.width;
-  const rowY = clamp(
+  const rowY = clampValue(
     yOffset + ROW_OFFSET_PX,
     view.top + ROW_OFFSET_PX,
     view.top + view.height - ROW_OFFSET_PX,
@@ -37,7 +37,7 @@ export function placeAxisText(mark: AxesMark, view: View, glyphWidths: GlyphWidt
       'ink',
       glyphWidths,
     );
-    text.left = clamp(
+    text.left = clampValue(
       xOffset + AXIS_GAP_PX,
       view.left + CORNER_INSET_PX,
       right - CORNER_INSET_PX - text.width,

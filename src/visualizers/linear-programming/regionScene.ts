@@ -10,7 +10,7 @@ import {
 } from '@/math/optimize/halfPlanes';
 import type { LinearProgram } from '@/math/optimize/linearProgram';
 import { solvePlanarProgram } from '@/math/optimize/solvePlanarProgram';
-import { interpolate } from '@/math/scalars';
+import { interpolateValue } from '@/math/scalars';
 
 import type { Coordinates, Handle, Mark } from '../model/marks';
 import { setAtPath, type State } from '../model/state';
@@ -91,7 +91,7 @@ export function listConstraintHandles(
       return [];
     }
     const candidates = HANDLE_FRACTIONS.map((fraction) =>
-      getEdgePoint(edge, interpolate(edge.tMin, edge.tMax, fraction)),
+      getEdgePoint(edge, interpolateValue(edge.tMin, edge.tMax, fraction)),
     );
     const clearPoint = candidates.find(
       (candidate) =>

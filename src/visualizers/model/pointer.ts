@@ -1,5 +1,5 @@
 import { measureDistance } from '@/math/planePoint';
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 
 import type { Handle, Point } from './marks';
 import { listViews, type Scene } from './scene';
@@ -75,8 +75,16 @@ export function dragTarget(
   if (handle && !handle.isTapOnly && panel.moveHandle) {
     const start = projectPoint(view, handle);
     const point = unprojectPoint(view, {
-      x: clamp(start.x + deltaX, view.left + FRAME_MARGIN, view.left + view.width - FRAME_MARGIN),
-      y: clamp(start.y + deltaY, view.top + FRAME_MARGIN, view.top + view.height - FRAME_MARGIN),
+      x: clampValue(
+        start.x + deltaX,
+        view.left + FRAME_MARGIN,
+        view.left + view.width - FRAME_MARGIN,
+      ),
+      y: clampValue(
+        start.y + deltaY,
+        view.top + FRAME_MARGIN,
+        view.top + view.height - FRAME_MARGIN,
+      ),
     });
     const state = panel.moveHandle(scene, { handleId: handle.id, ...point }, view);
     // A panel that refits live is held at the view in which the drag began.

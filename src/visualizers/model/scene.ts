@@ -1,4 +1,4 @@
-import { interpolate } from '@/math/scalars';
+import { interpolateValue } from '@/math/scalars';
 
 import type { Handle, Mark } from './marks';
 import { createView, type Bounds, type Frame, type Size, type View, type ViewFit } from './view';
@@ -93,10 +93,10 @@ export function interpolateView(start: View, end: View, fraction: number): View 
     return end;
   }
   const bounds = {
-    xMin: interpolate(start.xMin, end.xMin, fraction),
-    xMax: interpolate(start.xMax, end.xMax, fraction),
-    yMin: interpolate(start.yMin, end.yMin, fraction),
-    yMax: interpolate(start.yMax, end.yMax, fraction),
+    xMin: interpolateValue(start.xMin, end.xMin, fraction),
+    xMax: interpolateValue(start.xMax, end.xMax, fraction),
+    yMin: interpolateValue(start.yMin, end.yMin, fraction),
+    yMax: interpolateValue(start.yMax, end.yMax, fraction),
   };
   return createView(bounds, end, true);
 }

@@ -3,7 +3,7 @@ import { createGrid, type Grid } from '@/math/contours/grid';
 import { traceContours } from '@/math/contours/traceContours';
 import { evaluateBatch } from '@/math/expression/evaluateBatch';
 import type { Expression } from '@/math/expression/expressionTree';
-import { clamp, listIndices } from '@/math/scalars';
+import { clampValue, listIndices } from '@/math/scalars';
 
 import type { ColorRole, Mark } from '../model/marks';
 import type { View } from '../model/view';
@@ -42,7 +42,7 @@ function chooseLevelCount(values: number[], typicalLevel: number): number {
     const crossesLowerEdge = sides[node] !== sides[node - LEVEL_GRID_SIZE];
     crossingCount += Number(crossesLeftEdge) + Number(crossesLowerEdge);
   }
-  return clamp(Math.round(CROSSING_BUDGET / crossingCount), MIN_LEVEL_COUNT, MAX_LEVEL_COUNT);
+  return clampValue(Math.round(CROSSING_BUDGET / crossingCount), MIN_LEVEL_COUNT, MAX_LEVEL_COUNT);
 }
 
 /** Levels grow as squares away from `baseLevel`, which spaces the rings of a bowl evenly. */

@@ -1,5 +1,5 @@
 import { bindFunction } from '@/math/expression/evaluateExpression';
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 
 import type { Control } from '../model/controls';
 import type { Handle } from '../model/marks';
@@ -7,12 +7,12 @@ import { setValues, type NoData, type State } from '../model/state';
 import type { View } from '../model/view';
 import type { HandleMove, Visualizer } from '../model/visualizer';
 import { buildExpressionControl } from '../parts/controlBuilders';
+import { buildExampleControl, type Example } from '../parts/exampleControl';
 import { getReachableY } from '../parts/graphHandles';
 import { snapValue } from '../parts/snapping';
 import { prepareGraph, type ConvexityProblem, type PreparedGraph } from './convexityProblem';
 import { getConvexityReadout } from './convexityReadout';
 import { buildConvexityMarks, fitConvexityView } from './convexityScene';
-import { buildExampleControl, type Example } from '../parts/exampleControl';
 
 const EXAMPLES: Example<NoData>[] = [
   { label: 'Cubic', expr: 'x³−3x', values: { from: -2.2, to: 2.4, a: -1.8, b: 1.9 } },
@@ -42,7 +42,7 @@ function listHandles({ state, prepared }: ConvexityProblem, view: View): Handle[
 
 function moveHandle({ state, prepared }: ConvexityProblem, move: HandleMove, view: View): State {
   'worklet';
-  const x = clamp(snapValue(move.x, view.xScale), prepared.start, prepared.end);
+  const x = clampValue(snapValue(move.x, view.xScale), prepared.start, prepared.end);
   return setValues(state, { [move.handleId]: x });
 }
 

@@ -2,7 +2,7 @@ import { bindFunction } from '@/math/expression/evaluateExpression';
 import type { Reduction } from '@/math/nonlinear/goldenSection';
 import { evaluateValueAt } from '@/math/pointEvaluation';
 import { sampleExpression } from '@/math/sampling/sampleCurve';
-import { interpolate, listIndices } from '@/math/scalars';
+import { interpolateValue, listIndices } from '@/math/scalars';
 
 import type { Coordinates, Mark } from '../model/marks';
 import type { View, ViewFit } from '../model/view';
@@ -21,7 +21,7 @@ export function fitSectionView(problem: SectionProblem): ViewFit {
   const { initial } = runSearch(problem);
   const f = bindFunction(problem.prepared, {});
   const values = listIndices(FIT_CELL_COUNT + 1).map((index) =>
-    evaluateValueAt(f, interpolate(initial.start, initial.end, index / FIT_CELL_COUNT)),
+    evaluateValueAt(f, interpolateValue(initial.start, initial.end, index / FIT_CELL_COUNT)),
   );
   const [yMin, yMax] = fitInterval(values);
   const margin = MARGIN_SHARE * (initial.end - initial.start) || 1;

@@ -1,4 +1,4 @@
-import { interpolate } from '@/math/scalars';
+import { interpolateValue } from '@/math/scalars';
 
 import type { Coordinates } from '../model/marks';
 
@@ -21,7 +21,7 @@ function findOffset(piece: Coordinates, x: number): number {
 function interpolatePoint(piece: Coordinates, offset: number, x: number): Coordinates {
   'worklet';
   const fraction = (x - piece[offset - 2]) / (piece[offset] - piece[offset - 2]) || 0;
-  return [x, interpolate(piece[offset - 1], piece[offset + 1], fraction)];
+  return [x, interpolateValue(piece[offset - 1], piece[offset + 1], fraction)];
 }
 
 /** Cuts a sampled graph down to [start, end], which costs far less than sampling it again. */

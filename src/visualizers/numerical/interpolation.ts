@@ -3,7 +3,7 @@ import {
   type InterpolationNode,
 } from '@/math/interpolation/interpolants';
 import { listNodes } from '@/math/quadrature/compositeRules';
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 
 import type { Handle } from '../model/marks';
 import { clearStep, setAtPath, setData } from '../model/state';
@@ -61,7 +61,7 @@ function fitView({ state }: InterpolationProblem): ViewFit {
   const sampleXs = [...listNodes(Math.min(...xs), Math.max(...xs), FIT_SAMPLE_COUNT), x];
   const predictedYs = display === 'newton' ? listPredictedYs(nodes) : [];
   const curveYs = [...sampleXs.map((sampleX) => polynomial(sampleX)), ...predictedYs];
-  const visibleYs = curveYs.map((y) => clamp(y, minY - maxSwing, maxY + maxSwing));
+  const visibleYs = curveYs.map((y) => clampValue(y, minY - maxSwing, maxY + maxSwing));
   // Lagrange's terms swing about the axis.
   const termYs = display === 'lagrange' ? ys.map((y) => -y / 2) : [];
   const bounds = fitBounds([...xs, x], [...ys, ...visibleYs, ...termYs]);

@@ -13,9 +13,9 @@ import type { Readout } from '../model/readout';
 import type { NoData, State } from '../model/state';
 import type { View, ViewFit } from '../model/view';
 import type { Problem, Visualizer } from '../model/visualizer';
+import { composeSentence } from '../parts/composeSentence';
 import { buildExpressionControl } from '../parts/controlBuilders';
 import { moveAlongXAxis } from '../parts/graphHandles';
-import { composeSentence } from '../parts/composeSentence';
 import { buildSearchReadout } from './rootFinderReadout';
 import { buildSlopeMarks, fitSearch } from './rootFinderScene';
 
@@ -26,7 +26,7 @@ interface Prepared {
 
 type NewtonProblem = Problem<NoData, Prepared>;
 
-function prepare({ expr }: State): Prepared {
+function prepareProblem({ expr }: State): Prepared {
   const expression = parseExpression(expr, ['x']);
   return { expression, derivative: differentiateExpression(expression, 'x') };
 }
@@ -78,7 +78,7 @@ export const newtonRaphson: Visualizer<NoData, Prepared> = {
   id: 'newton-raphson',
   hint: 'Drag the starting guess along the axis, then play the steps.',
   detailsLabel: 'Iterations',
-  prepare,
+  prepare: prepareProblem,
   listControls,
   getReadout,
   panels: [{ fitView, buildMarks, listHandles, moveHandle: moveAlongXAxis }],

@@ -1,7 +1,7 @@
 import { evaluateBatch } from '@/math/expression/evaluateBatch';
 import { listNodes } from '@/math/quadrature/compositeRules';
 import { sampleExpression } from '@/math/sampling/sampleCurve';
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 
 import type { ColorRole, Coordinates, Mark } from '../model/marks';
 import type { View } from '../model/view';
@@ -49,7 +49,7 @@ function traceParabolas({ xs, ys }: Ordinates, view: View): Coordinates {
   'worklet';
   const h = xs[1] - xs[0];
   const idealCount = Math.ceil((Math.abs(h) * view.xScale) / PARABOLA_SPACING_PX);
-  const segmentCount = clamp(idealCount, 1, MAX_SEGMENTS_PER_SUBINTERVAL);
+  const segmentCount = clampValue(idealCount, 1, MAX_SEGMENTS_PER_SUBINTERVAL);
   const coordinates = [xs[0], ys[0]];
   for (let middle = 1; middle < xs.length; middle += 2) {
     const slope = (ys[middle + 1] - ys[middle - 1]) / 2;

@@ -1,5 +1,5 @@
 import type { RealFunction } from '@/math/expression/evaluateExpression';
-import { clamp, listIndices } from '@/math/scalars';
+import { clampValue, listIndices } from '@/math/scalars';
 
 import type { Bounds } from '../model/view';
 
@@ -16,8 +16,8 @@ export function fitInterval(values: number[]): [number, number] {
   if (finiteValues.length === 0) {
     return [-1, 1];
   }
-  const min = clamp(Math.min(...finiteValues), -MAX_BOUND, MAX_BOUND);
-  const max = clamp(Math.max(...finiteValues), -MAX_BOUND, MAX_BOUND);
+  const min = clampValue(Math.min(...finiteValues), -MAX_BOUND, MAX_BOUND);
+  const max = clampValue(Math.max(...finiteValues), -MAX_BOUND, MAX_BOUND);
   const scale = Math.max(1, Math.abs(max));
   const isSingleValue = max - min < 1e-9 * scale;
   const padding = isSingleValue ? Math.max(1, scale * PADDING_SHARE) : (max - min) * PADDING_SHARE;

@@ -1,4 +1,4 @@
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 
 import type { Point } from '../model/marks';
 import { setValues, type State } from '../model/state';
@@ -12,14 +12,14 @@ const FRAME_MARGIN_PX = 14;
 export function getReachableY(y: number, view: View): number {
   'worklet';
   const margin = FRAME_MARGIN_PX / view.yScale;
-  return clamp(Number.isFinite(y) ? y : 0, view.yMin + margin, view.yMax - margin);
+  return clampValue(Number.isFinite(y) ? y : 0, view.yMin + margin, view.yMax - margin);
 }
 
 /** Returns an x for a handle that stays at the frame when its value is out of view. */
 export function getReachableX(x: number, view: View): number {
   'worklet';
   const margin = FRAME_MARGIN_PX / view.xScale;
-  return clamp(x, view.xMin + margin, view.xMax - margin);
+  return clampValue(x, view.xMin + margin, view.xMax - margin);
 }
 
 /** A `moveHandle` for handles whose id is the key of the value that holds their x. */

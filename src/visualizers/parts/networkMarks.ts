@@ -1,4 +1,4 @@
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 
 import type { ArrowsMark, Coordinates, CurveMark, Mark } from '../model/marks';
 import type { Network, NetworkEdge } from './network';
@@ -87,7 +87,7 @@ function buildEdgeLabelMarks(network: Network, routes: EdgeRoute[]): Mark[] {
   if (network.edges.every((edge) => edge.label === undefined)) {
     return [];
   }
-  const size = clamp(network.vertexRadius, MIN_EDGE_LABEL_SIZE, MAX_TEXT_SIZE);
+  const size = clampValue(network.vertexRadius, MIN_EDGE_LABEL_SIZE, MAX_TEXT_SIZE);
   return listEdgeAnchors(network, routes).map(({ x, y }, index): Mark => {
     const edge = network.edges[index];
     const color = edge.labelColor ?? edge.color ?? 'quiet';

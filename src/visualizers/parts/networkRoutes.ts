@@ -1,4 +1,4 @@
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 
 import type { Point } from '../model/marks';
 import type { Network, NetworkEdge } from './network';
@@ -73,7 +73,7 @@ function getAvoidanceBend(route: EdgeRoute, { vertices, vertexRadius }: Network)
       }
     }
   }
-  return clamp(bend, -MAX_BEND_PX, MAX_BEND_PX);
+  return clampValue(bend, -MAX_BEND_PX, MAX_BEND_PX);
 }
 
 /** A loop points away from the centroid of the vertices, where edges are fewest. */

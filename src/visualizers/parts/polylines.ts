@@ -1,4 +1,4 @@
-import { interpolate } from '@/math/scalars';
+import { interpolateValue } from '@/math/scalars';
 
 import type { Coordinates } from '../model/marks';
 import type { Bounds } from '../model/view';
@@ -44,7 +44,7 @@ export function interpolatePolyline(coordinates: Coordinates, x: number): number
   for (let index = 2; index < coordinates.length; index += 2) {
     const fraction = (x - coordinates[index - 2]) / (coordinates[index] - coordinates[index - 2]);
     if (fraction >= 0 && fraction <= 1) {
-      return interpolate(coordinates[index - 1], coordinates[index + 1], fraction);
+      return interpolateValue(coordinates[index - 1], coordinates[index + 1], fraction);
     }
   }
   return NaN;

@@ -1,4 +1,4 @@
-import { clamp, getRoundStep, roundToStep } from '@/math/scalars';
+import { clampValue, getRoundStep, roundToStep } from '@/math/scalars';
 
 import { MAX_MAGNITUDE } from '../model/loadProblem';
 import type { Point } from '../model/marks';
@@ -9,7 +9,7 @@ const MIN_SNAP_PX = 1;
 /** Limits `value` to the largest magnitude that a state may hold. */
 export function clampMagnitude(value: number): number {
   'worklet';
-  return clamp(value, -MAX_MAGNITUDE, MAX_MAGNITUDE);
+  return clampValue(value, -MAX_MAGNITUDE, MAX_MAGNITUDE);
 }
 
 /** Rounds a dragged value to a round step of one to three pixels. `scale` is pixels per unit. */

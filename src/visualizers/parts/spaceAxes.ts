@@ -1,4 +1,4 @@
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 import type { Vector3 } from '@/math/vector3';
 
 import type { Coordinates, Mark } from '../model/marks';
@@ -14,7 +14,7 @@ const MIN_Z_TIP_PX = 28;
 export function buildSpaceAxisMarks(camera: SpaceCamera): Mark[] {
   'worklet';
   const { min, max } = camera.box;
-  const crossing = min.map((lowerBound, axis) => clamp(0, lowerBound, max[axis]));
+  const crossing = min.map((lowerBound, axis) => clampValue(0, lowerBound, max[axis]));
   const coordinates: Coordinates = [];
   const labels = AXIS_NAMES.map((text, axis): Mark => {
     const start = crossing.slice() as Vector3;

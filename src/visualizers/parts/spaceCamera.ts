@@ -1,5 +1,5 @@
 import { computeInnerProduct } from '@/math/linear/realMatrix';
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 import type { Vector3 } from '@/math/vector3';
 
 import type { Coordinates, Point } from '../model/marks';
@@ -56,7 +56,7 @@ export function createSpaceCamera(
 ): SpaceCamera {
   'worklet';
   const { min, max } = box;
-  const pitch = clamp(values.pitch, MIN_PITCH, Math.PI / 2);
+  const pitch = clampValue(values.pitch, MIN_PITCH, Math.PI / 2);
   const sinYaw = Math.sin(values.yaw);
   const cosYaw = Math.cos(values.yaw);
   const sinPitch = Math.sin(pitch);

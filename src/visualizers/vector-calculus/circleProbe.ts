@@ -1,4 +1,4 @@
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 
 import type { Handle, Point } from '../model/marks';
 import { setValues, type State } from '../model/state';
@@ -18,8 +18,8 @@ const RADIUS_HANDLE_ANGLE = (-5 * Math.PI) / 16;
 export function fitAroundPoint(point: Point, reach: number): ViewFit {
   const halfSpan = Math.max(DEFAULT_HALF_SPAN, reach);
   const slack = halfSpan - reach;
-  const x = point.x - clamp(point.x, -slack, slack);
-  const y = point.y - clamp(point.y, -slack, slack);
+  const x = point.x - clampValue(point.x, -slack, slack);
+  const y = point.y - clampValue(point.y, -slack, slack);
   return {
     xMin: x - halfSpan,
     xMax: x + halfSpan,
@@ -60,6 +60,6 @@ export function moveCircleHandle<Data>(
     return setValues(state, { x0: x, y0: y });
   }
   const distance = Math.hypot(move.x - state.values.x0, move.y - state.values.y0);
-  const radius = clamp(snapValue(distance, view.xScale), RADIUS_LIMIT.min, RADIUS_LIMIT.max);
+  const radius = clampValue(snapValue(distance, view.xScale), RADIUS_LIMIT.min, RADIUS_LIMIT.max);
   return setValues(state, { radius });
 }

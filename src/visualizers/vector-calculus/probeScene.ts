@@ -4,7 +4,7 @@ import type { Expression } from '@/math/expression/expressionTree';
 import { ZERO_TOLERANCE } from '@/math/fields/pointDerivatives';
 import type { VectorField } from '@/math/fields/vectorField';
 import { formatCompact } from '@/math/formatNumber';
-import { clamp, listIndices } from '@/math/scalars';
+import { clampValue, listIndices } from '@/math/scalars';
 
 import type { LegendMark, Mark } from '../model/marks';
 import type { View } from '../model/view';
@@ -78,7 +78,7 @@ export function buildRimArrows(
     isNormal ? Infinity : anchorSpacing,
   );
   const arrows = speeds.map((speed, index) => {
-    const fullLength = maxLength * clamp(speed / reference, -1, 1);
+    const fullLength = maxLength * clampValue(speed / reference, -1, 1);
     const isVisible = Math.abs(fullLength) * view.xScale >= MIN_RIM_ARROW_LENGTH_PX;
     const length = isVisible && Math.abs(speed) > ZERO_TOLERANCE ? fullLength : 0;
     // A normal arrow lies outside the circle, so an inward one ends on it.

@@ -9,11 +9,11 @@ import {
 import { listEvenlySpaced, listTuples } from '../../support/enumeration';
 import { judgeFunctionChoices } from '../../support/functionChoices';
 import {
-  differentiate,
+  differentiateFunction,
   differentiatePartially,
   differentiateTwice,
   findMaximum,
-  integrate,
+  integrateFunction,
 } from '../../support/numerics';
 
 const SAMPLE_POINTS = listTuples([-0.7, 0.4], 2);
@@ -67,7 +67,7 @@ export const checks = {
         const y = 2 + Math.sin(angle);
         return (x ** 3 - 3 * x * y * y + 2 * y) * basis(angle);
       }
-      return integrate(evaluateIntegrand, 0, 2 * Math.PI) / Math.PI;
+      return integrateFunction(evaluateIntegrand, 0, 2 * Math.PI) / Math.PI;
     }
     const expected = complex(computeFirstHarmonic(Math.cos), -computeFirstHarmonic(Math.sin));
     return matchChoices(question, expected);
@@ -82,7 +82,7 @@ export const checks = {
     }
     const coordinates = listEvenlySpaced(-4, 4, 33);
     const [realSlope, imaginarySlope] = ['re', 'im'].map((part) =>
-      differentiate((x) => evaluateFunction(complex(x, 1))[part], -1),
+      differentiateFunction((x) => evaluateFunction(complex(x, 1))[part], -1),
     );
     return {
       A: coordinates.every((y) => isDifferentiable([1, y])),
@@ -107,7 +107,7 @@ export const checks = {
       ];
       return lusolve(coefficients, gradient).flat();
     }
-    const [u, v] = [0, 1].map((part) => integrate((x) => solveForSlopes(x)[part], 0, 2, 4));
+    const [u, v] = [0, 1].map((part) => integrateFunction((x) => solveForSlopes(x)[part], 0, 2, 4));
     return u * u + v * v;
   },
 

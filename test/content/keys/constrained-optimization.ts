@@ -4,7 +4,7 @@ import { satisfiesEquations } from '../../support/choiceEquations';
 import { isClose, judgeChoices, judgeChoiceTexts, matchChoices } from '../../support/choices';
 import { computeGradient } from '../../support/differentialCalculus';
 import { listTuples } from '../../support/enumeration';
-import { differentiate, findMaximum, findMinimum, findRoot } from '../../support/numerics';
+import { differentiateFunction, findMaximum, findMinimum, findRoot } from '../../support/numerics';
 
 const POINT_TOLERANCE = 1e-4;
 
@@ -49,7 +49,7 @@ export const checks = {
 
   'constrained-optimization-05': () => {
     const findMaximumProduct = (c) => findMaximum((x) => x ** 2 * (c - x), 0, c).value;
-    return differentiate(findMaximumProduct, 9);
+    return differentiateFunction(findMaximumProduct, 9);
   },
 
   'constrained-optimization-06': (question) => {

@@ -13,7 +13,7 @@ import {
   computeGradient,
 } from '../../support/differentialCalculus';
 import { listIntegers, listTuples } from '../../support/enumeration';
-import { findMinimum, integrate } from '../../support/numerics';
+import { findMinimum, integrateFunction } from '../../support/numerics';
 import { computeCirculation, integrateAlongPath } from '../../support/parametricIntegrals';
 
 const SAMPLE_POINTS = [
@@ -113,7 +113,12 @@ export const checks = {
       computeCirculation(field, [0, 0], tenths / 10),
     );
     const minimumCurl = findMinimum(getCurl, 0, 20).value;
-    const totalCurl = integrate((radius) => 2 * Math.PI * radius * getCurl(radius), 0, 200, 1000);
+    const totalCurl = integrateFunction(
+      (radius) => 2 * Math.PI * radius * getCurl(radius),
+      0,
+      200,
+      1000,
+    );
     return {
       A: minimumCurl > 0,
       B: isClose(computeCirculation(field, [0, 0], 1), Math.max(...circulations)),

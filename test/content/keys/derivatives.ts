@@ -3,7 +3,7 @@ import { isDifferentiableAt, isStrictLocalMinimum } from '../../support/differen
 import { listEvenlySpaced, listIntegers } from '../../support/enumeration';
 import { solveWithHighs } from '../../support/linearProgram';
 import {
-  differentiate,
+  differentiateFunction,
   differentiateTwice,
   findMaximum,
   findMinimum,
@@ -17,13 +17,13 @@ function countSignChanges(f) {
 }
 
 function evaluateTangent(f, contactX, x) {
-  return f(contactX) + differentiate(f, contactX) * (x - contactX);
+  return f(contactX) + differentiateFunction(f, contactX) * (x - contactX);
 }
 
 export const checks = {
   'derivatives-01': (question) => {
     const f = (x) => x * Math.log(x ** 2 + 3);
-    return matchChoices(question, differentiate(f, 1));
+    return matchChoices(question, differentiateFunction(f, 1));
   },
 
   'derivatives-02': () => {
@@ -33,13 +33,13 @@ export const checks = {
 
   'derivatives-03': (question) => {
     const createWave = (b) => (x) => 3 * Math.sin(b * x);
-    const frequency = findRoot((b) => differentiate(createWave(b), 0) - 12, 0, 20);
+    const frequency = findRoot((b) => differentiateFunction(createWave(b), 0) - 12, 0, 20);
     return matchChoices(question, differentiateTwice(createWave(frequency), Math.PI / 8));
   },
 
   'derivatives-04': () => {
     const f = (x) => x ** 3 - 3 * x ** 2;
-    return findRoot((x) => differentiate(f, x) - (f(4) - f(1)) / (4 - 1), 1, 4);
+    return findRoot((x) => differentiateFunction(f, x) - (f(4) - f(1)) / (4 - 1), 1, 4);
   },
 
   'derivatives-05': () => {
@@ -47,14 +47,14 @@ export const checks = {
     return {
       A: isStrictLocalMinimum(f, 0),
       B: isClose(findMaximum(f, -20, 50).x, 3),
-      C: listEvenlySpaced(-20, -0.01, 500).every((x) => differentiate(f, x) > 0),
+      C: listEvenlySpaced(-20, -0.01, 500).every((x) => differentiateFunction(f, x) > 0),
       D: countSignChanges((x) => differentiateTwice(f, x)) === 3,
     };
   },
 
   'derivatives-06': (question) => {
     const evaluateInverse = (y) => findRoot((x) => x ** 3 + 2 * x + 4 - y, -10, 10);
-    return matchChoices(question, differentiate(evaluateInverse, 7));
+    return matchChoices(question, differentiateFunction(evaluateInverse, 7));
   },
 
   'derivatives-07': (question) =>

@@ -2,7 +2,7 @@ import { jStat } from 'jstat';
 
 import { isClose, judgeChoices, matchChoices } from '../../support/choices';
 import { listIntegers, listTuples, sumBy } from '../../support/enumeration';
-import { findRoot, integrate } from '../../support/numerics';
+import { findRoot, integrateFunction } from '../../support/numerics';
 
 /** Expands `[value, percentage]` rows to a population of 100 equally likely values. */
 function createPopulation(rows) {
@@ -39,7 +39,8 @@ export const checks = {
     };
   },
 
-  'distributions-03': () => integrate((x) => jStat.normal.pdf(x, 50, Math.sqrt(16)), 44, 58),
+  'distributions-03': () =>
+    integrateFunction((x) => jStat.normal.pdf(x, 50, Math.sqrt(16)), 44, 58),
 
   'distributions-04': (question) => {
     const probabilities = listIntegers(0, 40).map((count) => jStat.poisson.pdf(count, 150 / 50));
@@ -48,7 +49,7 @@ export const checks = {
 
   'distributions-05': () => {
     function computeArea(start, end) {
-      return integrate((x) => 4 - x, start, end, 1);
+      return integrateFunction((x) => 4 - x, start, end, 1);
     }
     return findRoot((median) => computeArea(0, median) - computeArea(median, 4), 0, 4);
   },
@@ -57,16 +58,19 @@ export const checks = {
     function computeSurvival(age) {
       return (1 - jStat.exponential.cdf(age, 1 / 4)) * (1 - jStat.exponential.cdf(age, 1 / 12));
     }
-    return matchChoices(question, 2 + integrate(computeSurvival, 2, 100) / computeSurvival(2));
+    return matchChoices(
+      question,
+      2 + integrateFunction(computeSurvival, 2, 100) / computeSurvival(2),
+    );
   },
 
   'distributions-07': (question) => {
     // Gil-Pelaez inversion of the characteristic function gives the exact upper tail of the total.
     function evaluateIntegrand(t) {
-      const centeredCharacteristic = integrate((x) => Math.cos(t * (x - 3)) / 4, 1, 5, 10);
+      const centeredCharacteristic = integrateFunction((x) => Math.cos(t * (x - 3)) / 4, 1, 5, 10);
       return (centeredCharacteristic ** 75 * Math.sin(t * (75 * 3 - 240))) / t;
     }
-    const expected = 0.5 + integrate(evaluateIntegrand, 0, 1) / Math.PI;
+    const expected = 0.5 + integrateFunction(evaluateIntegrand, 0, 1) / Math.PI;
     return matchChoices(question, expected, { tolerance: 5e-4 });
   },
 
@@ -74,8 +78,8 @@ export const checks = {
     function evaluateDensity(x, y) {
       return y < x ? x + y : 0;
     }
-    const marginalDensity = integrate((x) => evaluateDensity(x, 0.5), 0, 1);
-    return integrate((x) => x * evaluateDensity(x, 0.5), 0, 1) / marginalDensity;
+    const marginalDensity = integrateFunction((x) => evaluateDensity(x, 0.5), 0, 1);
+    return integrateFunction((x) => x * evaluateDensity(x, 0.5), 0, 1) / marginalDensity;
   },
 
   'distributions-09': () => {

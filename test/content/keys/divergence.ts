@@ -8,7 +8,12 @@ import {
   readChoiceValues,
 } from '../../support/choices';
 import { computeDivergence, computeGradient } from '../../support/differentialCalculus';
-import { differentiate, findRoot, integrate, solveOde } from '../../support/numerics';
+import {
+  differentiateFunction,
+  findRoot,
+  integrateFunction,
+  solveOde,
+} from '../../support/numerics';
 import { computeCirculation, integrateAlongPolyline } from '../../support/parametricIntegrals';
 
 const SAMPLE_POINTS = [
@@ -107,10 +112,10 @@ export const checks = {
 
   'divergence-10': (question) => {
     const getDivergence = (x, y, z) =>
-      differentiate((t) => 5 * t - t ** 3 + y * z, x) +
-      differentiate((t) => 4 * t - t ** 3, y) +
-      differentiate((t) => 3 * t - 4 * t ** 3, z);
-    const integrateAxis = (f) => integrate(f, -3, 3, 15);
+      differentiateFunction((t) => 5 * t - t ** 3 + y * z, x) +
+      differentiateFunction((t) => 4 * t - t ** 3, y) +
+      differentiateFunction((t) => 3 * t - 4 * t ** 3, z);
+    const integrateAxis = (f) => integrateFunction(f, -3, 3, 15);
     const totalSource = integrateAxis((x) =>
       integrateAxis((y) => integrateAxis((z) => Math.max(0, getDivergence(x, y, z)))),
     );

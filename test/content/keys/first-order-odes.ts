@@ -2,7 +2,7 @@ import { isClose, matchChoices } from '../../support/choices';
 import { listEvenlySpaced } from '../../support/enumeration';
 import { judgeFunctionChoices, matchFunctionChoices } from '../../support/functionChoices';
 import {
-  differentiate,
+  differentiateFunction,
   differentiatePartially,
   findMinimum,
   findRoot,
@@ -24,7 +24,9 @@ export const checks = {
 
   'first-order-odes-02': (question) =>
     judgeFunctionChoices(question, ['x'], (factor) =>
-      [0.5, 1, 2].every((x) => isClose(differentiate(factor, x), (factor(x) * (x + 2)) / x)),
+      [0.5, 1, 2].every((x) =>
+        isClose(differentiateFunction(factor, x), (factor(x) * (x + 2)) / x),
+      ),
     ),
 
   'first-order-odes-03': () => {
@@ -70,7 +72,7 @@ export const checks = {
     judgeFunctionChoices(question, ['x', 'y'], (quantity) =>
       [0.3, 1, -2].every((c) => {
         const point = [0.4, c * Math.exp(2 * 0.4)];
-        const familySlope = differentiate((x) => c * Math.exp(2 * x), point[0]);
+        const familySlope = differentiateFunction((x) => c * Math.exp(2 * x), point[0]);
         const [gradientX, gradientY] = [0, 1].map((axis) =>
           differentiatePartially(quantity, point, axis),
         );

@@ -3,14 +3,14 @@ import { complex } from 'mathjs';
 import { isClose, matchChoices } from '../../support/choices';
 import { listIntegers, sumBy } from '../../support/enumeration';
 import { judgeFunctionChoices } from '../../support/functionChoices';
-import { integrate } from '../../support/numerics';
+import { integrateFunction } from '../../support/numerics';
 
 /** Computes the Fourier series of `f`, with one period on [start, end], by quadrature. */
 function createSeries(f, start, end, panelCount) {
   const period = end - start;
   const frequency = (2 * Math.PI) / period;
   function computeCoefficient(basis, harmonic) {
-    const integral = integrate(
+    const integral = integrateFunction(
       (x) => f(x) * basis(harmonic * frequency * x),
       start,
       end,
@@ -32,11 +32,11 @@ function createSeries(f, start, end, panelCount) {
 }
 
 function computeAveragePower(f, period) {
-  return integrate((t) => f(t) ** 2, 0, period) / period;
+  return integrateFunction((t) => f(t) ** 2, 0, period) / period;
 }
 
 export const checks = {
-  'fourier-series-01': () => integrate((t) => (t < 2 ? Math.min(6 * t, 6) : 0), 0, 4) / 4,
+  'fourier-series-01': () => integrateFunction((t) => (t < 2 ? Math.min(6 * t, 6) : 0), 0, 4) / 4,
 
   'fourier-series-02': (question) =>
     judgeFunctionChoices(question, ['x'], (f) => {

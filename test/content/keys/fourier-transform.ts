@@ -3,13 +3,13 @@ import { abs, complex, divide, multiply } from 'mathjs';
 import { isClose, judgeChoices, matchChoices } from '../../support/choices';
 import { listEvenlySpaced } from '../../support/enumeration';
 import { judgeFunctionChoices, matchFunctionChoices } from '../../support/functionChoices';
-import { computeFourierIntegral, integrate } from '../../support/numerics';
+import { computeFourierIntegral, integrateFunction } from '../../support/numerics';
 
 const FREQUENCIES = [0.5, 1, 2.5];
 
 export const checks = {
   'fourier-transform-01': () =>
-    integrate((frequency) => 3 * (1 - Math.abs(frequency) / 4), -4, 4) / (2 * Math.PI),
+    integrateFunction((frequency) => 3 * (1 - Math.abs(frequency) / 4), -4, 4) / (2 * Math.PI),
 
   'fourier-transform-02': (question) =>
     matchFunctionChoices(question, 'omega', FREQUENCIES, (frequency) =>
@@ -57,7 +57,7 @@ export const checks = {
         const ySpectrum = evaluateFlatSpectrum(shift, 3) * evaluateFlatSpectrum(shift, 5);
         return ySpectrum * evaluateFlatSpectrum((frequency - shift) / 2, 3);
       }
-      return integrate(evaluateIntegrand, -10, 10);
+      return integrateFunction(evaluateIntegrand, -10, 10);
     }
     const expected = listEvenlySpaced(0, 20, 81).find((value) => convolveSpectra(value) === 0);
     return matchChoices(question, expected);
@@ -72,8 +72,8 @@ export const checks = {
     }
     // The integrand decays like 1/ω², so the tail beyond 2·limit equals the octave before it.
     const limit = 12 * Math.PI;
-    const lowBand = integrate(evaluateIntegrand, 0, limit, 50);
-    const lastOctave = integrate(evaluateIntegrand, limit, 2 * limit, 50);
+    const lowBand = integrateFunction(evaluateIntegrand, 0, limit, 50);
+    const lastOctave = integrateFunction(evaluateIntegrand, limit, 2 * limit, 50);
     return 2 * (lowBand + 2 * lastOctave);
   },
 
@@ -81,7 +81,7 @@ export const checks = {
     function evaluateIntegrand(t) {
       return (Math.sin(2 * t) * Math.sin(5 * t) * Math.cos(4 * t)) / (t * t);
     }
-    return integrate(evaluateIntegrand, -200, 200, 4000);
+    return integrateFunction(evaluateIntegrand, -200, 200, 4000);
   },
 
   'fourier-transform-10': () => {

@@ -4,7 +4,7 @@ import { satisfiesEquations } from '../../support/choiceEquations';
 import { isClose, judgeChoiceTexts, readChoiceValues } from '../../support/choices';
 import { computeCurl } from '../../support/differentialCalculus';
 import { listCombinations, listIntegers, listTuples, sumBy } from '../../support/enumeration';
-import { integrate, solveOde } from '../../support/numerics';
+import { integrateFunction, solveOde } from '../../support/numerics';
 import { satisfiesCauchyCriterion } from '../../support/seriesConvergence';
 import { classifyPoint, listStationaryPoints } from '../../support/stationaryPoints';
 
@@ -103,7 +103,7 @@ export const checks = {
 
   'gate-2020-xe-q8': () => {
     const derivatives = [() => 0.999, () => -0.999, Math.cos, (t) => -t];
-    const ratios = derivatives.map((derivative) => integrate(derivative, 0, 0.5));
+    const ratios = derivatives.map((derivative) => integrateFunction(derivative, 0, 0.5));
     const isConvergent = (ratio) => satisfiesCauchyCriterion((n) => ratio ** n);
     const isBounded = (ratio) => Math.abs(sumBy(listIntegers(0, 2000), (n) => ratio ** n)) < 1000;
     return {
@@ -119,7 +119,7 @@ export const checks = {
     return judgeChoiceTexts(question, (text) => {
       const samples = listCombinations(listIntegers(1, 5), 2).map(([a, b]) => ({
         quantity: readChoiceValues(text, { a, b })[0],
-        probability: integrate(getDensity, a, b) / integrate(getDensity, a, 40),
+        probability: integrateFunction(getDensity, a, b) / integrateFunction(getDensity, a, 40),
       }));
       return listCombinations(samples, 2)
         .filter(([first, second]) => first.quantity === second.quantity)

@@ -6,11 +6,11 @@ import { isClose, judgeChoiceTexts, matchChoices } from '../../support/choices';
 import { listIntegers, sumBy } from '../../support/enumeration';
 import { computeRank } from '../../support/matrices';
 import {
-  differentiate,
+  differentiateFunction,
   differentiatePartially,
   differentiateTwice,
   findRoot,
-  integrate,
+  integrateFunction,
 } from '../../support/numerics';
 import { integrateAlongPath } from '../../support/parametricIntegrals';
 import { classifyPoint } from '../../support/stationaryPoints';
@@ -41,7 +41,7 @@ export const checks = {
     const field = (x, y) => [2 * y, 5 * x];
     const axisIntegral = integrateAlongPath(field, (x) => [x, 0], 0, Math.PI);
     const archIntegral = integrateAlongPath(field, (x) => [x, Math.sin(x)], Math.PI, 0);
-    const scope = { alpha: integrate(Math.sin, 0, Math.PI) };
+    const scope = { alpha: integrateFunction(Math.sin, 0, Math.PI) };
     return matchChoices(question, axisIntegral + archIntegral, { scope });
   },
 
@@ -52,7 +52,7 @@ export const checks = {
 
   'gate-2021-xe-q4': () => {
     const getArea = (a) => (a ** 2 + a * Math.sin(a) + Math.PI * Math.cos(a) - Math.PI) / 2;
-    return differentiate(getArea, Math.PI / 2);
+    return differentiateFunction(getArea, Math.PI / 2);
   },
 
   'gate-2021-xe-q5': () => {
@@ -69,7 +69,7 @@ export const checks = {
     function applyOperator(v) {
       const y = (s) => Math.exp(s) * v(s);
       const leftSide =
-        x * differentiateTwice(y, x) + 2 * (1 - x) * differentiate(y, x) + (x - 2) * y(x);
+        x * differentiateTwice(y, x) + 2 * (1 - x) * differentiateFunction(y, x) + (x - 2) * y(x);
       return leftSide / Math.exp(x);
     }
     // At x, each test function has exactly one of v'', v' and v equal to 1, and the others 0.

@@ -5,7 +5,7 @@ import { isClose, judgeChoices, matchChoices } from '../../support/choices';
 import { computeJacobian } from '../../support/differentialCalculus';
 import { listIntegers, listTuples, sumBy } from '../../support/enumeration';
 import { computeRank } from '../../support/matrices';
-import { findRoot, integrate, solveOde } from '../../support/numerics';
+import { findRoot, integrateFunction, solveOde } from '../../support/numerics';
 import { integrateAlongPath } from '../../support/parametricIntegrals';
 import { classifyPoint, listStationaryPoints } from '../../support/stationaryPoints';
 
@@ -16,7 +16,10 @@ function countNonZero(values) {
 export const checks = {
   'gate-2022-xe-q11': (question) => {
     const x = 1e-6;
-    return matchChoices(question, integrate((t) => t + Math.sqrt(t ** 2 + 5), 2, 2 + x) / x);
+    return matchChoices(
+      question,
+      integrateFunction((t) => t + Math.sqrt(t ** 2 + 5), 2, 2 + x) / x,
+    );
   },
 
   'gate-2022-xe-q12': (question) => {
@@ -116,7 +119,7 @@ export const checks = {
   },
 
   'gate-2022-xe-q21': () => {
-    const moments = [0, 1, 2].map((degree) => integrate((x) => x ** degree, -1, 1));
+    const moments = [0, 1, 2].map((degree) => integrateFunction((x) => x ** degree, -1, 1));
     const gamma = moments[0] - 1;
     const getBeta = (node) => (moments[1] - node) / gamma;
     const alpha = findRoot((node) => node ** 2 + gamma * getBeta(node) ** 2 - moments[2], 0, 1);

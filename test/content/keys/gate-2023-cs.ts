@@ -3,7 +3,7 @@ import { det, eigs, multiply, sum } from 'mathjs';
 import { isClose, matchChoices } from '../../support/choices';
 import { isStrictLocalMaximum, isStrictLocalMinimum } from '../../support/differentialCalculus';
 import { listIntegers, listPermutations, listSubsets, listTuples } from '../../support/enumeration';
-import { integrate } from '../../support/numerics';
+import { integrateFunction } from '../../support/numerics';
 import {
   areAdjacent,
   buildAdjacencyMatrix,
@@ -81,9 +81,9 @@ export const checks = {
     sum(eigs(buildAdjacencyMatrix(readFigureGraph(figure))).values),
 
   'gate-2023-cs-q31': () => {
-    const integrateOverZ = (x, y) => integrate((z) => 4 * x ** 2 * y - z ** 3, -1, 1, 3);
-    const integrateOverY = (x) => integrate((y) => integrateOverZ(x, y), -2, 2, 3);
-    return integrate(integrateOverY, -3, 3, 3);
+    const integrateOverZ = (x, y) => integrateFunction((z) => 4 * x ** 2 * y - z ** 3, -1, 1, 3);
+    const integrateOverY = (x) => integrateFunction((y) => integrateOverZ(x, y), -2, 2, 3);
+    return integrateFunction(integrateOverY, -3, 3, 3);
   },
 
   'gate-2023-cs-q48': (question) => {

@@ -4,10 +4,10 @@ import { abs, compile, distance, dot, multiply, pinv, reshape, subtract } from '
 import { isClose, judgeChoices } from '../../support/choices';
 import { listIntegers, sumBy } from '../../support/enumeration';
 import {
-  differentiate,
+  differentiateFunction,
   findMaximum,
   findRoot,
-  integrate,
+  integrateFunction,
   integrateOverCircle,
   solveOde,
 } from '../../support/numerics';
@@ -27,11 +27,17 @@ export const checks = {
 
   'gate-2023-ee-q18': () => {
     function invertTransform(bandwidth, t) {
-      return integrate((omega) => Math.cos(omega * t), -bandwidth, bandwidth, 60) / (2 * Math.PI);
+      return (
+        integrateFunction((omega) => Math.cos(omega * t), -bandwidth, bandwidth, 60) / (2 * Math.PI)
+      );
     }
     // Integrating a test function against an impulse returns its value at 0.
     const evaluateTestFunction = (t) => Math.exp(-((t - 0.5) ** 2));
-    const siftedValue = integrate((t) => invertTransform(10, t) * evaluateTestFunction(t), -6, 6);
+    const siftedValue = integrateFunction(
+      (t) => invertTransform(10, t) * evaluateTestFunction(t),
+      -6,
+      6,
+    );
     const sampleValues = [1, 2, 5].map((bandwidth) =>
       invertTransform(bandwidth, Math.PI / (2 * bandwidth)),
     );
@@ -71,7 +77,11 @@ export const checks = {
   'gate-2023-ee-q25': () => {
     // For independent values with σ₀ = 1, the sum of squares has a chi-squared distribution.
     function computeExpectation(getEstimate) {
-      return integrate((sum) => getEstimate(sum) * jStat.chisquare.pdf(sum, 10000), 8500, 11500);
+      return integrateFunction(
+        (sum) => getEstimate(sum) * jStat.chisquare.pdf(sum, 10000),
+        8500,
+        11500,
+      );
     }
     const firstVariance = computeExpectation((sum) => sum / 10000);
     const secondVariance = computeExpectation((sum) => sum / 9999);
@@ -99,7 +109,7 @@ export const checks = {
   'gate-2023-ee-q42': () => {
     function computePolarArea(p) {
       const getRadius = (angle) => (Math.cos(angle) ** p + Math.sin(angle) ** p) ** (-1 / p);
-      return 4 * integrate((angle) => getRadius(angle) ** 2 / 2, 0, Math.PI / 2);
+      return 4 * integrateFunction((angle) => getRadius(angle) ** 2 / 2, 0, Math.PI / 2);
     }
     return {
       A: isClose(computePolarArea(2), Math.PI),
@@ -128,7 +138,7 @@ export const checks = {
   'gate-2023-ee-q65': () => {
     const f = (x, y) => x ** 2 + 2 * y ** 2 + 3 * x + 3 * y + x * y + 1;
     const getRate = (angle) =>
-      differentiate((t) => f(1 + t * Math.cos(angle), 1 + t * Math.sin(angle)), 0);
+      differentiateFunction((t) => f(1 + t * Math.cos(angle), 1 + t * Math.sin(angle)), 0);
     return findMaximum(getRate, 0, 2 * Math.PI).value;
   },
 };

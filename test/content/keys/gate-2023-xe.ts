@@ -24,7 +24,7 @@ import {
   differentiatePartially,
   findMaximum,
   findRoot,
-  integrate,
+  integrateFunction,
   solveOde,
 } from '../../support/numerics';
 import { integrateAlongPath } from '../../support/parametricIntegrals';
@@ -67,7 +67,7 @@ export const checks = {
   'gate-2023-xe-q13': (question) => {
     const degrees = [0, 1, 2];
     const coefficients = degrees.map((degree) => [-1, 0.5, 1].map((node) => node ** degree / 9));
-    const moments = degrees.map((degree) => integrate((x) => x ** degree, -1, 1));
+    const moments = degrees.map((degree) => integrateFunction((x) => x ** degree, -1, 1));
     const [p, q, r] = lusolve(coefficients, moments).flat();
     return judgeChoiceTexts(question, (text) => {
       const equation = text.replace('c_1', 'p').replace('c_2', 'q').replace('c_3', 'r');
@@ -144,7 +144,7 @@ export const checks = {
       const radius = Math.sqrt(height);
       return norm(cross([1 / (2 * radius), 0, 1], [0, radius, 0]));
     }
-    return matchChoices(question, 2 * Math.PI * integrate(getAreaDensity, 0, 0.25));
+    return matchChoices(question, 2 * Math.PI * integrateFunction(getAreaDensity, 0, 0.25));
   },
 
   'gate-2023-xe-q20': () => {

@@ -8,7 +8,7 @@ import {
   computeGradient,
 } from '../../support/differentialCalculus';
 import { listEvenlySpaced, listTuples } from '../../support/enumeration';
-import { differentiateTwice, findRoot, integrate, solveOde } from '../../support/numerics';
+import { differentiateTwice, findRoot, integrateFunction, solveOde } from '../../support/numerics';
 
 /** Classifies a PDE by the eigenvalue signs of its matrix of second-order coefficients. */
 function classifyPde(coefficientMatrix) {
@@ -105,7 +105,7 @@ export const checks = {
 
   'gate-2024-ce1-q47': () => {
     // The waiting time for the first event of a Poisson process is exponential.
-    return 100 * integrate((years) => jStat.exponential.pdf(years, 1 / 200), 0, 50);
+    return 100 * integrateFunction((years) => jStat.exponential.pdf(years, 1 / 200), 0, 50);
   },
 
   'gate-2024-ce1-q48': () => {

@@ -3,7 +3,7 @@ import { deepEqual, det, diag, mean, pow, trace, transpose } from 'mathjs';
 import { isClose, matchChoices } from '../../support/choices';
 import { listIntegers, listPermutations, listTuples } from '../../support/enumeration';
 import { listMatrices } from '../../support/matrices';
-import { integrate } from '../../support/numerics';
+import { integrateFunction } from '../../support/numerics';
 import {
   assignWeights,
   buildAdjacencyMatrix,
@@ -48,7 +48,7 @@ export const checks = {
     // For any positive g, this f satisfies f(x) + f(2 - x) = 1.
     const g = (x) => Math.exp(x) + x ** 2;
     const f = (x) => g(x) / (g(x) + g(2 - x));
-    return matchChoices(question, integrate(f, 0, 2));
+    return matchChoices(question, integrateFunction(f, 0, 2));
   },
 
   'gate-2024-cs2-q17': () => {

@@ -9,11 +9,11 @@ import {
 } from '../../support/differentialCalculus';
 import { listEvenlySpaced, listIntegers, listTuples, sumBy } from '../../support/enumeration';
 import {
-  differentiate,
+  differentiateFunction,
   findMaximum,
   findMinimum,
   findRoot,
-  integrate,
+  integrateFunction,
 } from '../../support/numerics';
 import { linearAlgebraChecks } from './gate-2024-da-linear-algebra';
 
@@ -32,7 +32,8 @@ export const checks = {
       return isClose(getMoment(2) - getMoment(1) ** 2, getMoment(1));
     });
     const getNormalDensity = (x) => Math.exp(-(x ** 2) / 2) / Math.sqrt(2 * Math.PI);
-    const getNormalMoment = (order) => integrate((x) => x ** order * getNormalDensity(x), -10, 10);
+    const getNormalMoment = (order) =>
+      integrateFunction((x) => x ** order * getNormalDensity(x), -10, 10);
     const isSecondTrue = isClose(getNormalMoment(1), 0) && isClose(getNormalMoment(2), 1);
     return {
       A: isFirstTrue && isSecondTrue,
@@ -101,7 +102,7 @@ export const checks = {
   'gate-2024-da-q33': () => {
     const f = (x) => 1 / (1 + Math.exp(-x));
     const point = findRoot((x) => f(x) - 0.4, -10, 10);
-    return differentiate(f, point);
+    return differentiateFunction(f, point);
   },
 
   'gate-2024-da-q34': () => {
@@ -138,12 +139,12 @@ export const checks = {
   },
 
   'gate-2024-da-q56': () =>
-    integrate((x) => jStat.uniform.pdf(x, 1, 3) * jStat.uniform.cdf(x, 2, 4), 1, 3),
+    integrateFunction((x) => jStat.uniform.pdf(x, 1, 3) * jStat.uniform.cdf(x, 2, 4), 1, 3),
 
   'gate-2024-da-q57': () => {
     function computeResidual(rate) {
       const getMoment = (order) =>
-        integrate((x) => x ** order * jStat.exponential.pdf(x, rate), 0, 40 / rate);
+        integrateFunction((x) => x ** order * jStat.exponential.pdf(x, rate), 0, 40 / rate);
       const variance = getMoment(2) - getMoment(1) ** 2;
       return 5 * getMoment(1) - variance;
     }

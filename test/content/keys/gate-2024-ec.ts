@@ -4,11 +4,11 @@ import { satisfiesEquations } from '../../support/choiceEquations';
 import { isClose, judgeChoiceTexts, matchChoices } from '../../support/choices';
 import { listCombinations, sumBy } from '../../support/enumeration';
 import {
-  differentiate,
+  differentiateFunction,
   differentiatePartially,
   differentiateTwice,
   findRoot,
-  integrate,
+  integrateFunction,
   integrateOverCircle,
 } from '../../support/numerics';
 
@@ -17,7 +17,7 @@ export const checks = {
     const y = (t) => (3 * t + 0.7) * Math.exp(-2 * t);
     const scopes = [0.2, 1].map((t) => ({
       y: y(t),
-      p: differentiate(y, t),
+      p: differentiateFunction(y, t),
       q: differentiateTwice(y, t),
     }));
     return judgeChoiceTexts(question, (text) => {
@@ -48,9 +48,17 @@ export const checks = {
     const getDensity = (x, t) => Math.exp(-t) * (1 + (x * Math.exp(-t)) ** 2);
     const time = 0.3;
     const getFluxDensity = (x) => getDensity(x, time) * x;
-    const massRate = integrate((x) => differentiate((t) => getDensity(x, t), time), 1, 2);
+    const massRate = integrateFunction(
+      (x) => differentiateFunction((t) => getDensity(x, t), time),
+      1,
+      2,
+    );
     const outwardFlux = getFluxDensity(2) - getFluxDensity(1);
-    const divergenceIntegral = integrate((x) => differentiate(getFluxDensity, x), 1, 2);
+    const divergenceIntegral = integrateFunction(
+      (x) => differentiateFunction(getFluxDensity, x),
+      1,
+      2,
+    );
     return {
       A: isClose(massRate, -outwardFlux),
       B: isClose(massRate, outwardFlux),
@@ -70,7 +78,7 @@ export const checks = {
 
   'gate-2024-ec-q33': () => {
     const getJointDensity = () => 1;
-    return integrate((x) => integrate(getJointDensity, 0, x, 2), 0, 1);
+    return integrateFunction((x) => integrateFunction(getJointDensity, 0, x, 2), 0, 1);
   },
 
   'gate-2024-ec-q43': (question) => {
@@ -84,8 +92,8 @@ export const checks = {
     const components = [(x, y, z) => 2 * x * y + z, (x, y) => x ** 2 + Math.cos(y), (x) => x];
     function integrateAlongCurve(getPoint) {
       return sumBy(components, (component, axis) => {
-        const getVelocity = (t) => differentiate((s) => getPoint(s)[axis], t, 1e-4);
-        return integrate((t) => component(...getPoint(t)) * getVelocity(t), 0, 1);
+        const getVelocity = (t) => differentiateFunction((s) => getPoint(s)[axis], t, 1e-4);
+        return integrateFunction((t) => component(...getPoint(t)) * getVelocity(t), 0, 1);
       });
     }
     function getLoopPoint(t) {

@@ -10,7 +10,7 @@ import {
 import { satisfiesCauchyRiemann } from '../../support/complexFunctions';
 import { isContinuousAt, isDifferentiableAt } from '../../support/differentialCalculus';
 import { listEvenlySpaced, listIntegers, sumBy } from '../../support/enumeration';
-import { differentiate, integrate } from '../../support/numerics';
+import { differentiateFunction, integrateFunction } from '../../support/numerics';
 
 /** Lists the values of `f` at its interior local minima on a grid over [-5, 5]. */
 function listLocalMinimumValues(f) {
@@ -27,7 +27,7 @@ export const checks = {
   'gate-2024-ee-q16': () => {
     const realParts = listIntegers(-30, 30);
     const convergentParts = realParts.filter((s) =>
-      Number.isFinite(integrate((t) => Math.exp(t ** 2 - s * t), 1, 10)),
+      Number.isFinite(integrateFunction((t) => Math.exp(t ** 2 - s * t), 1, 10)),
     );
     return {
       A: convergentParts.length === realParts.length,
@@ -57,14 +57,18 @@ export const checks = {
 
   'gate-2024-ee-q33': () => {
     const x = (t) => Math.exp(-(t ** 4)) * Math.cos(t);
-    const getRealPart = (omega) => integrate((t) => x(t) * Math.cos(omega * t), -4, 4);
-    const getImaginaryPart = (omega) => integrate((t) => -x(t) * Math.sin(omega * t), -4, 4);
-    return Math.hypot(differentiate(getRealPart, 0), differentiate(getImaginaryPart, 0));
+    const getRealPart = (omega) => integrateFunction((t) => x(t) * Math.cos(omega * t), -4, 4);
+    const getImaginaryPart = (omega) =>
+      integrateFunction((t) => -x(t) * Math.sin(omega * t), -4, 4);
+    return Math.hypot(
+      differentiateFunction(getRealPart, 0),
+      differentiateFunction(getImaginaryPart, 0),
+    );
   },
 
   'gate-2024-ee-q36': (question) => {
     const f = (x, y, z) => 2 * Math.log(x * y) + Math.log(y * z) + 3 * Math.log(x * z);
-    const rate = differentiate((t) => f(1 + 2 * t, 1 + t, 1 + 2 * t), 0);
+    const rate = differentiateFunction((t) => f(1 + 2 * t, 1 + t, 1 + 2 * t), 0);
     return matchChoices(question, rate / Math.hypot(2, 1, 2));
   },
 
@@ -97,7 +101,7 @@ export const checks = {
 
   'gate-2024-ee-q44': () => {
     const f = (t) => Math.max(0, t) ** 2;
-    const getSlope = (t) => differentiate(f, t, 1e-6);
+    const getSlope = (t) => differentiateFunction(f, t, 1e-6);
     const points = listEvenlySpaced(-2, 2, 9);
     const isDifferentiable = points.every((t) => isDifferentiableAt(f, t));
     const isSlopeContinuous = points.every((t) => isContinuousAt(getSlope, t));

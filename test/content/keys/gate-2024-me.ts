@@ -16,7 +16,7 @@ import {
   solveTransportationWithHighs,
 } from '../../support/linearProgram';
 import { computeRank } from '../../support/matrices';
-import { findRoot, integrate, solveOde } from '../../support/numerics';
+import { findRoot, integrateFunction, solveOde } from '../../support/numerics';
 
 export const checks = {
   'gate-2024-me-q11': (question) => {
@@ -35,7 +35,9 @@ export const checks = {
       const areaPerRadian = 2 * Math.PI * radius ** 2 * Math.sin(polarAngle);
       return z * normalZ * areaPerRadian;
     }
-    return matchChoices(question, integrate(computeBandFlux, 0, Math.PI), { scope: { R: radius } });
+    return matchChoices(question, integrateFunction(computeBandFlux, 0, Math.PI), {
+      scope: { R: radius },
+    });
   },
 
   'gate-2024-me-q13': (question) => {
@@ -131,13 +133,18 @@ export const checks = {
   },
 
   'gate-2024-me-q42': () => {
-    const integral = integrate((x) => integrate((y) => 1 / (x + y) ** 2, 1, 2, 20), 3, 4, 20);
+    const integral = integrateFunction(
+      (x) => integrateFunction((y) => 1 / (x + y) ** 2, 1, 2, 20),
+      3,
+      4,
+      20,
+    );
     return 24 * Math.exp(integral);
   },
 
   'gate-2024-me-q43': () => solveOde((t, [x]) => [(x - t) / t], 1, [0], 2)[0],
 
-  'gate-2024-me-q44': () => integrate((x) => Math.log(x + 1), 0, 1),
+  'gate-2024-me-q44': () => integrateFunction((x) => Math.log(x + 1), 0, 1),
 
   'gate-2024-me-q65': async () => {
     const costs = [

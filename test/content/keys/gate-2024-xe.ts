@@ -3,11 +3,11 @@ import { abs, add, complex, diag, evaluate, exp, inv, multiply, norm, subtract }
 import { isClose, matchChoices } from '../../support/choices';
 import { listIntegers, listTuples, sumBy } from '../../support/enumeration';
 import {
-  differentiate,
+  differentiateFunction,
   differentiateTwice,
   findMinimum,
   findRoot,
-  integrate,
+  integrateFunction,
 } from '../../support/numerics';
 import { integrateAlongPath } from '../../support/parametricIntegrals';
 
@@ -17,7 +17,10 @@ export const checks = {
     // Convolution with the Dirichlet kernel gives the partial sum. f is zero on [0, π).
     function computePartialSum(x) {
       const getKernel = (t) => Math.sin((harmonicCount + 0.5) * t) / Math.sin(t / 2);
-      return integrate((t) => (Math.PI + t) * getKernel(x - t), -Math.PI, 0, 2000) / (2 * Math.PI);
+      return (
+        integrateFunction((t) => (Math.PI + t) * getKernel(x - t), -Math.PI, 0, 2000) /
+        (2 * Math.PI)
+      );
     }
     const total = computePartialSum(-Math.PI / 2) + computePartialSum(0);
     return matchChoices(question, total, { tolerance: 0.01 });
@@ -32,14 +35,14 @@ export const checks = {
     function solvesEquation(y, k) {
       return [0, 1, 2].every((x) => {
         const leftSide =
-          (2 + x ** 2) * differentiateTwice(y, x) + x * differentiate(y, x) - k * y(x);
+          (2 + x ** 2) * differentiateTwice(y, x) + x * differentiateFunction(y, x) - k * y(x);
         return isClose(leftSide, 0, 1e-4);
       });
     }
     const solution = quadratics.find((y) =>
       listIntegers(-10, 10).some((k) => solvesEquation(y, k)),
     );
-    return matchChoices(question, (2 * integrate(solution, 0, 1)) / solution(1));
+    return matchChoices(question, (2 * integrateFunction(solution, 0, 1)) / solution(1));
   },
 
   'gate-2024-xe-q13': () => {
@@ -62,7 +65,11 @@ export const checks = {
     const f = (t) => t ** 2 * (1 + t);
     const x = 0.4;
     const h = 1e-3;
-    const theta = findRoot((value) => f(x) + h * differentiate(f, x + value * h) - f(x + h), 0, 1);
+    const theta = findRoot(
+      (value) => f(x) + h * differentiateFunction(f, x + value * h) - f(x + h),
+      0,
+      1,
+    );
     return matchChoices(question, theta, { tolerance: 1e-3 });
   },
 
@@ -85,7 +92,7 @@ export const checks = {
     // t·e^(2t) solves (D − 2)²y = 0, so with t = ln x it must solve the original equation.
     const y = (s) => Math.log(s) * Math.exp(2 * Math.log(s));
     const x = 2;
-    const derivativeTerms = x ** 2 * differentiateTwice(y, x) - 3 * x * differentiate(y, x);
+    const derivativeTerms = x ** 2 * differentiateTwice(y, x) - 3 * x * differentiateFunction(y, x);
     return findRoot((k) => derivativeTerms + (k + 2) * y(x), -50, 50);
   },
 
@@ -116,8 +123,9 @@ export const checks = {
 
   'gate-2024-xe-q20': () => {
     function computeDoubleIntegral(alpha) {
-      const integrateOverY = (x) => integrate((y) => Math.exp(y ** 3), Math.sqrt(x / alpha), 1, 4);
-      return integrate(integrateOverY, 0, alpha, 40);
+      const integrateOverY = (x) =>
+        integrateFunction((y) => Math.exp(y ** 3), Math.sqrt(x / alpha), 1, 4);
+      return integrateFunction(integrateOverY, 0, alpha, 40);
     }
     return findRoot((alpha) => computeDoubleIntegral(alpha) - (Math.E - 1), 0.1, 20);
   },

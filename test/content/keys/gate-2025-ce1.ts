@@ -4,7 +4,7 @@ import { add, diag, dot, eigs, multiply, subtract } from 'mathjs';
 import { isClose, judgeChoiceTexts, matchChoices, readChoiceValues } from '../../support/choices';
 import { listIntegers, listTuples, sumBy } from '../../support/enumeration';
 import { computeRank } from '../../support/matrices';
-import { findMaximum, integrate, solveOde } from '../../support/numerics';
+import { findMaximum, integrateFunction, solveOde } from '../../support/numerics';
 
 export const checks = {
   'gate-2025-ce1-q11': (question) => {
@@ -43,11 +43,13 @@ export const checks = {
     function evaluateHarmonic(order) {
       const frequency = (order * Math.PI) / 2;
       return sumBy([Math.cos, Math.sin], (basisFunction) => {
-        const coefficient = integrate((t) => f(t) * basisFunction(frequency * t), -2, 2) / 2;
+        const coefficient =
+          integrateFunction((t) => f(t) * basisFunction(frequency * t), -2, 2) / 2;
         return coefficient * basisFunction(frequency * x);
       });
     }
-    const partialSum = integrate(f, -2, 2) / 4 + sumBy(listIntegers(1, 5), evaluateHarmonic);
+    const partialSum =
+      integrateFunction(f, -2, 2) / 4 + sumBy(listIntegers(1, 5), evaluateHarmonic);
     const truncatedChoices = choices.map(({ key, text }) => ({
       key,
       text: text.replace(/-\\cdots|\\big/g, ''),
@@ -102,6 +104,6 @@ export const checks = {
   'gate-2025-ce1-q63': () => {
     const getDensity = (speed) =>
       0.3 * jStat.uniform.pdf(speed, 30, 60) + 0.7 * jStat.uniform.pdf(speed, 40, 80);
-    return 100 * integrate(getDensity, 50, 100);
+    return 100 * integrateFunction(getDensity, 50, 100);
   },
 };

@@ -10,7 +10,7 @@ import {
 } from '../../support/choices';
 import { isStrictLocalMaximum, isStrictLocalMinimum } from '../../support/differentialCalculus';
 import { listSubsets, listTuples } from '../../support/enumeration';
-import { differentiate, integrate } from '../../support/numerics';
+import { differentiateFunction, integrateFunction } from '../../support/numerics';
 
 export const checks = {
   'gate-2025-ce2-q11': (question) => {
@@ -25,7 +25,9 @@ export const checks = {
   'gate-2025-ce2-q12': (question) => {
     return judgeChoiceTexts(question, (text) => {
       const evaluateChoice = (x) => readChoiceValues(text, { x, C: 3 })[0];
-      return [0.5, 2, 7].every((x) => isClose(differentiate(evaluateChoice, x), Math.log(x)));
+      return [0.5, 2, 7].every((x) =>
+        isClose(differentiateFunction(evaluateChoice, x), Math.log(x)),
+      );
     });
   },
 
@@ -38,7 +40,7 @@ export const checks = {
         const point = [Math.cos(angle), Math.sin(angle)];
         return dot(evaluateField(...point), getDirection(...point));
       }
-      return integrate(getComponent, 0, 2 * Math.PI) / Math.PI;
+      return integrateFunction(getComponent, 0, 2 * Math.PI) / Math.PI;
     }
     const curl = integrateComponentPerArea((x, y) => [-y, x]);
     const divergence = integrateComponentPerArea((x, y) => [x, y]);
@@ -79,7 +81,10 @@ export const checks = {
           const [rightSide] = readChoiceValues(text, { x, C });
           return text.startsWith('$\\ln y=') ? Math.exp(rightSide) : rightSide;
         }
-        return isClose(differentiate(evaluateY, sampleX), Math.exp(sampleX - evaluateY(sampleX)));
+        return isClose(
+          differentiateFunction(evaluateY, sampleX),
+          Math.exp(sampleX - evaluateY(sampleX)),
+        );
       });
     });
   },

@@ -4,7 +4,7 @@ import { matchChoices } from '../../support/choices';
 import { isDifferentiableAt } from '../../support/differentialCalculus';
 import { listEvenlySpaced, listIntegers, listTuples, sumBy } from '../../support/enumeration';
 import { computeRank } from '../../support/matrices';
-import { integrate } from '../../support/numerics';
+import { integrateFunction } from '../../support/numerics';
 import { areAdjacent, listMinimumSpanningTrees, readFigureGraph } from '../../support/smallGraphs';
 import { matchThetaChoices } from '../../support/thetaChoices';
 
@@ -132,7 +132,8 @@ export const checks = {
     return 1 - errorProbability;
   },
 
-  'gate-2025-cs1-q58': () => integrate((x) => x * x, 2, 3) / integrate((x) => x * x, 1, 4),
+  'gate-2025-cs1-q58': () =>
+    integrateFunction((x) => x * x, 2, 3) / integrateFunction((x) => x * x, 1, 4),
 
   'gate-2025-cs1-q64': ({ figure }) =>
     listIntegers(0, 20).findLast((x) => {

@@ -14,7 +14,7 @@ import {
 
 import { isClose, matchChoices } from '../../support/choices';
 import { listIntegers, listTuples } from '../../support/enumeration';
-import { findRoot, integrate } from '../../support/numerics';
+import { findRoot, integrateFunction } from '../../support/numerics';
 import {
   assignWeights,
   createCompleteGraph,
@@ -43,7 +43,11 @@ export const checks = {
   },
 
   'gate-2025-cs2-q12': (question) => {
-    const upperLimit = findRoot((x) => integrate((t) => t * Math.log(t), 1, x) - 1 / 4, 1, 10);
+    const upperLimit = findRoot(
+      (x) => integrateFunction((t) => t * Math.log(t), 1, x) - 1 / 4,
+      1,
+      10,
+    );
     return matchChoices(question, upperLimit);
   },
 
@@ -181,6 +185,6 @@ export const checks = {
       const [start, end] = pieces.find(([left, right]) => left <= 0.4 && right >= 0.4);
       return end - start;
     }
-    return integrate(measureContainingPiece, 0, 1);
+    return integrateFunction(measureContainingPiece, 0, 1);
   },
 };

@@ -9,18 +9,18 @@ import {
 } from '../../support/differentialCalculus';
 import { listEvenlySpaced, listIntegers, listTuples, sumBy } from '../../support/enumeration';
 import {
-  differentiate,
+  differentiateFunction,
   findMaximum,
   findMinimum,
   findRoot,
-  integrate,
+  integrateFunction,
   integrateOverCircle,
 } from '../../support/numerics';
 import { linearAlgebraChecks } from './gate-2025-da-linear-algebra';
 
 /** Computes E[f(Z)] for a standard normal Z. */
 function computeNormalExpectation(f) {
-  return integrate((z) => f(z) * jStat.normal.pdf(z, 0, 1), -10, 10);
+  return integrateFunction((z) => f(z) * jStat.normal.pdf(z, 0, 1), -10, 10);
 }
 
 export const checks = {
@@ -139,8 +139,8 @@ export const checks = {
 
   'gate-2025-da-q39': (question) => {
     const evaluateCdf = (x) => (x + 1) ** 2 / 4;
-    const probability = integrate(
-      (x) => (x ** 2 <= 0.25 ? differentiate(evaluateCdf, x) : 0),
+    const probability = integrateFunction(
+      (x) => (x ** 2 <= 0.25 ? differentiateFunction(evaluateCdf, x) : 0),
       -1,
       1,
     );
@@ -164,7 +164,11 @@ export const checks = {
   'gate-2025-da-q41': (question) =>
     judgeChoices(question, ([q]) =>
       listIntegers(1, 4).every((floor) => {
-        const probability = integrate((x) => jStat.exponential.pdf(x, Math.LN10), floor, floor + 1);
+        const probability = integrateFunction(
+          (x) => jStat.exponential.pdf(x, Math.LN10),
+          floor,
+          floor + 1,
+        );
         return isClose(q ** floor * (1 - q), probability);
       }),
     ),
@@ -190,7 +194,7 @@ export const checks = {
 
   'gate-2025-da-q49': () => {
     const f = (x) => x ** 3 / 3 + 3.5 * x ** 2 + 10 * x + 133 / 2;
-    const getSlope = (x) => differentiate(f, x);
+    const getSlope = (x) => differentiateFunction(f, x);
     const maximum = findMaximum(f, -8, 0).value;
     return {
       A: isClose(f(-5), maximum),
@@ -207,7 +211,7 @@ export const checks = {
     const summaries = samples.map((f) => {
       const leastValue = findMinimum(f, -6, 6).value;
       return {
-        stationaryPoints: grid.filter((x) => isClose(differentiate(f, x), 0)),
+        stationaryPoints: grid.filter((x) => isClose(differentiateFunction(f, x), 0)),
         localMinima: grid.filter((x) => isStrictLocalMinimum(f, x)),
         globalMinima: grid.filter((x) => isClose(f(x), leastValue)),
       };

@@ -14,7 +14,7 @@ import {
   findMaximum,
   findMinimum,
   findRoot,
-  integrate,
+  integrateFunction,
   integrateOverCircle,
   solveOde,
 } from '../../support/numerics';
@@ -69,8 +69,8 @@ export const checks = {
     const samples = signals.flatMap((f) =>
       [0.1, 1, 3].map((omega) => ({
         magnitude: computeFourierIntegral(f, omega, -8, 8).abs(),
-        signedArea: integrate(f, -8, 8),
-        absoluteArea: integrate((t) => Math.abs(f(t)), -8, 8),
+        signedArea: integrateFunction(f, -8, 8),
+        absoluteArea: integrateFunction((t) => Math.abs(f(t)), -8, 8),
       })),
     );
     return {
@@ -133,7 +133,7 @@ export const checks = {
       functions.every((f) => {
         const scope = { m: findMinimum(f, 2, 8).value, M: findMaximum(f, 2, 8).value };
         const [lowerBound, upperBound] = readChoiceValues(text, scope);
-        const integral = integrate(f, 2, 8);
+        const integral = integrateFunction(f, 2, 8);
         return lowerBound <= integral + 1e-9 && integral <= upperBound + 1e-9;
       }),
     );

@@ -4,7 +4,12 @@ import { add, complex, deepEqual, divide, multiply, norm, pow, subtract, transpo
 import { isClose, matchChoices } from '../../support/choices';
 import { computeCurl, computeDivergence } from '../../support/differentialCalculus';
 import { listTuples, sumBy } from '../../support/enumeration';
-import { differentiate, findMinimum, integrate, integrateOverCircle } from '../../support/numerics';
+import {
+  differentiateFunction,
+  findMinimum,
+  integrateFunction,
+  integrateOverCircle,
+} from '../../support/numerics';
 
 export const checks = {
   'gate-2025-me-q11': () => {
@@ -54,7 +59,7 @@ export const checks = {
       { nodes: [0.5, 0.75, 1], values: [1.5, 1.8, 0.4] },
     ];
     return sumBy(panels, ({ nodes, values }) =>
-      integrate((x) => jStat.lagrange(nodes, values, x), nodes[0], nodes[2]),
+      integrateFunction((x) => jStat.lagrange(nodes, values, x), nodes[0], nodes[2]),
     );
   },
 
@@ -72,6 +77,9 @@ export const checks = {
 
   'gate-2025-me-q46': () => {
     const f = (x, y) => x ** 2 + x * y ** 2;
-    return differentiate((distance) => f(1 + distance / 2, (Math.sqrt(3) * distance) / 2), 0);
+    return differentiateFunction(
+      (distance) => f(1 + distance / 2, (Math.sqrt(3) * distance) / 2),
+      0,
+    );
   },
 };

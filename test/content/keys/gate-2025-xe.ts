@@ -6,7 +6,7 @@ import { isClose, judgeChoices, judgeChoiceTexts, matchChoices } from '../../sup
 import { simulateDiffusion } from '../../support/diffusion';
 import { listIntegers } from '../../support/enumeration';
 import { computeRank } from '../../support/matrices';
-import { differentiatePartially, integrate, solveOde } from '../../support/numerics';
+import { differentiatePartially, integrateFunction, solveOde } from '../../support/numerics';
 import { integrateAlongPath } from '../../support/parametricIntegrals';
 import { satisfiesCauchyCriterion } from '../../support/seriesConvergence';
 import { classifyPoint } from '../../support/stationaryPoints';
@@ -96,8 +96,8 @@ export const checks = {
     // With f' = u + iv and v(0, 0) = 0, the Cauchy–Riemann equations determine v.
     const u = (x, y) => 3 * x ** 2 - 4 * y - 3 * y ** 2;
     const v = (x, y) =>
-      integrate((s) => -differentiatePartially(u, [s, 0], 1), 0, x, 2) +
-      integrate((s) => differentiatePartially(u, [x, s], 0), 0, y, 2);
+      integrateFunction((s) => -differentiatePartially(u, [s, 0], 1), 0, x, 2) +
+      integrateFunction((s) => differentiatePartially(u, [x, s], 0), 0, y, 2);
     // As f(i) = 0, f(1) is the integral of f' along the segment from i to 1.
     const getPoint = (t) => [t, 1 - t];
     const realPart = integrateAlongPath((x, y) => [u(x, y), -v(x, y)], getPoint, 0, 1);

@@ -16,7 +16,7 @@ import {
   sumBy,
 } from '../../support/enumeration';
 import { computeRank, listMatrices } from '../../support/matrices';
-import { differentiate } from '../../support/numerics';
+import { differentiateFunction } from '../../support/numerics';
 import {
   createCompleteGraph,
   getDegree,
@@ -103,7 +103,7 @@ export const checks = {
 
   'gate-2026-cs1-q46': () => {
     const f = (x) => (Math.abs(x) / 2 - x) * (x - Math.abs(x) / 2);
-    const computeSlope = (x) => differentiate(f, x, 1e-8);
+    const computeSlope = (x) => differentiateFunction(f, x, 1e-8);
     const points = listEvenlySpaced(-3, 3, 25);
     return {
       A: points.some((x) => isStrictLocalMaximum(f, x)),

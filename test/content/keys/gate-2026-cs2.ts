@@ -5,7 +5,7 @@ import { isClose, matchChoices } from '../../support/choices';
 import { isContinuousAt } from '../../support/differentialCalculus';
 import { listCombinations, listIntegers, listTuples, sumBy } from '../../support/enumeration';
 import { computeRank, listMatrices } from '../../support/matrices';
-import { integrate } from '../../support/numerics';
+import { integrateFunction } from '../../support/numerics';
 import { createCompleteGraph, listSpanningTrees } from '../../support/smallGraphs';
 import { hasSameGrowth } from '../../support/thetaChoices';
 import { computeProbability } from '../../support/uniformSampleSpace';
@@ -40,8 +40,8 @@ export const checks = {
 
   'gate-2026-cs2-q14': () => {
     const f = (x) => Math.exp(-(x ** 2) / 18) / (3 * Math.sqrt(2 * Math.PI));
-    const mean = integrate((x) => x * f(x), -40, 40);
-    const variance = integrate((x) => (x - mean) ** 2 * f(x), -40, 40);
+    const mean = integrateFunction((x) => x * f(x), -40, 40);
+    const variance = integrateFunction((x) => (x - mean) ** 2 * f(x), -40, 40);
     const uniformHalfWidth = Math.sqrt(3 * variance);
     // Each family is represented by its member with the same variance as f.
     const matchesDensity = (density) => [0, 1, 2, 5].every((x) => isClose(density(x), f(x)));
@@ -82,7 +82,7 @@ export const checks = {
 
   'gate-2026-cs2-q27': () => {
     const values = [-1000, -3, 0, 0.5, 7, 1000].map((a) =>
-      integrate((x) => 3 * x ** 2 - a * x + 1, -1, 1),
+      integrateFunction((x) => 3 * x ** 2 - a * x + 1, -1, 1),
     );
     const isConstant = values.every((value) => isClose(value, values[0]));
     return {

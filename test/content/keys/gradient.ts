@@ -5,7 +5,7 @@ import { isClose, judgeChoiceTexts, matchChoices } from '../../support/choices';
 import { computeGradient } from '../../support/differentialCalculus';
 import { listEvenlySpaced, listTuples } from '../../support/enumeration';
 import {
-  differentiate,
+  differentiateFunction,
   differentiatePartially,
   findMaximum,
   findMinimum,
@@ -22,7 +22,7 @@ function getUnitVector(angle) {
 }
 
 function differentiateAlong(f, point, unitVector) {
-  return differentiate((step) => f(...add(point, multiply(step, unitVector))), 0);
+  return differentiateFunction((step) => f(...add(point, multiply(step, unitVector))), 0);
 }
 
 export const checks = {

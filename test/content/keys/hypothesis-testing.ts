@@ -2,7 +2,7 @@ import { jStat } from 'jstat';
 
 import { isClose, judgeChoices, matchChoices } from '../../support/choices';
 import { listIntegers, listTuples, sumBy } from '../../support/enumeration';
-import { findRoot, integrate } from '../../support/numerics';
+import { findRoot, integrateFunction } from '../../support/numerics';
 
 export const checks = {
   'hypothesis-testing-01': () => {
@@ -13,7 +13,7 @@ export const checks = {
   },
 
   'hypothesis-testing-02': (question) => {
-    const centralArea = integrate((z) => jStat.normal.pdf(z, 0, 1), -1.8, 1.8);
+    const centralArea = integrateFunction((z) => jStat.normal.pdf(z, 0, 1), -1.8, 1.8);
     return matchChoices(question, 1 - centralArea, { tolerance: 5e-4 });
   },
 
@@ -73,7 +73,7 @@ export const checks = {
   'hypothesis-testing-08': () => {
     const standardError = 10 / Math.sqrt(25);
     const cutoff = jStat.normal.inv(1 - 0.025, 100, standardError);
-    return integrate((mean) => jStat.normal.pdf(mean, 106, standardError), 80, cutoff);
+    return integrateFunction((mean) => jStat.normal.pdf(mean, 106, standardError), 80, cutoff);
   },
 
   'hypothesis-testing-09': (question) => {

@@ -2,11 +2,11 @@ import { lusolve } from 'mathjs';
 
 import { isClose, matchChoices } from '../../support/choices';
 import { listEvenlySpaced, listIntegers, sumBy } from '../../support/enumeration';
-import { differentiate, integrate } from '../../support/numerics';
+import { differentiateFunction, integrateFunction } from '../../support/numerics';
 
 /** Substitutes x = e^t, for positive bounds that span many orders of magnitude. */
 function integrateOnLogScale(f, start, end) {
-  return integrate((t) => f(Math.exp(t)) * Math.exp(t), Math.log(start), Math.log(end));
+  return integrateFunction((t) => f(Math.exp(t)) * Math.exp(t), Math.log(start), Math.log(end));
 }
 
 /** Numerical Cauchy criterion: [start, end] is a range close to the improper endpoint. */
@@ -22,23 +22,23 @@ export const checks = {
 
   'integrals-02': (question) => {
     const f = (x) => x / Math.sqrt(4 * x ** 2 + 9);
-    return matchChoices(question, integrate(f, 0, 2));
+    return matchChoices(question, integrateFunction(f, 0, 2));
   },
 
   'integrals-03': (question) => {
     const f = (x) => x ** 3 * Math.cos(x) + 3 * Math.abs(x);
-    return matchChoices(question, integrate(f, -2, 2));
+    return matchChoices(question, integrateFunction(f, -2, 2));
   },
 
   'integrals-04': (question) => {
-    const computeIntegral = (x) => integrate((t) => Math.sqrt(t ** 2 + 9), 2 * x, x ** 2);
-    return matchChoices(question, differentiate(computeIntegral, 2));
+    const computeIntegral = (x) => integrateFunction((t) => Math.sqrt(t ** 2 + 9), 2 * x, x ** 2);
+    return matchChoices(question, differentiateFunction(computeIntegral, 2));
   },
 
   'integrals-05': () => {
     const getDifference = (x) => x ** 3 - 2 * x ** 2 - 3 * x;
     const roots = listIntegers(-10, 10).filter((x) => getDifference(x) === 0);
-    return integrate((x) => Math.abs(getDifference(x)), roots[0], roots.at(-1));
+    return integrateFunction((x) => Math.abs(getDifference(x)), roots[0], roots.at(-1));
   },
 
   'integrals-06': () => {
@@ -65,11 +65,11 @@ export const checks = {
       [2, 1],
     ];
     const f = (x) => lusolve(coefficients, [4 * x ** 2, 4 * (3 - x) ** 2])[0][0];
-    return integrate((x) => x * f(x), 0, 3, 10);
+    return integrateFunction((x) => x * f(x), 0, 3, 10);
   },
 
   'integrals-10': () => {
-    const computeTerm = (n) => integrate((x) => x ** n / (x + 2), 0, 1, 1000);
+    const computeTerm = (n) => integrateFunction((x) => x ** n / (x + 2), 0, 1, 1000);
     const indices = listIntegers(0, 10);
     return {
       A: indices.every((n) => isClose(computeTerm(n + 1) + 2 * computeTerm(n), 1 / (n + 1))),

@@ -4,12 +4,12 @@ import { isClose } from '../../support/choices';
 import { compileComplexFunction, sumResidues } from '../../support/complexFunctions';
 import { listEvenlySpaced, sumBy } from '../../support/enumeration';
 import { judgeFunctionChoices, matchFunctionChoices } from '../../support/functionChoices';
-import { integrate, solveOde } from '../../support/numerics';
+import { integrateFunction, solveOde } from '../../support/numerics';
 
 const S_SAMPLES = [1, 2, 4];
 
 function computeLaplaceTransform(f, s, endTime) {
-  return integrate((t) => f(t) * Math.exp(-s * t), 0, endTime);
+  return integrateFunction((t) => f(t) * Math.exp(-s * t), 0, endTime);
 }
 
 /** Evaluates the Bromwich integral on a circle, which must enclose every singularity. */
@@ -50,12 +50,12 @@ export const checks = {
   'laplace-05': (question) =>
     matchFunctionChoices(question, 's', S_SAMPLES, (s) => computeLaplaceTransform((t) => t, s, 2)),
 
-  'laplace-06': () => integrate((t) => t * Math.exp(-t) * Math.cos(3 * t), 0, 30),
+  'laplace-06': () => integrateFunction((t) => t * Math.exp(-t) * Math.cos(3 * t), 0, 30),
 
   'laplace-07': () => {
     function hasNegligibleTails(s) {
-      const rightTail = integrate((t) => Math.exp(-3 * t - s * t), 40, 50);
-      const leftTail = integrate((t) => Math.exp(2 * t - s * t), -50, -40);
+      const rightTail = integrateFunction((t) => Math.exp(-3 * t - s * t), 40, 50);
+      const leftTail = integrateFunction((t) => Math.exp(2 * t - s * t), -50, -40);
       return rightTail + leftTail < 1e-3;
     }
     function isConvergenceRegion(lowerBound, upperBound) {
@@ -103,8 +103,8 @@ export const checks = {
     function evaluateInverse(t) {
       return invertTransform(transform, t, { center: -2.5, radius: 2.3, nodeCount: 60 });
     }
-    const area = integrate(evaluateInverse, 0, 10, 16);
-    const firstMoment = integrate((t) => t * evaluateInverse(t), 0, 10, 16);
+    const area = integrateFunction(evaluateInverse, 0, 10, 16);
+    const firstMoment = integrateFunction((t) => t * evaluateInverse(t), 0, 10, 16);
     return {
       A: isClose(evaluateInverse(0), 3),
       B: [0.5, 2].every((t) => isClose(evaluateInverse(t), Math.exp(-t) - Math.exp(-4 * t))),

@@ -1,6 +1,6 @@
 import { isClose, judgeChoiceTexts, matchChoices, readChoiceValues } from '../../support/choices';
 import { computeGradient } from '../../support/differentialCalculus';
-import { differentiate, findRoot, integrate } from '../../support/numerics';
+import { differentiateFunction, findRoot, integrateFunction } from '../../support/numerics';
 import {
   computeCirculation,
   computeTangent,
@@ -24,7 +24,7 @@ export const checks = {
       const [x, y] = getPoint(t);
       return x ** 2 * y * Math.hypot(...computeTangent(getPoint, t));
     }
-    return matchChoices(question, integrate(evaluateIntegrand, 0, 1));
+    return matchChoices(question, integrateFunction(evaluateIntegrand, 0, 1));
   },
 
   'line-integrals-03': (question) => {
@@ -49,7 +49,7 @@ export const checks = {
 
   'line-integrals-05': (question) => {
     const getUpperY = (x) => 2 * Math.sin(Math.acos(x / 3)) ** 3;
-    return matchChoices(question, 2 * integrate(getUpperY, -3, 3));
+    return matchChoices(question, 2 * integrateFunction(getUpperY, -3, 3));
   },
 
   'line-integrals-06': () => {
@@ -61,7 +61,7 @@ export const checks = {
   'line-integrals-07': (question) => {
     const field = (x, y) => [y ** 2, x];
     const computeWork = (k) => integrateAlongPath(field, (x) => [x, k * x * (2 - x)], 0, 2);
-    const minimizer = findRoot((k) => differentiate(computeWork, k, 0.01), -5, 5);
+    const minimizer = findRoot((k) => differentiateFunction(computeWork, k, 0.01), -5, 5);
     return matchChoices(question, minimizer);
   },
 
@@ -69,8 +69,8 @@ export const checks = {
     judgeChoiceTexts(question, (text) => {
       const field = (x, y) => readChoiceValues(text, { x, y });
       // Compares the two routes along the edges of a rectangle from (0, 0) to (2, 1).
-      const getHorizontalWork = (y) => integrate((x) => field(x, y)[0], 0, 2, 10);
-      const getVerticalWork = (x) => integrate((y) => field(x, y)[1], 0, 1, 10);
+      const getHorizontalWork = (y) => integrateFunction((x) => field(x, y)[0], 0, 2, 10);
+      const getVerticalWork = (x) => integrateFunction((y) => field(x, y)[1], 0, 1, 10);
       return isClose(
         getHorizontalWork(0) + getVerticalWork(2),
         getVerticalWork(0) + getHorizontalWork(1),

@@ -3,7 +3,11 @@ import { dot } from 'mathjs';
 import { isClose, matchChoices } from '../../support/choices';
 import { computeGradient } from '../../support/differentialCalculus';
 import { listEvenlySpaced, listIntegers, listTuples } from '../../support/enumeration';
-import { differentiate, differentiatePartially, integrate } from '../../support/numerics';
+import {
+  differentiateFunction,
+  differentiatePartially,
+  integrateFunction,
+} from '../../support/numerics';
 import { integrateOverRegion } from '../../support/parametricIntegrals';
 import { classifyPoint, listStationaryPoints } from '../../support/stationaryPoints';
 
@@ -26,7 +30,7 @@ export const checks = {
 
   'multivariable-03': (question) => {
     const getHeight = (t) => (1 + 2 * t) ** 2 * 3 * Math.exp(-t);
-    return matchChoices(question, differentiate(getHeight, 0));
+    return matchChoices(question, differentiateFunction(getHeight, 0));
   },
 
   'multivariable-04': () => {
@@ -51,9 +55,9 @@ export const checks = {
     function integrateSlice(x) {
       const lowerY = Math.min(x, computeClampedSqrt(1 - x ** 2));
       const upperY = Math.min(x, computeClampedSqrt(9 - x ** 2));
-      return integrate((y) => x ** 2 / (x ** 2 + y ** 2), lowerY, upperY, 5);
+      return integrateFunction((y) => x ** 2 / (x ** 2 + y ** 2), lowerY, upperY, 5);
     }
-    return integrate(integrateSlice, 0, 3, 1000);
+    return integrateFunction(integrateSlice, 0, 3, 1000);
   },
 
   'multivariable-07': (question) => {
@@ -65,9 +69,9 @@ export const checks = {
     function integrateSlice(x) {
       const getHeight = (y) => 2 * x + 3 - (x ** 2 + y ** 2);
       const halfWidth = computeClampedSqrt(getHeight(0));
-      return integrate((y) => x ** 2 * getHeight(y), -halfWidth, halfWidth, 2);
+      return integrateFunction((y) => x ** 2 * getHeight(y), -halfWidth, halfWidth, 2);
     }
-    return integrate(integrateSlice, -5, 5, 1000);
+    return integrateFunction(integrateSlice, -5, 5, 1000);
   },
 
   'multivariable-09': () => {

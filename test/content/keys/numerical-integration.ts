@@ -2,7 +2,12 @@ import { dot, lusolve } from 'mathjs';
 
 import { isClose, judgeChoiceTexts, matchChoices, readChoiceValues } from '../../support/choices';
 import { listEvenlySpaced, listIntegers } from '../../support/enumeration';
-import { differentiateTwice, findMaximum, findRoot, integrate } from '../../support/numerics';
+import {
+  differentiateTwice,
+  findMaximum,
+  findRoot,
+  integrateFunction,
+} from '../../support/numerics';
 import { createInterpolant } from '../../support/polynomialInterpolant';
 
 const TRAPEZOIDAL_DEGREE = 1;
@@ -15,7 +20,7 @@ function integrateSamples(degree, nodes, values) {
   for (let first = 0; first < nodes.length - 1; first += degree) {
     const last = first + degree;
     const piece = createInterpolant(nodes.slice(first, last + 1), values.slice(first, last + 1));
-    total += integrate(piece, nodes[first], nodes[last]);
+    total += integrateFunction(piece, nodes[first], nodes[last]);
   }
   return total;
 }
@@ -26,7 +31,7 @@ function applyNewtonCotes(degree, f, [start, end], subintervalCount) {
 }
 
 function integrateInterpolant(f, nodes, [start, end]) {
-  return integrate(createInterpolant(nodes, nodes.map(f)), start, end);
+  return integrateFunction(createInterpolant(nodes, nodes.map(f)), start, end);
 }
 
 export const checks = {
@@ -37,7 +42,7 @@ export const checks = {
     matchChoices(question, integrateSamples(SIMPSON_DEGREE, [0, 3, 6, 9, 12], [0, 5, 8, 10, 11])),
 
   'numerical-integration-03': (question) => {
-    const exactValue = integrate(Math.exp, 0, 1);
+    const exactValue = integrateFunction(Math.exp, 0, 1);
     function computeError(subintervalCount) {
       return applyNewtonCotes(SIMPSON_DEGREE, Math.exp, [0, 1], subintervalCount) - exactValue;
     }
@@ -47,7 +52,10 @@ export const checks = {
   'numerical-integration-04': (question) =>
     judgeChoiceTexts(question, (text) => {
       const f = (x) => readChoiceValues(text, { x })[0];
-      return isClose(applyNewtonCotes(SIMPSON_DEGREE, f, [0, 2], 2), integrate(f, 0, 2, 20));
+      return isClose(
+        applyNewtonCotes(SIMPSON_DEGREE, f, [0, 2], 2),
+        integrateFunction(f, 0, 2, 20),
+      );
     }),
 
   'numerical-integration-05': () =>
@@ -59,7 +67,7 @@ export const checks = {
     }
     // The Gauss nodes are the symmetric pair that integrates x² exactly.
     const g = (x) => x ** 2;
-    const exactValue = integrate(g, 1, 5);
+    const exactValue = integrateFunction(g, 1, 5);
     const gaussOffset = findRoot((offset) => applySymmetricRule(g, offset) - exactValue, 0.1, 2);
     return matchChoices(
       question,
@@ -72,7 +80,7 @@ export const checks = {
     const derivativeBound = findMaximum((x) => Math.abs(differentiateTwice(f, x)), 1, 3).value;
     // A parabola whose second derivative equals derivativeBound attains the error bound.
     const g = (x) => (derivativeBound * x ** 2) / 2;
-    const exactValue = integrate(g, 1, 3);
+    const exactValue = integrateFunction(g, 1, 3);
     return listIntegers(1, 100).find(
       (count) => applyNewtonCotes(TRAPEZOIDAL_DEGREE, g, [1, 3], count) - exactValue <= 1e-3,
     );
@@ -80,10 +88,10 @@ export const checks = {
 
   'numerical-integration-08': (question) => {
     const nodes = [-2, 0, 2];
-    const middleWeight = integrate(createInterpolant(nodes, [0, 1, 0]), -3, 3);
+    const middleWeight = integrateFunction(createInterpolant(nodes, [0, 1, 0]), -3, 3);
     const firstInexactPower = listIntegers(0, 6).find((power) => {
       const f = (x) => x ** power;
-      return !isClose(integrateInterpolant(f, nodes, [-3, 3]), integrate(f, -3, 3));
+      return !isClose(integrateInterpolant(f, nodes, [-3, 3]), integrateFunction(f, -3, 3));
     });
     return matchChoices(question, [middleWeight, firstInexactPower - 1]);
   },
@@ -95,14 +103,14 @@ export const checks = {
       monomials.map((monomial) => applyNewtonCotes(TRAPEZOIDAL_DEGREE, monomial, [0, 4], count)),
     );
     const coefficients = lusolve(estimateMatrix, [64, 40, 31]).flat();
-    const monomialIntegrals = monomials.map((monomial) => integrate(monomial, 0, 4));
+    const monomialIntegrals = monomials.map((monomial) => integrateFunction(monomial, 0, 4));
     return dot(coefficients, monomialIntegrals);
   },
 
   'numerical-integration-10': () => {
     function computeError(k) {
       const f = (x) => k * x ** 4 - 7 * x ** 3 + 5 * x;
-      return applyNewtonCotes(SIMPSON_DEGREE, f, [0, 4], 2) - integrate(f, 0, 4);
+      return applyNewtonCotes(SIMPSON_DEGREE, f, [0, 4], 2) - integrateFunction(f, 0, 4);
     }
     return findRoot((k) => computeError(k) - 32, -100, 100);
   },

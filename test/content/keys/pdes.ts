@@ -9,7 +9,7 @@ import {
   differentiateTwice,
   findMaximum,
   findMinimum,
-  integrate,
+  integrateFunction,
 } from '../../support/numerics';
 
 const SAMPLE_POINTS = listTuples([0.1, 0.4], 2);
@@ -95,10 +95,10 @@ export const checks = {
   'pdes-07': (question) => {
     // Along y = 2, u_x is its value 1 on the x-axis plus the integral of u_xy.
     function computeSlope(x) {
-      return 1 + integrate((y) => 6 * x * x * y, 0, 2, 10);
+      return 1 + integrateFunction((y) => 6 * x * x * y, 0, 2, 10);
     }
     const boundaryValue = 1 + 2 ** 2;
-    return matchChoices(question, boundaryValue + integrate(computeSlope, 0, 1, 10));
+    return matchChoices(question, boundaryValue + integrateFunction(computeSlope, 0, 1, 10));
   },
 
   'pdes-08': () => {
@@ -117,7 +117,7 @@ export const checks = {
     sumBy(listIntegers(1, 100), (mode) => {
       const wavenumber = (mode * Math.PI) / 4;
       const coefficient =
-        integrate((x) => Math.min(3 * x, 4 - x) * Math.sin(wavenumber * x), 0, 4) / 2;
+        integrateFunction((x) => Math.min(3 * x, 4 - x) * Math.sin(wavenumber * x), 0, 4) / 2;
       return coefficient * Math.sin(wavenumber * 3) * Math.cos(wavenumber * 2 * 1.75);
     }),
 
@@ -129,7 +129,7 @@ export const checks = {
       function evaluateIntegrand(angle) {
         return (getBoundaryValue(angle) * (4 - x * x)) / (4 - 4 * x * Math.cos(angle) + x * x);
       }
-      return integrate(evaluateIntegrand, 0, 2 * Math.PI) / (2 * Math.PI);
+      return integrateFunction(evaluateIntegrand, 0, 2 * Math.PI) / (2 * Math.PI);
     }
     return {
       A: isClose(evaluatePoissonIntegral(0), 2),

@@ -7,7 +7,7 @@ import {
   sumResidues,
 } from '../../support/complexFunctions';
 import { judgeFunctionChoices } from '../../support/functionChoices';
-import { integrate, integrateOverCircle } from '../../support/numerics';
+import { integrateFunction, integrateOverCircle } from '../../support/numerics';
 
 /** Measures m in |f| ~ distance^(−m) near the real number `point`. */
 function estimatePoleOrder(f, point, distance) {
@@ -17,7 +17,7 @@ function estimatePoleOrder(f, point, distance) {
 function integrateAlongSegment(f, start, end) {
   const displacement = subtract(end, start);
   const [realMean, imaginaryMean] = ['re', 'im'].map((part) =>
-    integrate((t) => f(add(start, multiply(t, displacement)))[part], 0, 1, 40),
+    integrateFunction((t) => f(add(start, multiply(t, displacement)))[part], 0, 1, 40),
   );
   return multiply(complex(realMean, imaginaryMean), displacement);
 }
@@ -62,7 +62,7 @@ export const checks = {
   'residues-08': () => {
     // The leading truncation error is proportional to cos(limit), which is 0 here.
     const limit = 200.5 * Math.PI;
-    return integrate((x) => (x * Math.sin(x)) / (x * x - 2 * x + 2), -limit, limit, 4000);
+    return integrateFunction((x) => (x * Math.sin(x)) / (x * x - 2 * x + 2), -limit, limit, 4000);
   },
 
   'residues-09': () => sumResidues(compileComplexFunction('z * exp(2 / z) / (1 - z)'), 0, 0.5).re,

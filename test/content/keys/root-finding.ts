@@ -5,10 +5,10 @@ import {
   matchChoices,
   readChoiceValues,
 } from '../../support/choices';
-import { differentiate, findRoot } from '../../support/numerics';
+import { differentiateFunction, findRoot } from '../../support/numerics';
 
 function takeNewtonStep(f, x) {
-  return x - f(x) / differentiate(f, x);
+  return x - f(x) / differentiateFunction(f, x);
 }
 
 function iterateFunction(g, start, iterationCount) {

@@ -3,7 +3,12 @@ import { im, lusolve, polynomialRoot } from 'mathjs';
 import { isClose, matchChoices } from '../../support/choices';
 import { listEvenlySpaced } from '../../support/enumeration';
 import { judgeFunctionChoices } from '../../support/functionChoices';
-import { differentiate, differentiateTwice, findMinimum, solveOde } from '../../support/numerics';
+import {
+  differentiateFunction,
+  differentiateTwice,
+  findMinimum,
+  solveOde,
+} from '../../support/numerics';
 
 /** An equation is y'' + damping·y' + stiffness·y = getForcing(x). */
 function computeAcceleration({ damping, stiffness, getForcing = () => 0 }, x, [y, slope]) {
@@ -20,7 +25,7 @@ function integrateEquation(equation, initialState, endX, stepCount) {
 
 function solvesEquation(f, equation) {
   return [0.1, 0.4, 0.7].every((x) => {
-    const expected = computeAcceleration(equation, x, [f(x), differentiate(f, x)]);
+    const expected = computeAcceleration(equation, x, [f(x), differentiateFunction(f, x)]);
     return isClose(differentiateTwice(f, x), expected, 1e-4);
   });
 }
@@ -60,7 +65,7 @@ export const checks = {
   'second-order-odes-07': () => {
     const solutions = [(x) => x * x, Math.exp];
     const [[p]] = lusolve(
-      solutions.map((f) => [differentiate(f, 4), f(4)]),
+      solutions.map((f) => [differentiateFunction(f, 4), f(4)]),
       solutions.map((f) => -differentiateTwice(f, 4)),
     );
     return p;

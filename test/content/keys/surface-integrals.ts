@@ -2,7 +2,7 @@ import { dot } from 'mathjs';
 
 import { isClose, judgeChoiceTexts, matchChoices, readChoiceValues } from '../../support/choices';
 import { computeCurl } from '../../support/differentialCalculus';
-import { integrate } from '../../support/numerics';
+import { integrateFunction } from '../../support/numerics';
 import {
   computeFlux,
   integrateAlongPath,
@@ -65,8 +65,8 @@ export const checks = {
         return dot(readChoiceValues(text, { x, y, z }), [x, y, z]);
       }
       const integrateRing = (z) =>
-        integrate((angle) => getNormalComponent(z, angle), ...FULL_TURN, 5);
-      return isClose(integrate(integrateRing, -1, 1, 2), 0);
+        integrateFunction((angle) => getNormalComponent(z, angle), ...FULL_TURN, 5);
+      return isClose(integrateFunction(integrateRing, -1, 1, 2), 0);
     }),
 
   'surface-integrals-07': (question) => {

@@ -1,4 +1,4 @@
-import { interpolate, roundToStep } from '@/math/scalars';
+import { interpolateValue, roundToStep } from '@/math/scalars';
 import { listFields, resolveControls } from '@/visualizers/model/fields';
 import { dragTarget, findTarget, listHandleTargets, tapTarget } from '@/visualizers/model/pointer';
 import { setAtPath, setValues } from '@/visualizers/model/state';
@@ -65,7 +65,7 @@ function listControlEdits(control, state, random) {
   }
   if (control.kind === 'slider') {
     const value = roundToStep(
-      interpolate(control.min, control.max, random.getFraction()),
+      interpolateValue(control.min, control.max, random.getFraction()),
       control.step,
     );
     edits.push({ mayBeRefused: true, apply: () => setAtPath(state, control.path, value) });

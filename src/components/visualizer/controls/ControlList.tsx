@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 import type { ResolvedControl } from '@/visualizers/model/fields';
 
+import { AppText } from '../../ui/AppText';
 import { ActionRow } from './ActionRow';
 import { ChoiceRow } from './ChoiceRow';
 import type { ControlContext } from './controlContext';
@@ -30,7 +30,7 @@ export function ControlList({
   const labelLengths = controls.map((control) =>
     control.kind === 'slider' ? control.label.length : 0,
   );
-  const labelWidth = clamp(
+  const labelWidth = clampValue(
     (Math.max(...labelLengths) * CHARACTER_WIDTH_PX + LABEL_PADDING_PX) * fontScale,
     MIN_LABEL_WIDTH_PX,
     MAX_LABEL_WIDTH_PX,

@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { usePalette } from '@/contexts/ThemeContext';
-import { clamp, interpolate, roundToStep } from '@/math/scalars';
+import { clampValue, interpolateValue, roundToStep } from '@/math/scalars';
 import type { SliderControl } from '@/visualizers/model/controls';
 import type { SceneStore } from '@/visualizers/model/SceneStore';
 import { getAtPath, setAtPath } from '@/visualizers/model/state';
@@ -51,7 +51,7 @@ export function StateSlider({
     function moveThumb({ x }: { x: number }): void {
       'worklet';
       const fraction = (x - THUMB_SIZE / 2) / travel.get();
-      const next = clamp(roundToStep(interpolate(min, max, fraction), step), min, max);
+      const next = clampValue(roundToStep(interpolateValue(min, max, fraction), step), min, max);
       const current = scene.get();
       if (next !== getAtPath(current.state, path)) {
         updateDrag({ ...current, state: setAtPath(current.state, path, next), isDragging: true });
@@ -70,7 +70,7 @@ export function StateSlider({
   const fraction = useDerivedValue(() => {
     // The step player's value is absent while it shows the last step.
     const liveValue = (getAtPath(scene.get().state, path) as number | undefined) ?? max;
-    return max > min ? clamp((liveValue - min) / (max - min), 0, 1) : 0;
+    return max > min ? clampValue((liveValue - min) / (max - min), 0, 1) : 0;
   }, [scene, path, min, max]);
   const fillStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: fraction.get() }] }));
   const thumbStyle = useAnimatedStyle(() => ({
@@ -78,7 +78,7 @@ export function StateSlider({
   }));
 
   function adjustValue(stepCount: number): void {
-    const next = clamp(
+    const next = clampValue(
       roundToStep(value + stepCount * step, step),
       Math.min(min, value),
       Math.max(max, value),
@@ -95,7 +95,7 @@ export function StateSlider({
         // Native accessibility values are integers, so they count steps.
         aria-valuemin={0}
         aria-valuemax={Math.round((max - min) / step)}
-        aria-valuenow={Math.round((clamp(value, min, max) - min) / step)}
+        aria-valuenow={Math.round((clampValue(value, min, max) - min) / step)}
         aria-valuetext={valueText}
         accessibilityActions={ADJUST_ACTIONS}
         onAccessibilityAction={(event) =>

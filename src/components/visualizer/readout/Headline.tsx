@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { useSettings } from '@/hooks/useSettings';
-import { clamp, sumValues } from '@/math/scalars';
+import { clampValue, sumValues } from '@/math/scalars';
 import { formatReadoutValue } from '@/visualizers/model/formatReadout';
 import type { Readout } from '@/visualizers/model/readout';
 
+import { AppText } from '../../ui/AppText';
 import { MessageLine } from './MessageLine';
 
 const MAX_FONT_SIZE = 22;
@@ -27,7 +27,7 @@ export function Headline({
   const texts = figures.map((figure) => formatReadoutValue(figure.value, decimals));
   const columnLengths = texts.map((text) => Math.max(MIN_COLUMN_LENGTH, text.length) + 1);
   const totalLength = sumValues(columnLengths);
-  const fontSize = clamp(
+  const fontSize = clampValue(
     Math.floor(width / (totalLength * DIGIT_WIDTH_SHARE)),
     MIN_FONT_SIZE,
     MAX_FONT_SIZE,

@@ -23,7 +23,7 @@ const EXAMPLES: Example<NoData>[] = [
   { label: 'From u and v', expr: '(x³−3xy²)+i(3x²y−y³)' },
 ];
 
-function prepare(state: State): PreparedFunction {
+function prepareProblem(state: State): PreparedFunction {
   const expression = parseExpression(state.expr, VARIABLES);
   return {
     expression,
@@ -48,7 +48,7 @@ export const cauchyRiemann: Visualizer<NoData, PreparedFunction> = {
   detailsLabel: 'Equations',
   valueLimits: { stepLength: { min: 0 } },
   preparedValueKeys: ['x0', 'y0'],
-  prepare,
+  prepare: prepareProblem,
   listControls,
   getReadout: getEquationReadout,
   panels: [levelPanel, quotientPanel],

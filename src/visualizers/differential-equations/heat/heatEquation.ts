@@ -8,7 +8,7 @@ import { fitSliderRange } from '../sliderRange';
 import {
   END_CONDITIONS,
   getDuration,
-  prepare,
+  prepareProblem,
   VARIABLES,
   type HeatData,
   type HeatProblem,
@@ -72,7 +72,7 @@ export const heatEquation: Visualizer<HeatData, PreparedHeat> = {
   data: { schema: z.strictObject({ ends: z.enum(END_CONDITIONS) }), defaults: { ends: 'zero' } },
   valueLimits: { length: { min: 0.001 }, k: { min: 1e-9 }, x: { min: 0 }, t: { min: 0 } },
   preparedValueKeys: ['length'],
-  prepare,
+  prepare: prepareProblem,
   listControls,
   getReadout,
   panels: [rodPanel, historyPanel, spectrumPanel],

@@ -4,7 +4,7 @@ import type { Expression } from '@/math/expression/expressionTree';
 import { parseExpression } from '@/math/expression/parseExpression';
 import { InputError } from '@/math/InputError';
 import { computeCoefficients, listHeatModes, type HeatMode, type Rod } from '@/math/pde/heatSeries';
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 
 import { MAX_MAGNITUDE } from '../../model/loadProblem';
 import type { State } from '../../model/state';
@@ -36,7 +36,7 @@ const INITIAL_INTERVAL_COUNT = 120;
 const SHOWN_TIME_CONSTANTS = 2;
 const MIN_DURATION = 1e-6;
 
-export function prepare({ expr, values, data }: HeatState): PreparedHeat {
+export function prepareProblem({ expr, values, data }: HeatState): PreparedHeat {
   const expression = parseExpression(expr, VARIABLES);
   const f = bindFunction(expression, {});
   const coefficients = computeCoefficients(f, values.length, data.ends === 'insulated');
@@ -75,5 +75,5 @@ export function getProbeX({ values }: HeatState): number {
 export function getDuration(problem: HeatProblem): number {
   'worklet';
   const rate = listModes(problem).find((mode) => mode.rate !== 0)?.rate ?? 1;
-  return clamp(SHOWN_TIME_CONSTANTS / Math.abs(rate), MIN_DURATION, MAX_MAGNITUDE);
+  return clampValue(SHOWN_TIME_CONSTANTS / Math.abs(rate), MIN_DURATION, MAX_MAGNITUDE);
 }

@@ -1,5 +1,5 @@
 import { sampleTemperatures } from '@/math/pde/heatSeries';
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 
 import type { Handle, LegendMark, Mark } from '../../model/marks';
 import { setValues } from '../../model/state';
@@ -136,7 +136,7 @@ function listHandles(problem: HeatProblem, view: View): Handle[] {
 function moveHandle({ state }: HeatProblem, move: HandleMove, view: View): HeatState {
   'worklet';
   const { x, y } = snapPoint(move, view);
-  const value = move.handleId === 'x' ? clamp(x, 0, state.values.length) : y;
+  const value = move.handleId === 'x' ? clampValue(x, 0, state.values.length) : y;
   return setValues(state, { [move.handleId]: value });
 }
 

@@ -45,7 +45,7 @@ const transformSchema = z.strictObject({
   ),
 });
 
-function prepare({ data }: TransformState): PreparedTransform {
+function prepareProblem({ data }: TransformState): PreparedTransform {
   const poleCount = listPoles(data).length;
   if (poleCount > MAX_POLE_COUNT) {
     throw new InputError(POLE_LIMIT_MESSAGE);
@@ -94,7 +94,7 @@ export const laplace: Visualizer<Transform, PreparedTransform> = {
     defaults: { numerator: [17], poles: [{ re: 0 }, { re: -1, im: 4 }] },
   },
   valueLimits: { t: { min: 0 } },
-  prepare,
+  prepare: prepareProblem,
   listControls,
   getReadout,
   panels: [polePanel, signalPanel],

@@ -1,6 +1,6 @@
 import type { Complex } from '@/math/complex/complexNumber';
 import { mergePoles } from '@/math/laplace/partialFractions';
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 
 import type { Handle, Mark } from '../../model/marks';
 import { setAtPath } from '../../model/state';
@@ -61,7 +61,7 @@ function buildConvergenceLabel(view: View): Mark {
 
 function buildMarks({ state, prepared }: TransformProblem, view: View): Mark[] {
   'worklet';
-  const abscissa = clamp(getAbscissa(listModes(state.data)), view.xMin, view.xMax);
+  const abscissa = clampValue(getAbscissa(listModes(state.data)), view.xMin, view.xMax);
   const upperPoles = mergePoles(listPoles(state.data)).filter(({ im }) => im >= 0);
   const labels = upperPoles.map((pole): Mark => ({
     kind: 'label',

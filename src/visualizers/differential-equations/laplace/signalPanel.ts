@@ -1,5 +1,5 @@
 import { getTimeSpan, sampleModes } from '@/math/laplace/modes';
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 
 import type { Handle, Mark } from '../../model/marks';
 import type { View, ViewFit } from '../../model/view';
@@ -20,7 +20,11 @@ const MAX_DURATION = 1e6;
 
 function fitView({ state }: TransformProblem): ViewFit {
   const modes = listModes(state.data);
-  const duration = clamp(Math.max(getTimeSpan(modes), state.values.t), MIN_DURATION, MAX_DURATION);
+  const duration = clampValue(
+    Math.max(getTimeSpan(modes), state.values.t),
+    MIN_DURATION,
+    MAX_DURATION,
+  );
   const values = sampleModes(modes, listSamplePositions(0, duration, FIT_INTERVAL_COUNT));
   return addTextMargins(fitBounds([0, duration], [0, ...values]), FRAME);
 }

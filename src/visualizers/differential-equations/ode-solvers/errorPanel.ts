@@ -1,5 +1,5 @@
 import { formatCompact } from '@/math/formatNumber';
-import { clamp, interpolate } from '@/math/scalars';
+import { clampValue, interpolateValue } from '@/math/scalars';
 import { formatSuperscript } from '@/math/unicodeScripts';
 
 import type { Handle, Mark } from '../../model/marks';
@@ -32,13 +32,13 @@ const MAX_EXPONENT = 8;
 function getPixelX(stepCount: number, view: View): number {
   'worklet';
   const fraction = Math.log(stepCount) / Math.log(MAX_STEP_COUNT);
-  return interpolate(INSET_PX.left, view.width - INSET_PX.right, fraction);
+  return interpolateValue(INSET_PX.left, view.width - INSET_PX.right, fraction);
 }
 
 function getPixelY(exponent: number, { min, max }: ExponentRange, view: View): number {
   'worklet';
-  const fraction = clamp((exponent - min) / (max - min), 0, 1);
-  return interpolate(view.height - INSET_PX.bottom, INSET_PX.top, fraction);
+  const fraction = clampValue((exponent - min) / (max - min), 0, 1);
+  return interpolateValue(view.height - INSET_PX.bottom, INSET_PX.top, fraction);
 }
 
 /** Spans an even number of decades, so that the middle tick is a power of ten. */
@@ -127,7 +127,7 @@ function listHandles({ state }: SolverProblem, view: View): Handle[] {
 function moveHandle({ state }: SolverProblem, move: HandleMove, view: View): State<SolverData> {
   'worklet';
   const fraction = (move.x - INSET_PX.left) / (view.width - INSET_PX.left - INSET_PX.right);
-  return setValues(state, { stepCount: Math.round(MAX_STEP_COUNT ** clamp(fraction, 0, 1)) });
+  return setValues(state, { stepCount: Math.round(MAX_STEP_COUNT ** clampValue(fraction, 0, 1)) });
 }
 
 /** A log–log plot, on which a method of order p falls along a line of slope p. */

@@ -1,5 +1,5 @@
 import { listStages, solveWithFixedStep, type MethodName } from '@/math/ode/fixedStepMethods';
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 import { formatSubscript } from '@/math/unicodeScripts';
 
 import type { Handle, Mark } from '../../model/marks';
@@ -40,7 +40,7 @@ function fitView(problem: SolverProblem): ViewFit {
     equation,
     getStepSize(state),
     stepCount,
-  ).map((y) => clamp(y, low - (high - low), high + (high - low)));
+  ).map((y) => clampValue(y, low - (high - low), high + (high - low)));
   return addTextMargins(fitBounds([x0, xEnd], [...exactYs, ...methodYs]), UPPER_FRAME);
 }
 

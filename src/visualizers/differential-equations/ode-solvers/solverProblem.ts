@@ -82,7 +82,7 @@ function findReference(
   return { y: status === 'accurate' ? y : NaN, errorFloor: COARSE_ERROR_FLOOR };
 }
 
-export function prepare({ expr, values, data }: State<SolverData>): PreparedSolvers {
+export function prepareProblem({ expr, values, data }: State<SolverData>): PreparedSolvers {
   const { x0, y0, xEnd } = values;
   const expression = parseExpression(expr, VARIABLES);
   const equation = { f: bindFunctionOfXY(expression, {}), x0, y0 };

@@ -1,5 +1,5 @@
 import { sampleModes } from '@/math/laplace/modes';
-import { interpolate } from '@/math/scalars';
+import { interpolateValue } from '@/math/scalars';
 
 import type { Coordinates, Handle, Mark, Point } from '../../model/marks';
 import { setValues } from '../../model/state';
@@ -58,7 +58,7 @@ function buildSpringMarks(massY: number, t: number, view: View): Mark[] {
   const spring = [x, view.yMax];
   for (let index = 0; index < COIL_COUNT; index += 1) {
     const side = index % 2 === 0 ? 1 : -1;
-    const y = interpolate(view.yMax, massY + halfHeight, (index + 0.5) / COIL_COUNT);
+    const y = interpolateValue(view.yMax, massY + halfHeight, (index + 0.5) / COIL_COUNT);
     spring.push(x + (side * COIL_HALF_WIDTH_PX) / view.xScale, y);
   }
   spring.push(x, massY + halfHeight);

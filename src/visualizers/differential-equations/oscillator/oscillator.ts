@@ -40,7 +40,7 @@ const EXAMPLES: Example<OscillatorData>[] = [
   },
 ];
 
-function prepare({ expr }: OscillatorState): PreparedOscillator {
+function prepareProblem({ expr }: OscillatorState): PreparedOscillator {
   return { typedForce: parseExpression(expr, VARIABLES) };
 }
 
@@ -80,7 +80,7 @@ export const oscillator: Visualizer<OscillatorData, PreparedOscillator> = {
   detailsLabel: 'Solution',
   data: { schema: z.strictObject({ forcing: z.enum(FORCINGS) }), defaults: { forcing: 'none' } },
   valueLimits: { a: { min: 1e-6 }, omega: { min: 0 }, t: { min: 0 } },
-  prepare,
+  prepare: prepareProblem,
   listControls,
   getReadout,
   panels: [motionPanel, rootsPanel, responsePanel],

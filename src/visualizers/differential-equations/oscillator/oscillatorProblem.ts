@@ -7,7 +7,7 @@ import {
   type Motion,
   type SecondOrderProblem,
 } from '@/math/ode/secondOrder';
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 
 import { MAX_MAGNITUDE } from '../../model/loadProblem';
 import type { State } from '../../model/state';
@@ -50,7 +50,7 @@ export function getDuration(state: OscillatorState): number {
   'worklet';
   const impulseModes = solveWithCosine({ ...getEquation(state), y0: 0, v0: 1 }, 0, 0);
   const timeSpan = getTimeSpan([...impulseModes, ...listModes(state)]);
-  return clamp(Math.max(timeSpan, state.values.t), MIN_DURATION, MAX_MAGNITUDE);
+  return clampValue(Math.max(timeSpan, state.values.t), MIN_DURATION, MAX_MAGNITUDE);
 }
 
 /** Samples the motion evenly from t = 0 to `endTime`, for drawing. */

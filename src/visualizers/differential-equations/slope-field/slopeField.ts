@@ -6,7 +6,7 @@ import { formatCompact } from '@/math/formatNumber';
 import { evaluateSolution } from '@/math/ode/evaluateSolution';
 import { findEquilibria } from '@/math/ode/findEquilibria';
 import type { InitialValueProblem } from '@/math/ode/solveAdaptively';
-import { getRoundStep, interpolate } from '@/math/scalars';
+import { getRoundStep, interpolateValue } from '@/math/scalars';
 
 import type { Control } from '../../model/controls';
 import type { Readout, ReadoutMessage, ReadoutTable } from '../../model/readout';
@@ -43,7 +43,7 @@ const EQUILIBRIUM_MESSAGE: ReadoutMessage = {
   detail: 'The slope is 0 all along this line.',
 };
 
-function prepare({ expr, values }: State): PreparedField {
+function prepareProblem({ expr, values }: State): PreparedField {
   const expression = parseExpression(expr, VARIABLES);
   if (dependsOn(expression, 'x')) {
     return { expression, equilibria: [] };
@@ -65,7 +65,7 @@ function listControls({ state }: FieldProblem): Control<NoData>[] {
 }
 
 function buildValueTable(equation: InitialValueProblem, xEnd: number, yEnd: number): ReadoutTable {
-  const xs = TABLE_FRACTIONS.map((fraction) => interpolate(equation.x0, xEnd, fraction));
+  const xs = TABLE_FRACTIONS.map((fraction) => interpolateValue(equation.x0, xEnd, fraction));
   const rows = xs.map((x) => [x, formatSolutionValue(evaluateSolution(equation, x))]);
   return {
     title: 'Along the solution',
@@ -106,7 +106,7 @@ export const slopeField: Visualizer<NoData, PreparedField> = {
   hint: 'Drag or tap to move the initial point. Slide the blue point to read off y.',
   detailsLabel: 'Values',
   preparedValueKeys: ['y0'],
-  prepare,
+  prepare: prepareProblem,
   listControls,
   getReadout,
   panels: [

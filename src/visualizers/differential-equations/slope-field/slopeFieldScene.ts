@@ -2,7 +2,7 @@ import { evaluateBatch } from '@/math/expression/evaluateBatch';
 import type { Expression } from '@/math/expression/expressionTree';
 import { formatCompact, formatPoint } from '@/math/formatNumber';
 import type { Equilibrium } from '@/math/ode/findEquilibria';
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 
 import type { Coordinates, Handle, Mark } from '../../model/marks';
 import type { NoData } from '../../model/state';
@@ -57,7 +57,7 @@ function buildSegmentMarks(expression: Expression, view: View): Mark[] {
   const slopes = evaluateBatch(expression, {}, grid);
   // Segments are left out of the row of tick labels, which they would strike through.
   const tickRowOffset = TICK_ROW_OFFSET_PX / view.yScale;
-  const tickRowY = clamp(-tickRowOffset, view.yMin + tickRowOffset, view.yMax - tickRowOffset);
+  const tickRowY = clampValue(-tickRowOffset, view.yMin + tickRowOffset, view.yMax - tickRowOffset);
   const rising: Coordinates[] = [];
   const falling: Coordinates[] = [];
   for (let index = 0; index < slopes.length; index += 1) {

@@ -11,7 +11,7 @@ import { stringPanel } from './stringPanel';
 import {
   END_CONDITIONS,
   getDuration,
-  prepare,
+  prepareProblem,
   VARIABLES,
   type PreparedWave,
   type WaveData,
@@ -73,7 +73,7 @@ export const waveEquation: Visualizer<WaveData, PreparedWave> = {
   },
   valueLimits: { length: { min: 0.001 }, c: { min: 0.001 }, t: { min: 0 } },
   preparedValueKeys: ['x', 't', 'c', 'length'],
-  prepare,
+  prepare: prepareProblem,
   listControls,
   getReadout,
   panels: [stringPanel, spacetimePanel],

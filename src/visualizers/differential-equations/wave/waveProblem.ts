@@ -3,7 +3,7 @@ import { traceContours } from '@/math/contours/traceContours';
 import type { Expression } from '@/math/expression/expressionTree';
 import { parseExpression } from '@/math/expression/parseExpression';
 import { sampleTravellingWave, type VibratingString } from '@/math/pde/dAlembert';
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 
 import type { Coordinates } from '../../model/marks';
 import type { State } from '../../model/state';
@@ -62,7 +62,7 @@ export function getString(state: WaveState, initial: InitialConditions): Vibrati
 /** A position beyond a fixed end is read at that end. */
 export function clampToString({ values, data }: WaveState, x: number): number {
   'worklet';
-  return data.ends === 'fixed' ? clamp(x, 0, values.length) : x;
+  return data.ends === 'fixed' ? clampValue(x, 0, values.length) : x;
 }
 
 /** Doubles `base` until it reaches `minimum`, so that the domain rarely changes during a drag. */
@@ -85,7 +85,7 @@ function getDomain(state: WaveState): Bounds {
   return { xMin: -halfWidth, xMax: halfWidth, yMin: 0, yMax };
 }
 
-export function prepare(state: WaveState): PreparedWave {
+export function prepareProblem(state: WaveState): PreparedWave {
   const initial = {
     shape: parseExpression(state.expr, VARIABLES),
     velocity: parseExpression(state.data.velocity, VARIABLES),

@@ -1,4 +1,4 @@
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 
 import type { Mark } from '../../model/marks';
 import type { View } from '../../model/view';
@@ -59,10 +59,10 @@ export function buildBadgeMarks(network: Network, badges: Badge[], view: View): 
     const xReach = network.vertexRadius + halfWidth - OVERLAP_PX;
     const xMargin = FRAME_MARGIN_PX + halfWidth;
     // Where y is clamped, the badge moves sideways along the ellipse of these two reaches.
-    const y = clamp(vertex.y + yReach * Math.sin(angle), minY, maxY);
+    const y = clampValue(vertex.y + yReach * Math.sin(angle), minY, maxY);
     const xShare = Math.sqrt(Math.max(0, 1 - ((y - vertex.y) / yReach) ** 2));
     const xOffset = (Math.cos(angle) < 0 ? -xReach : xReach) * xShare;
-    const x = clamp(vertex.x + xOffset, xMargin, view.width - xMargin);
+    const x = clampValue(vertex.x + xOffset, xMargin, view.width - xMargin);
     return [
       {
         kind: 'rects',

@@ -1,5 +1,5 @@
 import { formatCompact } from '@/math/formatNumber';
-import { clamp, roundToStep } from '@/math/scalars';
+import { clampValue, roundToStep } from '@/math/scalars';
 
 import type { Point } from '../../model/marks';
 import type { Frame, View } from '../../model/view';
@@ -35,7 +35,7 @@ export function toVertexPosition(pixel: Point, view: View): Point {
   'worklet';
   const area = getDrawingArea(view);
   const toCoordinate = (share: number): number =>
-    roundToStep(clamp(share, 0, 1) * MAX_COORDINATE, POSITION_STEP);
+    roundToStep(clampValue(share, 0, 1) * MAX_COORDINATE, POSITION_STEP);
   return {
     x: toCoordinate((pixel.x - area.left) / area.width),
     y: toCoordinate((pixel.y - area.top) / area.height),
@@ -63,7 +63,7 @@ export function layOutGraph(problem: GraphProblem, view: View): Network {
     const label = problem.prepared.isWeighted ? formatCompact(weight, WEIGHT_DIGITS) : style.label;
     return { ...style, from, to, label };
   });
-  const vertexRadius = clamp(
+  const vertexRadius = clampValue(
     VERTEX_RADIUS_SHARE * view.height,
     MIN_VERTEX_RADIUS_PX,
     MAX_VERTEX_RADIUS_PX,

@@ -39,7 +39,7 @@ const schema = z.object({
   line: z.object({ axis: z.enum(['row', 'column']), index: z.int().nonnegative() }),
 });
 
-function prepare({ data }: State<DeterminantData>): PreparedDeterminant {
+function prepareProblem({ data }: State<DeterminantData>): PreparedDeterminant {
   const matrix = toExactMatrix(data.matrix);
   const value = computeIntendedDeterminant(data.matrix);
   const cofactors = computeCofactors(matrix);
@@ -100,7 +100,7 @@ export const determinant: Visualizer<DeterminantData, PreparedDeterminant> = {
   hint: 'Drag a column to change the area. In an expansion, tap any entry to see its minor.',
   detailsLabel: 'Cofactors',
   data: { schema, defaults: DEFAULT_DATA },
-  prepare,
+  prepare: prepareProblem,
   listControls,
   getReadout: ({ prepared }) => prepared.readout,
   panels: [{ fitView, buildMarks, listHandles, moveHandle, handleTap: selectEntry }],

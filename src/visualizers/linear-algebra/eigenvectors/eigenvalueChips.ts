@@ -1,7 +1,7 @@
 import { formatCompact } from '@/math/formatNumber';
 import { testEigenvector } from '@/math/linear/eigenlines';
 import { scaleVector } from '@/math/linear/realMatrix';
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 
 import type { Handle, Mark, Point } from '../../model/marks';
 import type { State } from '../../model/state';
@@ -82,7 +82,7 @@ export function listChipHandles({ prepared: { eigenspaces } }: EigenProblem, vie
 function setFittedInput(state: State<MatrixData>, vector: number[], view: View): State<MatrixData> {
   const { yMin, yMax } = fitBars(setInputVector(state, vector));
   const multiple = Math.floor((view.yMax - view.yMin) / (yMax - yMin));
-  return setInputVector(state, scaleVector(vector, clamp(multiple, 1, MAX_MULTIPLE)));
+  return setInputVector(state, scaleVector(vector, clampValue(multiple, 1, MAX_MULTIPLE)));
 }
 
 /** Sets x along a basis vector of the tapped eigenspace. Another tap moves on to the next one. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Matrix } from '@/math/linear/realMatrix';
-import { interpolate } from '@/math/scalars';
+import { interpolateValue } from '@/math/scalars';
 
 import type { Control } from '../../model/controls';
 import type { Handle, Mark } from '../../model/marks';
@@ -77,7 +77,9 @@ const CAPTIONS_BY_SIZE: Record<number, string> = {
 function getShownMatrix({ data, values }: State<MatrixData>): Matrix {
   'worklet';
   return data.matrix.map((entries, row) =>
-    entries.map((entry, column) => interpolate(row === column ? 1 : 0, entry, values.progress)),
+    entries.map((entry, column) =>
+      interpolateValue(row === column ? 1 : 0, entry, values.progress),
+    ),
   );
 }
 

@@ -70,7 +70,7 @@ const schema = z
     'Give b one entry for each row',
   );
 
-function prepare({ data }: State<SystemData>): Reduction {
+function prepareProblem({ data }: State<SystemData>): Reduction {
   const augmented = data.matrix.map((row, index) => [...row, data.rightSide[index]]);
   const exactAugmented = toExactMatrix(augmented);
   const echelon = reduceToEchelonForm(exactAugmented, data.matrix[0].length);
@@ -131,7 +131,7 @@ export const rowReduction: Visualizer<SystemData, Reduction> = {
   hint: 'Tap a column to see how it is cleared, or play all the steps.',
   detailsLabel: 'Solution',
   data: { schema, defaults: { ...DEFAULT_SYSTEM, form: 'echelon' } },
-  prepare,
+  prepare: prepareProblem,
   listControls,
   getReadout: ({ prepared }) => prepared.readout,
   panels: [reductionPanel],

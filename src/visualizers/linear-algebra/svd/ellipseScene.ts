@@ -4,7 +4,7 @@ import {
   type PlanarDecomposition,
 } from '@/math/linear/planarSingularValues';
 import { applyMatrix, transposeMatrix } from '@/math/linear/realMatrix';
-import { clamp, roundToStep } from '@/math/scalars';
+import { clampValue, roundToStep } from '@/math/scalars';
 
 import type { Handle, Mark, Point } from '../../model/marks';
 import { setValues, type State } from '../../model/state';
@@ -102,7 +102,7 @@ export function moveImage(state: State<SvdData>, point: Point, view: View): Stat
   const [majorOffset, minorOffset] = applyMatrix(directions, [point.x, point.y]);
   const isThin = Math.abs(lengths[1]) * view.xScale < MIN_SEMI_AXIS_PX;
   const angleFromMajorAxis = isThin
-    ? Math.acos(clamp(majorOffset / lengths[0], -1, 1))
+    ? Math.acos(clampValue(majorOffset / lengths[0], -1, 1))
     : Math.atan2(minorOffset / lengths[1], majorOffset / lengths[0]);
   const angle = angleFromMajorAxis + getPolarAngle(decomposition.rightVectors[0]);
   const wrappedAngle = Math.atan2(Math.sin(angle), Math.cos(angle));

@@ -1,6 +1,6 @@
 import { formatCompact } from '@/math/formatNumber';
 import type { Matrix } from '@/math/linear/realMatrix';
-import { interpolate, roundToStep } from '@/math/scalars';
+import { interpolateValue, roundToStep } from '@/math/scalars';
 
 import type { Mark } from '../../model/marks';
 import type { Frame, View } from '../../model/view';
@@ -24,7 +24,7 @@ export function createHeatMap(matrix: Matrix, largestMagnitude: number): HeatCel
     row.map((entry) => ({
       text: formatCompact(roundToStep(entry, step)),
       color: entry < 0 ? 'blue' : 'accent',
-      opacity: interpolate(MIN_OPACITY, MAX_OPACITY, Math.min(1, Math.abs(entry) / scale)),
+      opacity: interpolateValue(MIN_OPACITY, MAX_OPACITY, Math.min(1, Math.abs(entry) / scale)),
     })),
   );
 }

@@ -1,6 +1,6 @@
 import type { PlanarDecomposition } from '@/math/linear/planarSingularValues';
 import { scaleVector, transposeMatrix } from '@/math/linear/realMatrix';
-import { clamp, interpolate } from '@/math/scalars';
+import { clampValue, interpolateValue } from '@/math/scalars';
 
 import type { Coordinates } from '../../model/marks';
 import { traceCircle } from '../../parts/shapes';
@@ -28,16 +28,16 @@ export function getStageEllipse(decomposition: PlanarDecomposition, stage: numbe
   'worklet';
   const { values, leftVectors, rightVectors, isReflection } = decomposition;
   const [rightProgress, stretchProgress, leftProgress] = [0, 1, 2].map((start) =>
-    clamp(stage - start, 0, 1),
+    clampValue(stage - start, 0, 1),
   );
   const angle =
     getPolarAngle(rightVectors[0]) * (1 - rightProgress) +
     getPolarAngle(leftVectors[0]) * leftProgress;
   // A reflection is shown as the second axis shrinking to zero and growing on the other side.
-  const reflectionFactor = isReflection ? interpolate(1, -1, leftProgress) : 1;
+  const reflectionFactor = isReflection ? interpolateValue(1, -1, leftProgress) : 1;
   const lengths = [
-    interpolate(1, values[0], stretchProgress),
-    interpolate(1, values[1], stretchProgress) * reflectionFactor,
+    interpolateValue(1, values[0], stretchProgress),
+    interpolateValue(1, values[1], stretchProgress) * reflectionFactor,
   ];
   const directions = [
     [Math.cos(angle), Math.sin(angle)],

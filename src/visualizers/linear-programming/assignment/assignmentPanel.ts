@@ -1,5 +1,5 @@
 import { containsCell, listCells, type Cell } from '@/math/optimize/transport/transportProblem';
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 import { formatIndexedName } from '@/math/unicodeScripts';
 
 import type { ColorRole, Handle, Mark } from '../../model/marks';
@@ -94,7 +94,7 @@ function getEntryColor({ matching, leastCells, entries }: AssignmentStep, cell: 
 /** Writes the reduced table, with a disc under each matched zero. */
 function buildEntryMarks(grid: Grid, step: AssignmentStep): Mark[] {
   'worklet';
-  const size = clamp(grid.cellWidth * ENTRY_SIZE_SHARE, MIN_ENTRY_SIZE, MAX_ENTRY_SIZE);
+  const size = clampValue(grid.cellWidth * ENTRY_SIZE_SHARE, MIN_ENTRY_SIZE, MAX_ENTRY_SIZE);
   const offset = step.kind === 'start' ? 0 : grid.cellHeight * ENTRY_OFFSET_SHARE;
   const discCenters: number[] = [];
   const texts = listCells(step.entries).map((cell): Mark => {

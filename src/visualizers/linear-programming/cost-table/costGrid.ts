@@ -1,5 +1,5 @@
 import { listCells, type Cell } from '@/math/optimize/transport/transportProblem';
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 
 import type { Handle, Mark } from '../../model/marks';
 import type { State } from '../../model/state';
@@ -77,7 +77,7 @@ export function buildCornerCosts(
 ): Mark[] {
   'worklet';
   const selected = getSelectedCell(state);
-  const size = clamp(
+  const size = clampValue(
     Math.min(grid.cellWidth, grid.cellHeight) * CORNER_SIZE_SHARE,
     MIN_CORNER_SIZE,
     MAX_CORNER_SIZE,

@@ -1,5 +1,5 @@
 import type { LinearProgram } from '@/math/optimize/linearProgram';
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 import { formatIndexedName } from '@/math/unicodeScripts';
 
 import type { Handle, Mark } from '../../model/marks';
@@ -61,8 +61,8 @@ function fitView(problem: DualityProblem): ViewFit {
 
 function buildPieceMarks(piece: CurvePiece, problem: DualityProblem, view: View): Mark[] {
   'worklet';
-  const left = clamp(piece.start ?? view.xMin, view.xMin, view.xMax);
-  const right = clamp(piece.end ?? view.xMax, view.xMin, view.xMax);
+  const left = clampValue(piece.start ?? view.xMin, view.xMin, view.xMax);
+  const right = clampValue(piece.end ?? view.xMax, view.xMin, view.xMax);
   if (left === right) {
     return [];
   }

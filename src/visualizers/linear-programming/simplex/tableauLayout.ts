@@ -1,4 +1,4 @@
-import { clamp, listIndices } from '@/math/scalars';
+import { clampValue, listIndices } from '@/math/scalars';
 
 import type { Size } from '../../model/view';
 import { getGridArea, layOutGrid, type Grid } from '../../parts/gridLayout';
@@ -78,7 +78,7 @@ export function layOutTableau(tableau: PreparedTableau, size: Size): TableauLayo
   });
   const fontSize = Math.min(
     grid.cellHeight * FONT_HEIGHT_SHARE,
-    clamp(grid.cellWidth / textWidthShare, MIN_FONT_SIZE, MAX_FONT_SIZE),
+    clampValue(grid.cellWidth / textWidthShare, MIN_FONT_SIZE, MAX_FONT_SIZE),
   );
   return { grid, visibleColumns, fontSize };
 }

@@ -1,5 +1,5 @@
 import { isSameCell, type Cell } from '@/math/optimize/transport/transportProblem';
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 
 import type { ColorRole, Handle, Mark, Point } from '../../model/marks';
 import { getStepIndex } from '../../model/state';
@@ -78,7 +78,7 @@ function buildBadge(
   'worklet';
   const { x, y } = getBadgeCenter(grid, entry);
   const width = Math.min(grid.cellWidth * BADGE_WIDTH_SHARE, MAX_BADGE_WIDTH_PX);
-  const height = clamp(
+  const height = clampValue(
     grid.cellHeight * BADGE_HEIGHT_SHARE,
     MIN_BADGE_HEIGHT_PX,
     MAX_BADGE_HEIGHT_PX,
@@ -95,7 +95,7 @@ function buildBadge(
 function buildLoopMarks(grid: Grid, loop: Cell[], color: ColorRole, dashed: boolean): Mark[] {
   'worklet';
   const corners = loop.map((cell) => getBadgeCenter(grid, cell));
-  const size = clamp(grid.cellHeight / 3, MIN_BADGE_TEXT_SIZE, MARGIN_HEIGHT_PX);
+  const size = clampValue(grid.cellHeight / 3, MIN_BADGE_TEXT_SIZE, MARGIN_HEIGHT_PX);
   const signs = loop.map(({ row, column }, index): Mark => ({
     kind: 'text',
     text: index % 2 === 0 ? '+' : '−',

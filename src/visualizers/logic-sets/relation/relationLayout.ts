@@ -1,4 +1,4 @@
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 
 import type { Point } from '../../model/marks';
 import type { Size } from '../../model/view';
@@ -63,7 +63,7 @@ export function layOutRelation(elementCount: number, size: Size): RelationLayout
     columnCount: 4,
     columnWeights: BADGE_WEIGHTS,
   });
-  const vertexRadius = clamp(
+  const vertexRadius = clampValue(
     Math.min(graphWidth * VERTEX_RADIUS_SHARE, graphWidth / (2 * elementCount)),
     MIN_VERTEX_RADIUS_PX,
     MAX_VERTEX_RADIUS_PX,

@@ -1,4 +1,4 @@
-import { clamp, roundToStep } from '@/math/scalars';
+import { clampValue, roundToStep } from '@/math/scalars';
 
 import type { Handle } from '../../model/marks';
 import { setAtPath, setData } from '../../model/state';
@@ -44,7 +44,7 @@ function setPrior(state: BayesState, index: number, requestedPrior: number): Bay
   const priors = listAllPriors(state.data);
   const pairTotal = priors[index] + priors[index + 1];
   const pairStepCount = Math.floor(pairTotal / PROBABILITY_STEP + STEP_TOLERANCE);
-  const stepCount = clamp(Math.round(requestedPrior / PROBABILITY_STEP), 0, pairStepCount);
+  const stepCount = clampValue(Math.round(requestedPrior / PROBABILITY_STEP), 0, pairStepCount);
   priors[index] = roundToStep(stepCount * PROBABILITY_STEP, PROBABILITY_STEP);
   priors[index + 1] = roundToStep((pairStepCount - stepCount) * PROBABILITY_STEP, PROBABILITY_STEP);
   return setData(state, { priors: priors.slice(0, -1) });
@@ -58,7 +58,7 @@ export function moveBayesHandle({ state }: BayesProblem, move: HandleMove, view:
   if (handleKind === 'prior') {
     return setPrior(state, index, (move.x - causes[index].prior.left) / width);
   }
-  const shadedShare = clamp((columns.bottom - move.y) / (columns.bottom - columns.top), 0, 1);
+  const shadedShare = clampValue((columns.bottom - move.y) / (columns.bottom - columns.top), 0, 1);
   const likelihood = roundToStep(convertLikelihood(state.data, shadedShare), PROBABILITY_STEP);
   return setAtPath(state, ['data', 'likelihoods', index], likelihood);
 }

@@ -1,5 +1,5 @@
 import { formatCompact } from '@/math/formatNumber';
-import { interpolate } from '@/math/scalars';
+import { interpolateValue } from '@/math/scalars';
 
 import type { Coordinates, Mark } from '../../model/marks';
 import type { View } from '../../model/view';
@@ -28,9 +28,9 @@ function traceRibbon({ prior, posterior }: CauseLayout, top: number, bottom: num
   for (let index = 0; index <= RIBBON_SEGMENT_COUNT; index += 1) {
     const fraction = index / RIBBON_SEGMENT_COUNT;
     const easedFraction = (1 - Math.cos(Math.PI * fraction)) / 2;
-    const y = interpolate(top, bottom, fraction);
-    leftEdge.push(interpolate(prior.left, posterior.left, easedFraction), y);
-    rightEdge.unshift(interpolate(prior.right, posterior.right, easedFraction), y);
+    const y = interpolateValue(top, bottom, fraction);
+    leftEdge.push(interpolateValue(prior.left, posterior.left, easedFraction), y);
+    rightEdge.unshift(interpolateValue(prior.right, posterior.right, easedFraction), y);
   }
   return leftEdge.concat(rightEdge);
 }

@@ -1,4 +1,4 @@
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 import type { Interval } from '@/math/statistics/distribution';
 import type { Histogram } from '@/math/statistics/simulation';
 
@@ -45,8 +45,12 @@ function traceBins(
   const halfGap = Math.min(BAR_GAP_PX / view.xScale, binWidth / 2) / 2;
   const coordinates: Coordinates = [];
   shares.forEach((share, index) => {
-    const left = clamp(start + index * binWidth + halfGap, interval.start, interval.end);
-    const right = clamp(start + (index + 1) * binWidth - halfGap, interval.start, interval.end);
+    const left = clampValue(start + index * binWidth + halfGap, interval.start, interval.end);
+    const right = clampValue(
+      start + (index + 1) * binWidth - halfGap,
+      interval.start,
+      interval.end,
+    );
     if (share > 0 && left < right) {
       coordinates.push(left, 0, right, share / binWidth);
     }

@@ -1,4 +1,4 @@
-import { interpolate, listIndices } from '@/math/scalars';
+import { interpolateValue, listIndices } from '@/math/scalars';
 import { createExponential, createUniform } from '@/math/statistics/continuousFamilies';
 import { createTabulated } from '@/math/statistics/discreteFamilies';
 import type { Distribution } from '@/math/statistics/distribution';
@@ -33,7 +33,7 @@ export function createPopulation(
     case 'uniform':
       return {
         distribution: createUniform(a, b),
-        getQuantile: (probability) => interpolate(a, b, probability),
+        getQuantile: (probability) => interpolateValue(a, b, probability),
         minNormalSize: MIN_SYMMETRIC_SIZE,
       };
     case 'coin':

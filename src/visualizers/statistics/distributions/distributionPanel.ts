@@ -1,4 +1,4 @@
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 import {
   getCdfRise,
   listOutcomes,
@@ -96,8 +96,8 @@ function buildCdfMarks(distribution: Distribution, event: Interval, view: View):
   const rise = getCdfRise(distribution, event);
   const riseX = view.xMax - RISE_INSET_PX / view.xScale;
   const guides = [
-    [clamp(event.start, view.xMin, riseX), rise.start, riseX, rise.start],
-    [clamp(event.end, view.xMin, riseX), rise.end, riseX, rise.end],
+    [clampValue(event.start, view.xMin, riseX), rise.start, riseX, rise.start],
+    [clampValue(event.end, view.xMin, riseX), rise.end, riseX, rise.end],
   ];
   const labelY = (rise.start + rise.end) / 2;
   return [

@@ -1,4 +1,4 @@
-import { clamp, roundToStep } from '@/math/scalars';
+import { clampValue, roundToStep } from '@/math/scalars';
 import {
   computePValue,
   createStatisticDensity,
@@ -43,7 +43,7 @@ export function moveTestHandle({ state }: TestProblem, move: HandleMove, view: V
   'worklet';
   if (move.handleId === 'alpha') {
     const alpha = roundToStep(computePValue(createTest(state), move.x), ALPHA_STEP);
-    return setValues(state, { alpha: clamp(alpha, ALPHA_STEP, MAX_ALPHA) });
+    return setValues(state, { alpha: clampValue(alpha, ALPHA_STEP, MAX_ALPHA) });
   }
   const standardError = getStandardError(state);
   const mean = state.values.nullMean + move.x * standardError;

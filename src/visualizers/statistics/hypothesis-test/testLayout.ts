@@ -1,4 +1,4 @@
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 import { findAcceptanceRegion } from '@/math/statistics/meanTest';
 
 import type { ViewFit } from '../../model/view';
@@ -26,6 +26,6 @@ export function fitTestView({ state }: TestProblem): ViewFit {
   const xs = [
     ...centers.flatMap((x) => [x - CURVE_RADIUS, x + CURVE_RADIUS]),
     ...markers.flatMap((x) => [x - MARKER_RADIUS, x + MARKER_RADIUS]),
-  ].map((x) => clamp(x, -MAX_FITTED_STATISTIC, MAX_FITTED_STATISTIC));
+  ].map((x) => clampValue(x, -MAX_FITTED_STATISTIC, MAX_FITTED_STATISTIC));
   return { xMin: Math.min(...xs), xMax: Math.max(...xs), yMin: MIN_Y, yMax: MAX_Y };
 }

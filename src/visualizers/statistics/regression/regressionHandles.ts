@@ -1,4 +1,4 @@
-import { clamp, interpolate } from '@/math/scalars';
+import { clampValue, interpolateValue } from '@/math/scalars';
 import { evaluateLine, type Line, type Observation } from '@/math/statistics/leastSquares';
 
 import { MAX_MAGNITUDE } from '../../model/loadProblem';
@@ -26,7 +26,7 @@ const INTERCEPT_STEPS_PER_PX = 10;
 function getLineHandleX(side: string, view: View): number {
   'worklet';
   const share = side === 'left' ? LINE_HANDLE_INSET_SHARE : 1 - LINE_HANDLE_INSET_SHARE;
-  return interpolate(view.xMin, view.xMax, share);
+  return interpolateValue(view.xMin, view.xMax, share);
 }
 
 /** A line through the origin has one handle, on the side that is further from the origin. */
@@ -79,7 +79,7 @@ function readDraggedPoint(
   if (data.model === 'exponential') {
     return {
       x,
-      y: Number(clamp(Math.exp(y), MIN_SCALE, MAX_MAGNITUDE).toPrecision(TRANSFORMED_DIGITS)),
+      y: Number(clampValue(Math.exp(y), MIN_SCALE, MAX_MAGNITUDE).toPrecision(TRANSFORMED_DIGITS)),
     };
   }
   return { x, y };

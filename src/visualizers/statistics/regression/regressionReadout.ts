@@ -1,4 +1,4 @@
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 import {
   computeCentroid,
   evaluateLine,
@@ -42,7 +42,7 @@ function listSumFigures(data: RegressionData): ReadoutFigure[] {
   }
   const centroid = computeCentroid(points);
   const { sxx, sxy, syy } = sumDeviations(points, centroid);
-  const correlation = clamp(sxy / Math.sqrt(sxx * syy), -1, 1);
+  const correlation = clampValue(sxy / Math.sqrt(sxx * syy), -1, 1);
   return [
     { label: 'Correlation r', value: correlation },
     { label: 'R²', value: correlation ** 2 },

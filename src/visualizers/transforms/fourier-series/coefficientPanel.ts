@@ -1,4 +1,4 @@
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 import { MAX_HARMONIC } from '@/math/transforms/fourierSeries';
 
 import type { ColorRole, Coordinates, Handle, Mark, Point } from '../../model/marks';
@@ -20,7 +20,7 @@ const HANDLE_HEIGHT_SHARE = 0.58;
 const CUTOFF_OFFSET = 0.5;
 
 function fitView({ state, prepared: { series } }: SeriesProblem): ViewFit {
-  const lastHarmonic = clamp(
+  const lastHarmonic = clampValue(
     DRAG_ROOM_FACTOR * state.values.harmonics,
     MIN_VISIBLE_HARMONIC,
     MAX_HARMONIC,
@@ -90,7 +90,9 @@ function listHandles({ state }: SeriesProblem, view: View): Handle[] {
 
 function moveCutoff({ state }: SeriesProblem, { x }: Point): SeriesState {
   'worklet';
-  return setValues(state, { harmonics: clamp(Math.round(x - CUTOFF_OFFSET), 0, MAX_HARMONIC) });
+  return setValues(state, {
+    harmonics: clampValue(Math.round(x - CUTOFF_OFFSET), 0, MAX_HARMONIC),
+  });
 }
 
 export const coefficientPanel: SeriesPanel = {

@@ -12,7 +12,7 @@ import { coefficientPanel } from './coefficientPanel';
 import { partialSumPanel } from './partialSumPanel';
 import {
   EXTENSIONS,
-  prepare,
+  prepareProblem,
   type PreparedSeries,
   type SeriesProblem,
   type Waveform,
@@ -65,7 +65,7 @@ export const fourierSeries: Visualizer<Waveform, PreparedSeries> = {
     defaults: createWaveform(EXAMPLE_FORMULAS.Square),
   },
   valueLimits: { harmonics: { min: 0, max: MAX_HARMONIC, isInteger: true } },
-  prepare,
+  prepare: prepareProblem,
   listControls,
   getReadout,
   panels: [partialSumPanel, coefficientPanel],

@@ -58,7 +58,7 @@ function traceGraph(pieces: Piece[], range: number[]): Coordinates[] {
   );
 }
 
-export function prepare({ data }: SeriesState): PreparedSeries {
+export function prepareProblem({ data }: SeriesState): PreparedSeries {
   const pieces = listPeriodPieces(data);
   const series = expandFourierSeries(pieces);
   if (!series) {

@@ -7,7 +7,12 @@ import type { Visualizer } from '../../model/visualizer';
 import { buildChoiceControl } from '../../parts/controlBuilders';
 import { listPiecewiseControls, PIECEWISE_FIELDS } from '../piecewiseInput';
 import { frequencyPanel } from './frequencyPanel';
-import { prepare, type PreparedSignal, type Signal, type SignalProblem } from './signalProblem';
+import {
+  prepareProblem,
+  type PreparedSignal,
+  type Signal,
+  type SignalProblem,
+} from './signalProblem';
 import { getReadout } from './signalReadout';
 import { MIN_SCALE, timePanel } from './timePanel';
 
@@ -43,7 +48,7 @@ export const fourierTransform: Visualizer<Signal, PreparedSignal> = {
     defaults: { shape: 'pulse', start: -1, pieces: [{ expr: '1-t^2', end: 1 }] },
   },
   valueLimits: { scale: { min: MIN_SCALE } },
-  prepare,
+  prepare: prepareProblem,
   listControls,
   getReadout,
   panels: [timePanel, frequencyPanel],

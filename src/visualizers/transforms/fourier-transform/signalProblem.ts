@@ -64,7 +64,7 @@ function prepareCustomSignal(input: PiecewiseInput): PreparedSignal {
   };
 }
 
-export function prepare({ data }: SignalState): PreparedSignal {
+export function prepareProblem({ data }: SignalState): PreparedSignal {
   if (data.shape === 'custom') {
     return prepareCustomSignal(data);
   }

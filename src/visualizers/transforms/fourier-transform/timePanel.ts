@@ -1,6 +1,6 @@
 import { evaluateBatch } from '@/math/expression/evaluateBatch';
 import type { Samples } from '@/math/sampling/samples';
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 
 import { MAX_MAGNITUDE } from '../../model/loadProblem';
 import type { Handle, Mark } from '../../model/marks';
@@ -47,7 +47,8 @@ function sampleEnvelope({ state, prepared }: SignalProblem, view: View): Samples
   const { amplitude, scale, delay } = state.values;
   const spacingPx = view.isDragging ? SAMPLE_SPACING_PX.dragging : SAMPLE_SPACING_PX.resting;
   const inset = END_INSET_PX / view.xScale;
-  const toVisibleTime = (time: number): number => clamp(delay + time / scale, view.xMin, view.xMax);
+  const toVisibleTime = (time: number): number =>
+    clampValue(delay + time / scale, view.xMin, view.xMax);
   const { pieces } = prepared;
   let xs = [view.xMin, toVisibleTime(pieces[0].start)];
   let ys = [0, 0];
@@ -133,7 +134,7 @@ function moveHandle(problem: SignalProblem, move: HandleMove, view: View): Signa
   const offset = Math.sign(prepared.handleTime) * (move.x - state.values.delay);
   const distance = Math.max(offset, MIN_HANDLE_DISTANCE_PX / view.xScale);
   const scale = Number((Math.abs(prepared.handleTime) / distance).toPrecision(SCALE_DIGITS));
-  return setValues(state, { scale: clamp(scale, MIN_SCALE, MAX_MAGNITUDE) });
+  return setValues(state, { scale: clampValue(scale, MIN_SCALE, MAX_MAGNITUDE) });
 }
 
 export const timePanel: SignalPanel = {

@@ -1,5 +1,5 @@
 import { getModulus } from '@/math/complex/complexNumber';
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 import { isRadiusBelow } from '@/math/transforms/inverseZTransform';
 
 import type {
@@ -23,7 +23,7 @@ function chooseRadius(innerRadius: number, outerRadius: number): number {
   const radius = Number.isFinite(outerRadius)
     ? (innerRadius + outerRadius) / 2
     : OUTER_RING_FACTOR * innerRadius;
-  return clamp(radius, MIN_RADIUS, MAX_MAGNITUDE);
+  return clampValue(radius, MIN_RADIUS, MAX_MAGNITUDE);
 }
 
 /** Offers every ring between the poles. Choosing one moves the point z into it. */

@@ -1,4 +1,4 @@
-import { clamp, listIndices } from '@/math/scalars';
+import { clampValue, listIndices } from '@/math/scalars';
 import { evaluateSample, isCausal, type Sequence } from '@/math/transforms/inverseZTransform';
 
 import type {
@@ -29,7 +29,7 @@ const MAX_STEM_COUNT = 80;
 /** `growthRatio` is the factor by which the side grows from one sample to the next. */
 function getSideLength(growthRatio: number): number {
   const length = growthRatio > 1 ? Math.log(MAX_GROWTH) / Math.log(growthRatio) : Infinity;
-  return clamp(Math.round(length), MIN_SIDE_LENGTH, MAX_SIDE_LENGTH);
+  return clampValue(Math.round(length), MIN_SIDE_LENGTH, MAX_SIDE_LENGTH);
 }
 
 function chooseIndexRange(sequence: Sequence, n: number): [number, number] {
@@ -85,7 +85,7 @@ function listHandles({ state }: TransformProblem, view: View): Handle[] {
 
 function moveHandle({ state }: TransformProblem, move: HandleMove): TransformState {
   'worklet';
-  return setValues(state, { n: clamp(Math.round(move.x), -MAX_INDEX, MAX_INDEX) });
+  return setValues(state, { n: clampValue(Math.round(move.x), -MAX_INDEX, MAX_INDEX) });
 }
 
 export const sequencePanel: TransformPanel = {

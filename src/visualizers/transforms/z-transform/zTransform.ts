@@ -59,7 +59,7 @@ const transformSchema = z.strictObject({
   ),
 });
 
-function prepare({ data }: TransformState): PreparedTransform {
+function prepareProblem({ data }: TransformState): PreparedTransform {
   if (listPoles(data).length > MAX_POLE_COUNT) {
     throw new InputError(POLE_LIMIT_MESSAGE);
   }
@@ -107,7 +107,7 @@ export const zTransform: Visualizer<Transform, PreparedTransform> = {
     n: { min: -MAX_INDEX, max: MAX_INDEX, isInteger: true },
     radius: { min: MIN_RADIUS },
   },
-  prepare,
+  prepare: prepareProblem,
   listControls,
   getReadout,
   panels: [planePanel, sequencePanel],

@@ -1,5 +1,5 @@
 import { FULL_TURN } from '@/math/angles';
-import { clamp, listIndices } from '@/math/scalars';
+import { clampValue, listIndices } from '@/math/scalars';
 
 import type { Coordinates, Mark, Point } from '../../model/marks';
 import { traceArc } from '../../parts/shapes';
@@ -21,9 +21,9 @@ export function buildPaddleWheel(center: Point, radius: number, angle: number): 
   );
   const traceSpokes = (startShare: number): Coordinates[] =>
     headings.map((heading) => [...getPosition(startShare, heading), ...getPosition(1, heading)]);
-  const sweep = clamp(angle, -FULL_TURN, FULL_TURN);
+  const sweep = clampValue(angle, -FULL_TURN, FULL_TURN);
   const arc = traceArc(center, radius, angle - sweep, sweep);
-  const headStart = angle - clamp(sweep, -ARROWHEAD_ANGLE, ARROWHEAD_ANGLE);
+  const headStart = angle - clampValue(sweep, -ARROWHEAD_ANGLE, ARROWHEAD_ANGLE);
   const arrowhead = [...getPosition(1, headStart), ...getPosition(1, angle)];
   return [
     { kind: 'region', pieces: [[center.x, center.y, ...arc]], color: 'yellow', opacity: 0.2 },

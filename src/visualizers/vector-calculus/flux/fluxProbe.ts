@@ -2,7 +2,7 @@ import { evaluateOnElements } from '@/math/fields/elementBatch';
 import type { Element, Patch } from '@/math/fields/parametrization';
 import { ZERO_TOLERANCE } from '@/math/fields/pointDerivatives';
 import { computeNorm } from '@/math/linear/realMatrix';
-import { clamp, roundToStep } from '@/math/scalars';
+import { clampValue, roundToStep } from '@/math/scalars';
 import { normalizeVector, type Vector3 } from '@/math/vector3';
 
 import type { ColorRole, Coordinates, Handle, Mark, Point } from '../../model/marks';
@@ -100,9 +100,9 @@ export function moveProbe(
     const step = reach / stepCount;
     for (let row = -stepCount; row <= stepCount; row += 1) {
       for (let column = -stepCount; column <= stepCount; column += 1) {
-        const u = clamp(center.u + row * step, 0, 1);
+        const u = clampValue(center.u + row * step, 0, 1);
         const unboundedV = center.v + column * step;
-        const v = top.isPeriodic ? (unboundedV + 1) % 1 : clamp(unboundedV, 0, 1);
+        const v = top.isPeriodic ? (unboundedV + 1) % 1 : clampValue(unboundedV, 0, 1);
         const { point, measure } = getProbeElement(top, u, v);
         const { x, y } = projectSpacePoint(camera, point);
         const penalty = facesViewer(camera, measure as Vector3) ? 0 : BACK_FACE_PENALTY_PX;

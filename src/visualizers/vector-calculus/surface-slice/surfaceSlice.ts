@@ -1,4 +1,4 @@
-import { clamp } from '@/math/scalars';
+import { clampValue } from '@/math/scalars';
 
 import type { Control } from '../../model/controls';
 import type { Handle } from '../../model/marks';
@@ -63,7 +63,10 @@ function listHandles({ state: { values }, prepared: { box } }: SliceProblem, vie
 function snapInsideWindow(value: number, min: number, max: number): number {
   'worklet';
   const margin = WINDOW_MARGIN_SHARE * (max - min);
-  return snapValue(clamp(value, min + margin, max - margin), SNAP_POSITION_COUNT / (max - min));
+  return snapValue(
+    clampValue(value, min + margin, max - margin),
+    SNAP_POSITION_COUNT / (max - min),
+  );
 }
 
 function moveHandle(
