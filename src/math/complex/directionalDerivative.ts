@@ -14,7 +14,7 @@ import { evaluateComplex } from './evaluateComplex';
 import { BRANCHED_FUNCTION_NAMES } from './inspectExpression';
 
 /** A dual number for forward-mode differentiation. */
-export interface Dual {
+interface Dual {
   value: Complex;
   derivative: Complex;
 }

@@ -8,7 +8,7 @@ export interface Circle {
   radius: number;
 }
 
-export interface Rectangle {
+interface Rectangle {
   kind: 'rectangle';
   center: Complex;
   width: number;

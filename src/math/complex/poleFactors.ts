@@ -26,7 +26,7 @@ export interface PoleFactor extends Complex {
 }
 
 /** The function `cofactor` divided by each of `poles`. */
-export interface FactoredFunction {
+interface FactoredFunction {
   cofactor: Expression;
   poles: PoleFactor[];
 }

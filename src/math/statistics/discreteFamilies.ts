@@ -2,7 +2,7 @@ import { sumValues } from '../scalars';
 import { roundProbability, type DiscreteDistribution } from './distribution';
 import { computeIncompleteBeta, computeLogGamma, computeUpperGamma } from './specialFunctions';
 
-export interface WeightedOutcome {
+interface WeightedOutcome {
   x: number;
   weight: number;
 }

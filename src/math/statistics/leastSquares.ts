@@ -11,7 +11,7 @@ export interface Line {
 }
 
 /** Sums of squares and products of the deviations from a centre. */
-export interface DeviationSums {
+interface DeviationSums {
   sxx: number;
   sxy: number;
   syy: number;

@@ -3,7 +3,7 @@ import type Fraction from 'fraction.js';
 import { toFraction } from '../exactFraction';
 import { ONE, sumProducts } from '../optimize/exactValues';
 
-export interface ExactCause {
+interface ExactCause {
   prior: Fraction;
   likelihood: Fraction;
   joint: Fraction;

@@ -16,7 +16,7 @@ export interface Junction {
 }
 
 /** The first peak of a partial sum beside a jump. */
-export interface Overshoot {
+interface Overshoot {
   x: number;
   functionValue: number;
   sumValue: number;

@@ -19,7 +19,7 @@ import { clampMagnitude } from '../parts/snapping';
 export const eventSchema = z.enum(['atMost', 'between', 'atLeast']);
 
 /** The event is X ≤ x2, x1 ≤ X ≤ x2 or X ≥ x1, where x1 and x2 are keys of `state.values`. */
-export interface EventData {
+interface EventData {
   event: z.infer<typeof eventSchema>;
 }
 

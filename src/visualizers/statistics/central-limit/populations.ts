@@ -5,7 +5,7 @@ import type { Distribution } from '@/math/statistics/distribution';
 
 export const POPULATION_NAMES = ['exponential', 'uniform', 'coin', 'die'] as const;
 
-export interface Population {
+interface Population {
   distribution: Distribution;
   /** The inverse of the CDF. */
   getQuantile(probability: number): number;

@@ -34,7 +34,7 @@ export type SamplingState = State<SamplingData>;
 export type SamplingProblem = Problem<SamplingData, Simulation>;
 
 /** Returns the number by which a sample's sum is divided to give the statistic. */
-export function getSumDivisor({ values, data }: SamplingState): number {
+function getSumDivisor({ values, data }: SamplingState): number {
   'worklet';
   return data.statistic === 'mean' ? values.n : 1;
 }

@@ -2,7 +2,7 @@ import type { PairName } from '@/math/transforms/transformPairs';
 
 import type { PiecewiseInput } from '../piecewiseInput';
 
-export interface StandardSignal extends PiecewiseInput {
+interface StandardSignal extends PiecewiseInput {
   signalText: string;
   transformText: string;
   /** The times between which the signal is large enough to see. */
