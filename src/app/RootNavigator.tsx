@@ -12,12 +12,10 @@ import { PracticeSetupScreen } from '@/screens/PracticeSetupScreen';
 import { QuestionScreen } from '@/screens/QuestionScreen';
 import { ReviewListScreen } from '@/screens/ReviewListScreen';
 import { SessionScreen } from '@/screens/SessionScreen';
-import { SolutionScreen } from '@/screens/SolutionScreen';
-import { TopicDetailScreen } from '@/screens/TopicDetailScreen';
 import { TopicListScreen } from '@/screens/TopicListScreen';
-import { VisualizerScreen } from '@/screens/VisualizerScreen';
 import { createNavigationTheme } from '@/theme/libraryThemes';
 
+import { loadSolutionScreen, loadTopicDetailScreen, loadVisualizerScreen } from './lazyScreens';
 import { LINKING } from './linking';
 import { TabNavigator } from './TabNavigator';
 
@@ -58,15 +56,15 @@ export function RootNavigator({ isRecoveringFromCrash }: RootNavigatorProps): Re
       <Stack.Navigator initialRouteName="Tabs" screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="TopicList" component={TopicListScreen} />
-        <Stack.Screen name="TopicDetail" component={TopicDetailScreen} />
+        <Stack.Screen name="TopicDetail" getComponent={loadTopicDetailScreen} />
         <Stack.Screen name="PracticeSetup" component={PracticeSetupScreen} />
-        <Stack.Screen name="Solution" component={SolutionScreen} />
+        <Stack.Screen name="Solution" getComponent={loadSolutionScreen} />
         <Stack.Screen name="Paper" component={PaperScreen} />
         <Stack.Screen name="ReviewList" component={ReviewListScreen} />
         <Stack.Screen name="AboutContent" component={AboutContentScreen} />
         {/* On recent iOS the back swipe covers the whole screen, and would steal drags. */}
         <Stack.Group screenOptions={{ gestureEnabled: false }}>
-          <Stack.Screen name="Visualizer" component={VisualizerScreen} />
+          <Stack.Screen name="Visualizer" getComponent={loadVisualizerScreen} />
           <Stack.Screen name="Session" component={SessionScreen} />
           <Stack.Screen name="Question" component={QuestionScreen} />
         </Stack.Group>
