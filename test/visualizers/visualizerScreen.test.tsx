@@ -41,6 +41,12 @@ test('readouts follow the decimal places setting', async () => {
   expect(screen.getByTestId('readout')).toHaveTextContent(/^1\.41421356Root/);
 });
 
+test('the angle unit changes an angle slider and no other', async () => {
+  await openScreen('cauchy-riemann', { angleUnit: 'degrees' });
+  expect(screen.getByLabelText('Edit arg Δz: 45°')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Edit |Δz|: 0.7')).toBeOnTheScreen();
+});
+
 test('dragging a handle updates its value', async () => {
   await openScreen('function-plot');
   const { left, top, width } = screen.getByTestId('drag-handle-x0').props.style;

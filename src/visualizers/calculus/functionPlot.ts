@@ -16,6 +16,7 @@ import type { HandleMove, Problem, Visualizer } from '../model/visualizer';
 import { buildExpressionControl } from '../parts/controlBuilders';
 import { fitGraph } from '../parts/fitting';
 import { getReachableY } from '../parts/graphHandles';
+import { getSamplingWindow } from '../parts/samplingWindow';
 import { keepFinite, traceLine } from '../parts/shapes';
 import { snapValue } from '../parts/snapping';
 
@@ -87,7 +88,7 @@ function buildMarks(problem: PlotProblem, view: View): Mark[] {
     { kind: 'axes' },
     {
       kind: 'curve',
-      pieces: sampleExpression(plottedDerivative, values, view),
+      pieces: sampleExpression(plottedDerivative, values, getSamplingWindow(view)),
       color: 'blue',
       width: 1.5,
       opacity: 0.8,

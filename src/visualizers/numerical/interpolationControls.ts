@@ -1,14 +1,14 @@
 import { toFraction } from '@/math/exactFraction';
 import { sortNodes, type InterpolationNode } from '@/math/interpolation/interpolants';
 import { removeItemAt } from '@/math/removeItemAt';
-import { getRoundStep, roundToStep } from '@/math/scalars';
 import { formatSubscript } from '@/math/unicodeScripts';
 
-import type { Control, SliderRange, TableControl, TableRow } from '../model/controls';
+import type { Control, TableControl, TableRow } from '../model/controls';
 import { setData } from '../model/state';
 import { buildChoiceControl } from '../parts/controlBuilders';
 import { buildExampleControl, type Example } from '../parts/exampleControl';
 import { fitInterval } from '../parts/fitting';
+import { getRoundRange } from '../parts/getRoundRange';
 import type {
   InterpolationData,
   InterpolationProblem,
@@ -16,7 +16,6 @@ import type {
 } from './interpolationProblem';
 import { getNodeColor } from './interpolationScene';
 
-const MAX_SLIDER_STEP_COUNT = 200;
 const DISPLAY_LABELS = { spline: 'Spline', newton: 'Newton', lagrange: 'Lagrange' };
 
 function createNodes(xs: number[], ys: number[]): InterpolationNode[] {
@@ -74,19 +73,13 @@ function buildNodeTable(state: InterpolationState): TableControl<InterpolationDa
   };
 }
 
-/** Spans the nodes in round steps. */
-function getSliderRange(nodes: InterpolationNode[]): SliderRange {
-  const [min, max] = fitInterval(nodes.map((node) => node.x));
-  const step = getRoundStep((max - min) / MAX_SLIDER_STEP_COUNT);
-  return { min: roundToStep(min, step), max: roundToStep(max, step), step };
-}
-
 export function listInterpolationControls({
   state,
 }: InterpolationProblem): Control<InterpolationData>[] {
+  const [min, max] = fitInterval(state.data.nodes.map((node) => node.x));
   return [
     buildNodeTable(state),
-    { kind: 'param', key: 'x', color: 'yellow', ...getSliderRange(state.data.nodes) },
+    { kind: 'param', key: 'x', color: 'yellow', ...getRoundRange(min, max) },
     buildChoiceControl(state, 'display', 'Show', DISPLAY_LABELS),
     buildExampleControl(state, EXAMPLES),
   ];

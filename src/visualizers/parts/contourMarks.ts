@@ -9,6 +9,8 @@ const DRAGGING_CELL_PX = 16;
 const LINE_OPACITY = 0.55;
 /** The opacity where the tints of all the levels overlap. */
 const DEEPEST_OPACITY = 0.34;
+/** Each tint can cover the whole canvas, so more of them cost fill rate. */
+const MAX_TINT_COUNT = 4;
 
 /**
  * Creates a grid that covers `view`, coarser during a drag. Sample it with
@@ -26,9 +28,16 @@ export function buildContourLines(contours: Contour[], color: ColorRole): CurveM
   return { kind: 'curve', pieces, color, width: 1, opacity: LINE_OPACITY };
 }
 
-/** Stacks one tint per level, so that the colour deepens towards the lowest values. */
+/** Stacks a tint on every few levels, so that the colour deepens towards the lowest values. */
 export function buildContourShading(contours: Contour[], color: ColorRole): RegionMark[] {
   'worklet';
-  const opacity = 1 - (1 - DEEPEST_OPACITY) ** (1 / contours.length);
-  return contours.map(({ polygons }) => ({ kind: 'region', pieces: polygons, color, opacity }));
+  const stride = Math.ceil(contours.length / MAX_TINT_COUNT);
+  const tintedContours = contours.filter((_, index) => index % stride === 0);
+  const opacity = 1 - (1 - DEEPEST_OPACITY) ** (1 / tintedContours.length);
+  return tintedContours.map(({ polygons }) => ({
+    kind: 'region',
+    pieces: polygons,
+    color,
+    opacity,
+  }));
 }

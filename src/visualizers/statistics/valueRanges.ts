@@ -1,26 +1,14 @@
 import { InputError } from '@/math/InputError';
-import { getRoundStep, roundToStep } from '@/math/scalars';
 
-import type { ParamControl, SliderRange } from '../model/controls';
+import type { ParamControl } from '../model/controls';
 import type { ColorRole } from '../model/marks';
-import { clampMagnitude } from '../parts/snapping';
+import { getRoundRange } from '../parts/getRoundRange';
 
 /** The least standard deviation, rate or interval width that a plot can resolve. */
 export const MIN_SCALE = 1e-6;
 
-const MAX_SLIDER_STEP_COUNT = 200;
 const UNIFORM_STEP = 0.1;
 const UNIFORM_SLIDER_SPAN = 10;
-
-/** Spans [start, end] in round steps of at least `minStep`. */
-export function getRoundRange(start: number, end: number, minStep = 0): SliderRange {
-  const step = getRoundStep(Math.max(minStep, (end - start) / MAX_SLIDER_STEP_COUNT));
-  return {
-    min: clampMagnitude(roundToStep(start, step)),
-    max: clampMagnitude(roundToStep(end, step)),
-    step,
-  };
-}
 
 export function checkUniformEnds({ a, b }: Record<string, number>): void {
   if (b - a < MIN_SCALE) {

@@ -35,14 +35,20 @@ export function listPathCommands(
   'worklet';
   const { xFactor, xOffset, yFactor, yOffset } = projection;
   const commands: PathCommand[] = [];
+  // On Hermes, assigning by index takes about half the time of push().
+  let commandCount = 0;
   for (let pieceIndex = 0; pieceIndex < pieces.length; pieceIndex += 1) {
     const piece = pieces[pieceIndex];
-    for (let index = 0; index < piece.length; index += 2) {
-      const verb = index === 0 ? MOVE : LINE;
-      commands.push([verb, xOffset + xFactor * piece[index], yOffset + yFactor * piece[index + 1]]);
+    const coordinateCount = piece.length;
+    for (let index = 0; index < coordinateCount; index += 2) {
+      const x = xOffset + xFactor * piece[index];
+      const y = yOffset + yFactor * piece[index + 1];
+      commands[commandCount] = [index === 0 ? MOVE : LINE, x, y];
+      commandCount += 1;
     }
-    if (isClosed && piece.length > 0) {
-      commands.push([CLOSE]);
+    if (isClosed && coordinateCount > 0) {
+      commands[commandCount] = [CLOSE];
+      commandCount += 1;
     }
   }
   return commands;

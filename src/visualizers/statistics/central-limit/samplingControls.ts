@@ -4,7 +4,8 @@ import { buildChoiceControl } from '../../parts/controlBuilders';
 import { buildExampleControl, type Example } from '../../parts/exampleControl';
 import { getPlotInterval } from '../densityMarks';
 import { centerEventBounds, listEventControls } from '../eventInterval';
-import { getRoundRange, listUniformSliders } from '../valueRanges';
+import { getRoundRange } from '../../parts/getRoundRange';
+import { listUniformSliders } from '../valueRanges';
 import {
   createNormalLimit,
   hasIntegerStatistic,

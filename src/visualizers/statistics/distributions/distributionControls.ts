@@ -6,7 +6,8 @@ import { buildChoiceControl, buildExpressionControl } from '../../parts/controlB
 import { buildExampleControl, type Example } from '../../parts/exampleControl';
 import { getPlotInterval } from '../densityMarks';
 import { centerEventBounds, listEventControls } from '../eventInterval';
-import { getRoundRange, listUniformSliders } from '../valueRanges';
+import { getRoundRange } from '../../parts/getRoundRange';
+import { listUniformSliders } from '../valueRanges';
 import {
   clampToFamilyLimits,
   createDistribution,

@@ -2,7 +2,7 @@ import type { ChoiceControl, Control, TableControl } from '../../model/controls'
 import { setValues } from '../../model/state';
 import { buildChoiceControl } from '../../parts/controlBuilders';
 import { buildExampleControl, type Example } from '../../parts/exampleControl';
-import { getRoundRange } from '../valueRanges';
+import { getRoundRange } from '../../parts/getRoundRange';
 import {
   getStandardError,
   MIN_T_SAMPLE_SIZE,

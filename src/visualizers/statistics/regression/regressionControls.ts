@@ -6,7 +6,7 @@ import { setData } from '../../model/state';
 import { buildChoiceControl } from '../../parts/controlBuilders';
 import { buildExampleControl, type Example } from '../../parts/exampleControl';
 import { fitInterval } from '../../parts/fitting';
-import { getRoundRange } from '../valueRanges';
+import { getRoundRange } from '../../parts/getRoundRange';
 import {
   hasIntercept,
   type RegressionData,
