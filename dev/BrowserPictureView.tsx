@@ -1,28 +1,39 @@
-import { AlphaType, ColorType, Skia, type SkPicture } from '@shopify/react-native-skia';
+import type { SkPicture } from '@shopify/react-native-skia';
+import type { SkPicture as CanvasKitPicture } from 'canvaskit-wasm';
 import { useRef, type ReactNode } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 
 import type { PictureViewProps } from '@/contexts/PlatformContext';
+import { usePalette } from '@/contexts/ThemeContext';
 
-function paintPicture(element: HTMLCanvasElement, picture: SkPicture): void {
+/** In a browser, a Skia object wraps a CanvasKit one. */
+type WebPicture = SkPicture & { ref: CanvasKitPicture };
+
+const BYTES_PER_PIXEL = 4;
+
+function paintPicture(element: HTMLCanvasElement, picture: WebPicture, pageColor: string): void {
   const { width, height } = element;
-  const surface = Skia.Surface.Make(width, height);
-  if (!surface) {
-    throw new Error(`Skia could not allocate a ${width}×${height} raster surface`);
-  }
-  const canvas = surface.getCanvas();
-  canvas.clear(Skia.Color('transparent'));
-  canvas.scale(window.devicePixelRatio, window.devicePixelRatio);
-  canvas.drawPicture(picture);
+  const pixels = CanvasKit.Malloc(Uint8Array, width * height * BYTES_PER_PIXEL);
+  // Premultiplied pixels blend several times faster, and over an opaque page need no conversion.
   const imageInfo = {
     width,
     height,
-    colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Unpremul,
+    colorType: CanvasKit.ColorType.RGBA_8888,
+    alphaType: CanvasKit.AlphaType.Premul,
+    colorSpace: CanvasKit.ColorSpace.SRGB,
   };
-  const pixels = new Uint8ClampedArray(canvas.readPixels(0, 0, imageInfo) ?? []);
-  element.getContext('2d')?.putImageData(new ImageData(pixels, width, height), 0, 0);
-  surface.dispose();
+  const surface = CanvasKit.MakeRasterDirectSurface(imageInfo, pixels, width * BYTES_PER_PIXEL);
+  if (!surface) {
+    throw new Error(`CanvasKit could not create a ${width}×${height} raster surface`);
+  }
+  const canvas = surface.getCanvas();
+  canvas.clear(CanvasKit.parseColorString(pageColor));
+  canvas.scale(window.devicePixelRatio, window.devicePixelRatio);
+  canvas.drawPicture(picture.ref);
+  const image = new ImageData(new Uint8ClampedArray(pixels.toTypedArray()), width, height);
+  element.getContext('2d')?.putImageData(image, 0, 0);
+  surface.delete();
+  CanvasKit.Free(pixels);
 }
 
 /**
@@ -31,10 +42,11 @@ function paintPicture(element: HTMLCanvasElement, picture: SkPicture): void {
  */
 export function BrowserPictureView({ picture, size }: PictureViewProps): ReactNode {
   const elementRef = useRef<HTMLCanvasElement>(null);
+  const pageColor = usePalette().page;
   useAnimatedReaction(
-    () => picture.get(),
-    (current) => elementRef.current && paintPicture(elementRef.current, current),
-    [picture],
+    () => picture.get() as WebPicture,
+    (current) => elementRef.current && paintPicture(elementRef.current, current, pageColor),
+    [picture, pageColor],
   );
   const width = Math.round(size.width * window.devicePixelRatio);
   const height = Math.round(size.height * window.devicePixelRatio);

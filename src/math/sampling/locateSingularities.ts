@@ -12,6 +12,7 @@ const MIN_JUMP_PX = 0.5;
 const PEAK_TOLERANCE_PX = 0.1;
 const MAX_CUSP_SLOPE_RATIO = 1.1;
 const ROUNDING_NOISE = 1e-13;
+const MIN_PROBE_GAP_PX = 0.25;
 const OSCILLATION_RADIUS = 3;
 
 function getSample(samples: Samples, index: number): Sample {
@@ -57,7 +58,7 @@ function locateJump(f: RealFunction, start: Sample, end: Sample, plotWindow: Plo
   return [left, { x: (left.x + right.x) / 2, y: NaN }, right];
 }
 
-/** Narrows the bracket round the extremum at `index` and returns every point that it probed. */
+/** Narrows the bracket round the extremum at `index` and returns the points that shape it. */
 function locatePeak(
   f: RealFunction,
   samples: Samples,
@@ -98,7 +99,11 @@ function locatePeak(
       break;
     }
   }
-  return probes;
+  const distinctProbes = probes.filter(
+    ({ x, y }) =>
+      !Number.isFinite(y) || Math.abs(x - peak.x) * plotWindow.xScale > MIN_PROBE_GAP_PX,
+  );
+  return [...distinctProbes, peak];
 }
 
 /** A jump beside an extremum reverses the slope three times. More reversals mean a dense band. */

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -19,7 +19,7 @@ function getAlignmentClass(table: ReadoutTable, columnIndex: number): string {
   return columnIndex > 0 ? 'text-right' : '';
 }
 
-export function ReadoutTableView({ table }: { table: ReadoutTable }): ReactNode {
+const TableCard = memo(function TableCard({ table }: { table: ReadoutTable }): ReactNode {
   const { decimals } = useSettings();
   const { fontScale } = useWindowDimensions();
   if (table.rows.length === 0) {
@@ -72,4 +72,9 @@ export function ReadoutTableView({ table }: { table: ReadoutTable }): ReactNode 
       </ScrollView>
     </View>
   );
+});
+
+/** A long table renders at low priority, so that it does not hold up the figures during a drag. */
+export function ReadoutTableView({ table }: { table: ReadoutTable }): ReactNode {
+  return <TableCard table={useDeferredValue(table)} />;
 }
