@@ -3,12 +3,12 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './fixtures';
 import {
-  getChoice,
   getFormulaPage,
   getVisibleText,
   openTab,
   pressButton,
   pressDialogButton,
+  selectChoice,
   typeAnswer,
 } from './studyActions';
 import { openVisualizer } from './visualizerActions';
@@ -77,7 +77,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await page.getByRole('radio', { name: 'Timed', exact: true }).click();
       await expectAccessible(page, 'Practice setup');
       await pressButton(page, 'Start');
-      await getChoice(page, 'D').check();
+      await selectChoice(page, 'D');
       await expectAccessible(page, 'Question');
       await pressButton(page, 'Submit');
       await expectAccessible(page, 'Graded question');
@@ -107,7 +107,8 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await expectAccessible(page, 'Paper');
       await pressButton(page, 'Start paper');
       await pressButton(page, 'Question 3, not answered');
-      await getFormulaPage(page, 'Question').getByRole('checkbox').first().check();
+      await getFormulaPage(page, 'Question').getByRole('checkbox').first().waitFor();
+      await selectChoice(page, 'A');
       await expectAccessible(page, 'Multi-select question');
       await pressButton(page, 'Question 12, not answered');
       await typeAnswer(page, '5');

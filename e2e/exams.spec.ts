@@ -8,6 +8,7 @@ import {
   getVisibleText,
   pressButton,
   pressDialogButton,
+  selectChoice,
   typeAnswer,
 } from './studyActions';
 
@@ -59,10 +60,11 @@ test('an exam question shows its status after a reload', async ({ page }) => {
 test('a paper keeps its drafts through a reload, and is marked as in GATE', async ({ page }) => {
   await page.goto('/paper/gate-2025-cs1');
   await pressButton(page, 'Start paper');
-  await getChoice(page, 'D').check();
+  await selectChoice(page, 'D');
   await pressButton(page, 'Question 3, not answered');
-  await getFormulaPage(page, 'Question').getByRole('checkbox').first().check();
-  await getChoice(page, 'D').check();
+  await getFormulaPage(page, 'Question').getByRole('checkbox').first().waitFor();
+  await selectChoice(page, 'A');
+  await selectChoice(page, 'D');
   await pressButton(page, 'Question 12, not answered');
   await typeAnswer(page, '5');
 
@@ -70,7 +72,7 @@ test('a paper keeps its drafts through a reload, and is marked as in GATE', asyn
   await expect(page.getByRole('button', { name: 'Your answer: 5' })).toBeVisible();
   await pressButton(page, 'Question 1, answered');
   await expect(getChoice(page, 'D')).toBeChecked();
-  await getChoice(page, 'A').check();
+  await selectChoice(page, 'A');
   await pressButton(page, 'Hand in');
   await pressDialogButton(page, 'Hand in');
 

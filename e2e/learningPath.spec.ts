@@ -1,10 +1,10 @@
 import { expect, test } from './fixtures';
 import {
-  getChoice,
   getFormulaPage,
   getVisibleText,
   openTab,
   pressButton,
+  selectChoice,
   typeAnswer,
 } from './studyActions';
 import { dragBy } from './visualizerActions';
@@ -29,7 +29,7 @@ test('see an idea, practise it, answer a real exam question, and find the answer
   await test.step('a wrong answer is explained', async () => {
     await page.goto('/setup?questionIds=linear-programming-14');
     await pressButton(page, 'Start');
-    await getChoice(page, 'B').check();
+    await selectChoice(page, 'B');
     await pressButton(page, 'Submit');
     await pressButton(page, 'See solution');
     await expect(getFormulaPage(page, 'Solution').locator('#content')).toContainText(

@@ -1,11 +1,11 @@
 import { expect, test } from './fixtures';
 import {
-  getChoice,
   getFormulaPage,
   getVisibleText,
   openTab,
   pressButton,
   pressDialogButton,
+  selectChoice,
   startLinearProgramming,
   submitAnswer,
   typeAnswer,
@@ -14,7 +14,7 @@ import {
 test('acceptance 7: the wrong-answer note comes before the numbered steps', async ({ page }) => {
   await page.goto('/setup?questionIds=linear-programming-01');
   await pressButton(page, 'Start');
-  await getChoice(page, 'D').check();
+  await selectChoice(page, 'D');
   await pressButton(page, 'Submit');
   await pressButton(page, 'See solution');
 
@@ -115,7 +115,7 @@ test('a double tap on Skip skips one question', async ({ page }) => {
 test('a double tap on Submit stays on the result', async ({ page }) => {
   await page.goto('/setup?questionIds=linear-programming-01');
   await pressButton(page, 'Start');
-  await getChoice(page, 'D').check();
+  await selectChoice(page, 'D');
   await page.getByRole('button', { name: 'Submit' }).dblclick();
   await expect(page.getByTestId('verdict')).toBeVisible();
 });

@@ -27,6 +27,11 @@ export function getChoice(page, key) {
   return getFormulaPage(page, 'Question').locator(`input[value="${key}"]`);
 }
 
+/** Clicks near the edge, because a formula in the middle of the label lies above the input. */
+export async function selectChoice(page, key) {
+  await getChoice(page, key).check({ position: { x: 8, y: 24 } });
+}
+
 export async function typeAnswer(page, text) {
   await pressButton(page, 'Your answer');
   await page.getByRole('textbox', { name: 'Your answer' }).fill(text);
@@ -53,7 +58,7 @@ export async function submitAnswer(page, { isCorrect }) {
   } else {
     const wrongKey = question.choices.find((choice) => choice.wrongNote)?.key ?? 'A';
     for (const key of isCorrect ? question.answerKeys : [wrongKey]) {
-      await getChoice(page, key).check();
+      await selectChoice(page, key);
     }
   }
   await pressButton(page, 'Submit');
@@ -63,6 +68,6 @@ export async function submitAnswer(page, { isCorrect }) {
 /** Opens one question by its address and submits the choice `key`. */
 export async function answerStandaloneQuestion(page, path, key) {
   await page.goto(path);
-  await getChoice(page, key).check();
+  await selectChoice(page, key);
   await pressButton(page, 'Submit');
 }
