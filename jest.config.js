@@ -49,5 +49,7 @@ function createNativeProject(platform) {
 }
 
 module.exports = {
+  // With a cold cache, a file's first render compiles every module that it loads lazily.
+  testTimeout: 600_000,
   projects: [logicProject, createNativeProject('ios'), createNativeProject('android')],
 };

@@ -7,8 +7,6 @@ import { sendPageEvent } from '../support/nativePlatform';
 
 const TWO_QUESTION_SETUP = 'setup?questionIds=linear-programming-06,linear-programming-09';
 
-// The first render compiles React Native's lazily required modules.
-jest.setTimeout(120_000);
 jest.useFakeTimers();
 
 test.each([

@@ -2,8 +2,6 @@ import { catalog } from '@/services/catalog';
 
 import blindSolves from './blindSolves.json';
 
-const CHECK_TIMEOUT_MS = 30_000;
-
 /** A computed value must agree with the key ten times more closely than a learner's answer. */
 function expectNumericKey(question, value) {
   const allowedError = question.tolerance === 0 ? 1e-3 : question.tolerance / 10;
@@ -46,7 +44,6 @@ test.each(Object.keys(checks))(
       expectChoiceKeys(question, result);
     }
   },
-  CHECK_TIMEOUT_MS,
 );
 
 test.each(Object.entries(blindSolves))(

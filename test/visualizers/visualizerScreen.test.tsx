@@ -9,8 +9,6 @@ import { MemoryStorage } from '../support/MemoryStorage';
 
 const WORKSPACE_LAYOUT = { width: 390, height: 788 };
 
-// The first render compiles React Native's lazily required modules.
-jest.setTimeout(120_000);
 jest.useFakeTimers();
 
 async function openScreen(id, settings = {}) {
