@@ -5,7 +5,6 @@ import { CHUNK_SIZES } from '@/services/records/storedFormat';
 import { InterruptibleStorage, StudyApp, WRONG_GRADE } from '../support/studyFixtures';
 
 const RUN_OPTIONS = { seed: 20260115, numRuns: 1000 };
-const TEST_TIMEOUT_MS = 120_000;
 
 // Tiny chunks make most sequences write across a chunk boundary.
 jest.replaceProperty(CHUNK_SIZES, 'attempts', 2);
@@ -82,11 +81,7 @@ async function checkSequence(steps) {
   }
 }
 
-test(
-  'no sequence of failed writes and restarts loses a saved answer or counts one twice',
-  async () => {
-    const stepsArbitrary = fc.array(stepArbitrary, { minLength: 8, maxLength: 20 });
-    await fc.assert(fc.asyncProperty(stepsArbitrary, checkSequence), RUN_OPTIONS);
-  },
-  TEST_TIMEOUT_MS,
-);
+test('no sequence of failed writes and restarts loses a saved answer or counts one twice', async () => {
+  const stepsArbitrary = fc.array(stepArbitrary, { minLength: 8, maxLength: 20 });
+  await fc.assert(fc.asyncProperty(stepsArbitrary, checkSequence), RUN_OPTIONS);
+});
