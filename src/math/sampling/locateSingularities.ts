@@ -8,6 +8,8 @@ interface Sample {
 
 const MAX_JUMP_STEPS = 14;
 const MAX_PEAK_STEPS = 36;
+/** Two samples that straddle a spike are level for one step, but not for two. */
+const MIN_PLATEAU_STEPS = 2;
 const MIN_JUMP_PX = 0.5;
 const PEAK_TOLERANCE_PX = 0.1;
 const MAX_CUSP_SLOPE_RATIO = 1.1;
@@ -77,6 +79,7 @@ function locatePeak(
     Math.abs(2 * peak.y - left.y - right.y) / 3,
   );
   const probes: Sample[] = [];
+  let plateauStepCount = 0;
   for (let step = 0; step < MAX_PEAK_STEPS; step += 1) {
     if (direction * (left.y - windowEdge) > 0 && direction * (right.y - windowEdge) > 0) {
       return [...probes, { x: peak.x, y: NaN }];
@@ -95,7 +98,12 @@ function locatePeak(
       right = rightProbe;
     }
     const prominence = Math.abs(2 * peak.y - left.y - right.y);
-    if (!Number.isFinite(prominence) || prominence <= tolerance) {
+    // Beside a jump the prominence never shrinks, but one side stays level with the peak.
+    const isLevel = Math.min(Math.abs(peak.y - left.y), Math.abs(peak.y - right.y)) <= tolerance;
+    const isNarrow = (right.x - left.x) * plotWindow.xScale < MIN_PROBE_GAP_PX;
+    plateauStepCount = isLevel && isNarrow ? plateauStepCount + 1 : 0;
+    const isPlateau = plateauStepCount === MIN_PLATEAU_STEPS;
+    if (!Number.isFinite(prominence) || prominence <= tolerance || isPlateau) {
       break;
     }
   }
