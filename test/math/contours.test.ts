@@ -69,3 +69,12 @@ test('a saddle whose corners cancel up to rounding gives closed outlines', () =>
   // Each of the two low nodes is enclosed by four crossings.
   expect(polygons.flatMap(listPoints)).toHaveLength(8);
 });
+
+test('a polygon has vertices only at the ends of a run along the border', () => {
+  const [{ polygons }] = traceContours(
+    GRID,
+    sampleGrid(() => 0),
+    [1],
+  );
+  expect(polygons.flatMap(listPoints)).toHaveLength(8);
+});

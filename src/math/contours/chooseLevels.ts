@@ -8,22 +8,24 @@ const SAMPLE_STRIDE = (Math.sqrt(5) - 1) / 2;
  */
 export function chooseLevels(values: number[], levelCount: number): number[] {
   'worklet';
-  const samples: number[] = [];
+  const buffer = new Float64Array(SAMPLE_COUNT);
+  let sampleCount = 0;
   for (let index = 0; index < SAMPLE_COUNT; index += 1) {
     const value = values[Math.floor(((index * SAMPLE_STRIDE) % 1) * values.length)];
     if (Number.isFinite(value)) {
-      samples.push(value);
+      buffer[sampleCount] = value;
+      sampleCount += 1;
     }
   }
-  samples.sort((first, second) => first - second);
-  if (samples[0] === samples[samples.length - 1]) {
+  const samples = buffer.subarray(0, sampleCount).sort();
+  if (samples[0] === samples[sampleCount - 1]) {
     return [];
   }
   const levels: number[] = [];
   let previousLevel = -Infinity;
   for (let index = 1; index <= levelCount; index += 1) {
     const quantile = (1 - Math.cos((Math.PI * index) / (levelCount + 1))) / 2;
-    const level = samples[Math.floor(quantile * samples.length)];
+    const level = samples[Math.floor(quantile * sampleCount)];
     if (level > previousLevel) {
       levels.push(level);
       previousLevel = level;

@@ -1,3 +1,5 @@
+import { createZeros } from '../numberArrays';
+
 interface GridBounds {
   xMin: number;
   xMax: number;
@@ -19,8 +21,8 @@ export function createGrid(bounds: GridBounds, columnCount: number, rowCount: nu
   const { xMin, xMax, yMin, yMax } = bounds;
   const xStep = (xMax - xMin) / (columnCount - 1);
   const yStep = (yMax - yMin) / (rowCount - 1);
-  const xs = new Array<number>(columnCount * rowCount);
-  const ys = new Array<number>(columnCount * rowCount);
+  const xs = createZeros(columnCount * rowCount);
+  const ys = xs.concat();
   for (let row = 0; row < rowCount; row += 1) {
     const y = yMin + row * yStep;
     const rowStart = row * columnCount;

@@ -1,4 +1,5 @@
 import type { Grid } from './grid';
+import { listStartNodes, padField, type PaddedField } from './paddedField';
 
 /** Polylines and polygons hold interleaved coordinates, and have the lower values on their left. */
 export interface Contour {
@@ -9,119 +10,77 @@ export interface Contour {
   polygons: number[][];
 }
 
-/** A grid's values inside a border of Infinity, which makes every contour a closed loop. */
-interface PaddedField {
-  values: number[];
-  stride: number;
-  xOrigin: number;
-  yOrigin: number;
-  xStep: number;
-  yStep: number;
+/** The working memory that all the loops of one field share. */
+interface Tracer {
+  field: PaddedField;
   /** For the edge to the right of each node, the index of the last level traced across it. */
-  tracedLevelIndices: number[];
+  tracedLevelIndices: Float64Array;
+  /** Holds the current loop. On Hermes, overwriting an element is far cheaper than appending one. */
+  buffer: number[];
 }
 
-function padField(grid: Grid, gridValues: number[]): PaddedField {
-  'worklet';
-  const { columnCount, rowCount } = grid;
-  const stride = columnCount + 2;
-  const values = new Array<number>(stride * (rowCount + 2)).fill(Infinity);
-  const lowerBound = -Infinity;
-  for (let row = 0; row < rowCount; row += 1) {
-    const sourceStart = row * columnCount;
-    const targetStart = (row + 1) * stride + 1;
-    for (let column = 0; column < columnCount; column += 1) {
-      const value = gridValues[sourceStart + column];
-      // NaN fails this comparison, so an undefined node stays at Infinity.
-      if (value > lowerBound) {
-        values[targetStart + column] = value;
-      }
-    }
-  }
-  const xStep = (grid.xMax - grid.xMin) / (columnCount - 1);
-  const yStep = (grid.yMax - grid.yMin) / (rowCount - 1);
-  return {
-    values,
-    stride,
-    xOrigin: grid.xMin - xStep,
-    yOrigin: grid.yMin - yStep,
-    xStep,
-    yStep,
-    tracedLevelIndices: new Array<number>(values.length),
-  };
-}
-
-/** Lists, per level, each node that is below the level while its right neighbour is not. */
-function listStartNodes(values: number[], levels: number[]): number[][] {
-  'worklet';
-  const startNodes = levels.map((): number[] => []);
-  const levelCount = levels.length;
-  let band = levelCount;
-  for (let node = 1; node < values.length; node += 1) {
-    const value = values[node];
-    while (band > 0 && value < levels[band - 1]) {
-      band -= 1;
-    }
-    while (band < levelCount && value >= levels[band]) {
-      startNodes[band].push(node - 1);
-      band += 1;
-    }
-  }
-  return startNodes;
-}
-
-/** Cuts a closed `polygon` into polylines, leaving out the points at `gapOffsets`. */
-function splitAtGaps(polygon: number[], gapOffsets: number[]): number[][] {
+/** Adds a closed `polygon` to `lines` as polylines, leaving out the points at `gapOffsets`. */
+function addLines(lines: number[][], polygon: number[], gapOffsets: number[]): void {
   'worklet';
   if (gapOffsets.length === 0) {
-    return [polygon.concat(polygon[0], polygon[1])];
+    lines.push(polygon.concat([polygon[0], polygon[1]]));
+    return;
   }
   const lastGapOffset = gapOffsets[gapOffsets.length - 1];
-  const lines = [polygon.slice(lastGapOffset + 2).concat(polygon.slice(0, gapOffsets[0]))];
+  const wrappedLine = polygon.slice(lastGapOffset + 2).concat(polygon.slice(0, gapOffsets[0]));
+  if (wrappedLine.length >= 4) {
+    lines.push(wrappedLine);
+  }
   for (let index = 1; index < gapOffsets.length; index += 1) {
     const start = gapOffsets[index - 1] + 2;
-    if (start < gapOffsets[index]) {
+    if (gapOffsets[index] - start >= 4) {
       lines.push(polygon.slice(start, gapOffsets[index]));
     }
   }
-  return lines.filter((line) => line.length >= 4);
 }
 
 /** Adds one loop to `contour`. It always crosses the edge from a `low` node to a `high` node. */
-function traceLoop(field: PaddedField, start: number, levelIndex: number, contour: Contour): void {
+function traceLoop(tracer: Tracer, start: number, levelIndex: number, contour: Contour): void {
   'worklet';
-  const { values, stride, xOrigin, yOrigin, xStep, yStep, tracedLevelIndices } = field;
+  const { field, tracedLevelIndices, buffer } = tracer;
+  const { values, stride, xOrigin, yOrigin, xStep, yStep } = field;
   const { level } = contour;
   const undefinedValue = Infinity;
-  const polygon: number[] = [];
   const gapOffsets: number[] = [];
+  let coordinateCount = 0;
   let low = start;
   let high = start + 1;
   let forward = stride;
+  let arrivesAlongBorder = false;
   do {
     const across = high - low;
     const lowValue = values[low];
     const highValue = values[high];
-    // Across a pole or a jump, f rises on this edge although it falls on both neighbouring edges.
-    const isJump = values[low - across] > lowValue && values[high + across] < highValue;
-    if (highValue === undefinedValue || isJump) {
-      gapOffsets.push(polygon.length);
-    }
-    const fraction = (level - lowValue) / (highValue - lowValue) || 0;
-    let column = low % stride;
-    let row = (low - column) / stride;
-    if (across === 1) {
-      tracedLevelIndices[low] = levelIndex;
-      column += fraction;
-    } else if (across === -1) {
-      column -= fraction;
-    } else {
-      row += across > 0 ? fraction : -fraction;
-    }
-    polygon.push(xOrigin + column * xStep, yOrigin + row * yStep);
-
     const aheadOfLow = values[low + forward];
     const aheadOfHigh = values[high + forward];
+    if (across === 1) {
+      tracedLevelIndices[low] = levelIndex;
+    }
+
+    // A straight run along the border of the domain needs only its two ends.
+    const isOnBorder = highValue === undefinedValue;
+    const leavesAlongBorder = isOnBorder && aheadOfHigh === undefinedValue && aheadOfLow < level;
+    if (!arrivesAlongBorder || !leavesAlongBorder) {
+      // Across a pole or a jump, f rises on this edge although it falls on both neighbouring edges.
+      if (isOnBorder || (values[low - across] > lowValue && values[high + across] < highValue)) {
+        gapOffsets.push(coordinateCount);
+      }
+      const fraction = (level - lowValue) / (highValue - lowValue) || 0;
+      const offset = across > 0 ? fraction : -fraction;
+      const isHorizontal = across === 1 || across === -1;
+      const column = low % stride;
+      const row = (low - column) / stride;
+      buffer[coordinateCount] = xOrigin + (isHorizontal ? column + offset : column) * xStep;
+      buffer[coordinateCount + 1] = yOrigin + (isHorizontal ? row : row + offset) * yStep;
+      coordinateCount += 2;
+    }
+    arrivesAlongBorder = leavesAlongBorder;
+
     // In a saddle cell, the mean of the corners decides whether the two low nodes are joined.
     // Summing by diagonals rounds alike from every edge; otherwise the loop might never close.
     const lowDiagonal = lowValue + aheadOfHigh;
@@ -139,8 +98,9 @@ function traceLoop(field: PaddedField, start: number, levelIndex: number, contou
       forward = -across;
     }
   } while (low !== start || high !== start + 1);
+  const polygon = buffer.slice(0, coordinateCount);
   contour.polygons.push(polygon);
-  contour.lines.push(...splitAtGaps(polygon, gapOffsets));
+  addLines(contour.lines, polygon, gapOffsets);
 }
 
 /**
@@ -150,11 +110,13 @@ function traceLoop(field: PaddedField, start: number, levelIndex: number, contou
 export function traceContours(grid: Grid, values: number[], levels: number[]): Contour[] {
   'worklet';
   const field = padField(grid, values);
-  return listStartNodes(field.values, levels).map((startNodes, levelIndex) => {
+  const tracedLevelIndices = new Float64Array(field.values.length).fill(-1);
+  const tracer: Tracer = { field, tracedLevelIndices, buffer: [] };
+  return listStartNodes(field, levels).map((startNodes, levelIndex) => {
     const contour: Contour = { level: levels[levelIndex], lines: [], polygons: [] };
     for (let index = 0; index < startNodes.length; index += 1) {
-      if (field.tracedLevelIndices[startNodes[index]] !== levelIndex) {
-        traceLoop(field, startNodes[index], levelIndex, contour);
+      if (tracedLevelIndices[startNodes[index]] !== levelIndex) {
+        traceLoop(tracer, startNodes[index], levelIndex, contour);
       }
     }
     return contour;

@@ -1,6 +1,7 @@
 import { evaluateBatch } from '@/math/expression/evaluateBatch';
 import type { Scope } from '@/math/expression/evaluateExpression';
 import type { Expression } from '@/math/expression/expressionTree';
+import { createZeros } from '@/math/numberArrays';
 
 import type { ArrowsMark, Coordinates } from '../model/marks';
 import type { View } from '../model/view';
@@ -24,59 +25,68 @@ export function listFieldGrid(view: View, spacingPx: number): PlaneColumns {
   const yStart = (Math.floor(view.yMin / yStep) + 0.5) * yStep;
   const columnCount = Math.ceil((view.xMax - xStart) / xStep + 0.5);
   const rowCount = Math.ceil((view.yMax - yStart) / yStep + 0.5);
-  const grid: PlaneColumns = { x: [], y: [] };
+  const x = createZeros(columnCount * rowCount);
+  const y = x.concat();
   for (let row = 0; row < rowCount; row += 1) {
     for (let column = 0; column < columnCount; column += 1) {
-      grid.x.push(xStart + column * xStep);
-      grid.y.push(yStart + row * yStep);
+      x[row * columnCount + column] = xStart + column * xStep;
+      y[row * columnCount + column] = yStart + row * yStep;
     }
   }
-  return grid;
+  return { x, y };
 }
 
 /** Returns a high quantile of the finite, non-zero magnitudes, so that a pole cannot set a scale. */
 export function getReferenceMagnitude(values: number[]): number {
   'worklet';
-  const magnitudes: number[] = [];
-  for (let index = 0; index < values.length; index += 1) {
-    const magnitude = Math.abs(values[index]);
-    if (magnitude > 0 && magnitude < Infinity) {
-      magnitudes.push(magnitude);
+  const valueCount = values.length;
+  const magnitudes = new Float64Array(valueCount);
+  const upperBound = Infinity;
+  let magnitudeCount = 0;
+  for (let index = 0; index < valueCount; index += 1) {
+    const value = values[index];
+    const magnitude = value < 0 ? -value : value;
+    if (magnitude > 0 && magnitude < upperBound) {
+      magnitudes[magnitudeCount] = magnitude;
+      magnitudeCount += 1;
     }
   }
-  const sorted = new Float64Array(magnitudes).sort();
-  return sorted[Math.floor(sorted.length * REFERENCE_QUANTILE)] ?? 1;
+  const sorted = magnitudes.subarray(0, magnitudeCount).sort();
+  return sorted[Math.floor(magnitudeCount * REFERENCE_QUANTILE)] ?? 1;
 }
 
 /**
  * Returns the coordinates of an arrows mark, with one arrow centred on each point. Lengths grow as
- * the square root of the magnitude, up to `maxLengthPx`; with `isUniform` all have that length.
- * Zero and undefined vectors are omitted.
+ * the square root of the magnitude. Zero and undefined vectors are omitted.
  */
-function traceFieldArrows(
-  points: PlaneColumns,
-  vectors: PlaneColumns,
-  view: View,
-  options: { maxLengthPx: number; isUniform?: boolean },
-): Coordinates {
+function traceFieldArrows(points: PlaneColumns, vectors: PlaneColumns, view: View): Coordinates {
   'worklet';
-  const magnitudes: number[] = [];
-  for (let index = 0; index < points.x.length; index += 1) {
-    magnitudes.push(Math.hypot(vectors.x[index] * view.xScale, vectors.y[index] * view.yScale));
+  const { x: xs, y: ys } = points;
+  const { x: vectorXs, y: vectorYs } = vectors;
+  const { xScale, yScale } = view;
+  const pointCount = xs.length;
+  const magnitudes = createZeros(pointCount);
+  for (let index = 0; index < pointCount; index += 1) {
+    magnitudes[index] = Math.hypot(vectorXs[index] * xScale, vectorYs[index] * yScale);
   }
-  const reference = options.isUniform ? 0 : getReferenceMagnitude(magnitudes);
-  const coordinates: Coordinates = [];
-  for (let index = 0; index < magnitudes.length; index += 1) {
+  const reference = getReferenceMagnitude(magnitudes);
+  const coordinates = createZeros(4 * pointCount);
+  let coordinateCount = 0;
+  for (let index = 0; index < pointCount; index += 1) {
     const magnitude = magnitudes[index];
-    const lengthPx = options.maxLengthPx * Math.sqrt(Math.min(1, magnitude / reference));
+    const share = magnitude > reference ? 1 : Math.sqrt(magnitude / reference);
+    const lengthPx = FIELD_ARROW_LENGTH_PX * share;
     if (lengthPx >= MIN_ARROW_LENGTH_PX && magnitude < Infinity) {
-      const x = points.x[index];
-      const y = points.y[index];
-      const halfX = ((vectors.x[index] / magnitude) * lengthPx) / 2;
-      const halfY = ((vectors.y[index] / magnitude) * lengthPx) / 2;
-      coordinates.push(x - halfX, y - halfY, x + halfX, y + halfY);
+      const halfX = ((vectorXs[index] / magnitude) * lengthPx) / 2;
+      const halfY = ((vectorYs[index] / magnitude) * lengthPx) / 2;
+      coordinates[coordinateCount] = xs[index] - halfX;
+      coordinates[coordinateCount + 1] = ys[index] - halfY;
+      coordinates[coordinateCount + 2] = xs[index] + halfX;
+      coordinates[coordinateCount + 3] = ys[index] + halfY;
+      coordinateCount += 4;
     }
   }
+  coordinates.length = coordinateCount;
   return coordinates;
 }
 
