@@ -75,3 +75,23 @@ test('a chord that dips outside the interval is not described by the verdict', (
   const { summary } = openGraph('x^3', { from: 0, to: 1, a: -3, b: 0 });
   expect(summary).toContain('Convex on [0, 1]. This chord leaves the interval.');
 });
+
+test.each([50, 1000])('the tail of x·exp(−x) at %d does not tie with the minimum at 0', (to) => {
+  const { rows } = openGraph('x exp(-x)', { from: 0, to }).readout.tables[0];
+  expect(rows.map(([kind]) => kind)).toEqual(['global min', 'global max', 'end']);
+});
+
+test('zeros that differ only by rounding are all global minima', () => {
+  const { rows } = openGraph('sin(x)^2', { from: 0, to: 7 }).readout.tables[0];
+  expect(rows.filter(([kind]) => kind === 'global min')).toHaveLength(3);
+});
+
+test('a bell curve far narrower than the scan cells is found', () => {
+  const { values } = openGraph('exp(-1000(x-500)^2)', { from: 0, to: 1000 });
+  expect(values['Greatest f']).toBeCloseTo(1, 10);
+});
+
+test('an overflow is not called a break in the graph', () => {
+  const { readout } = openGraph('exp(x)', { from: 0, to: 1000 });
+  expect(readout.message.title).toBe('Numbers too large');
+});

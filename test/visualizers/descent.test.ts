@@ -114,3 +114,13 @@ test.each([
 ])('%s from %j with %j is named "%s"', (expr, values, data, expectedTitle) => {
   expect(openDescent(expr, values, data).readout.message.title).toBe(expectedTitle);
 });
+
+test('all 15 stationary points of the six-hump camel function are listed', () => {
+  const { rows } = openDescent('4x^2-2.1x^4+x^6/3+xy-4y^2+4y^4').readout.tables[0];
+  expect(rows).toHaveLength(15);
+});
+
+test('a small eigenvalue survives beside a huge one', () => {
+  const { values } = openDescent('exp(x)+y^2', { x0: 50, step: 0 }, { method: 'newton' });
+  expect(values['Eigenvalues of H at p₁'][0]).toBeCloseTo(2, 10);
+});

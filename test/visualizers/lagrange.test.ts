@@ -97,3 +97,23 @@ test('both extrema are found on a small circle far from the origin', () => {
     expect.closeTo(120 - Math.SQRT2, 9),
   ]);
 });
+
+test('the highest candidate is listed when many others are nearer the origin', () => {
+  const [highest] = listCandidates('y/10+sin(3y)', 'x^2+y^2/4', 25);
+  const peakY = (8 * Math.PI + Math.acos(-1 / 30)) / 3;
+  expect(highest.value).toBeCloseTo(peakY / 10 + Math.sin(3 * peakY), 9);
+});
+
+test('a large constant in f does not hide a minimum', () => {
+  expect(listCandidates('x^2+y^2+1000000', 'x+y', 0.01)).toMatchObject([{ kind: 'min' }]);
+});
+
+test('a candidate is found in a domain that is 0.003 wide', () => {
+  expect(listCandidates('ln(x)+2ln(y)', 'x+y', 0.003)).toMatchObject([
+    { kind: 'max', multiplier: expect.closeTo(1000, 6) },
+  ]);
+});
+
+test('the candidates on a tiny circle stay distinct', () => {
+  expect(listCandidates('xy', 'x^2+y^2', 1e-10)).toHaveLength(4);
+});

@@ -1,8 +1,10 @@
+import { evaluateDenoised } from '../expression/denoisedArithmetic';
 import { differentiateExpression } from '../expression/differentiateExpression';
 import { evaluateBatch } from '../expression/evaluateBatch';
-import { bindFunction } from '../expression/evaluateExpression';
+import { evaluateExpression } from '../expression/evaluateExpression';
 import type { Expression } from '../expression/expressionTree';
 import { findDomainGap } from './findDomainGap';
+import { addPeakSamples, overflowsAt, underflowsAt } from './numericRange';
 import { findSignChanges, listScanPoints, type SignChange } from './signChanges';
 
 export interface Extremum {
@@ -23,13 +25,15 @@ interface Bend {
 export type IntervalAnalysis =
   | { status: 'solved'; extrema: Extremum[]; bends: Bend[] }
   | { status: 'constant'; value: number }
-  | { status: 'undefined'; x: number }
+  | { status: 'undefined'; x: number; isOverflow: boolean }
   | { status: 'oscillating' };
 
 export const MAX_TURNING_POINTS = 24;
 
 const NOISE_RATIO = 1e-13;
 const TIE_RATIO = 1e-12;
+/** Keeps a tail such as x·exp(−x) at 50 from tying with an exact 0. */
+const MAX_RELATIVE_TIE_GAP = 1e-6;
 const END_MARGIN_SHARE = 1e-9;
 
 function listBends(derivative: Expression, xs: number[]): Bend[] {
@@ -54,19 +58,29 @@ function listBends(derivative: Expression, xs: number[]): Bend[] {
   return bends;
 }
 
+/** Returns exactly 0 for a value that is 0 but for rounding, as for sin(π). */
+function evaluateExtremum(expression: Expression, x: number): number {
+  return evaluateDenoised(expression, x) === 0 ? 0 : evaluateExpression(expression, { x });
+}
+
 /** Minima and maxima alternate, so each end is the opposite of the turning point next to it. */
 function listExtrema(expression: Expression, xs: number[], turns: SignChange[]): Extremum[] {
-  const f = bindFunction(expression, {});
   const candidateXs = [xs[0], ...turns.map(({ x }) => x), xs[xs.length - 1]];
-  const values = candidateXs.map((x) => f(x));
+  const values = candidateXs.map((x) => evaluateExtremum(expression, x));
   const startsAtMinimum = turns.length > 0 ? !turns[0].isRising : values[0] < values[1];
   const bestValues = { min: Math.min(...values), max: Math.max(...values) };
+  const isUnderflow = candidateXs.map(
+    (x, index) => values[index] === 0 && underflowsAt(expression, x),
+  );
+  const hasExactZero = values.some((value, index) => value === 0 && !isUnderflow[index]);
   return candidateXs.map((x, index) => {
     const kind = (index % 2 === 0) === startsAtMinimum ? 'min' : 'max';
     const value = values[index];
     const neighborValues = [values[index - 1] ?? Infinity, values[index + 1] ?? Infinity];
     const scale = Math.abs(value) + Math.min(...neighborValues.map(Math.abs));
-    const isGlobal = Math.abs(value - bestValues[kind]) <= TIE_RATIO * scale;
+    const tolerance = Math.min(TIE_RATIO * scale, MAX_RELATIVE_TIE_GAP * Math.abs(value));
+    const isFalseTie = isUnderflow[index] && hasExactZero;
+    const isGlobal = Math.abs(value - bestValues[kind]) <= tolerance && !isFalseTie;
     return { x, value, kind, isGlobal, isEnd: index === 0 || index === values.length - 1 };
   });
 }
@@ -77,10 +91,10 @@ export function analyzeInterval(
   start: number,
   end: number,
 ): IntervalAnalysis {
-  const scanXs = listScanPoints(start, end);
+  const scanXs = addPeakSamples(expression, listScanPoints(start, end));
   const gapX = findDomainGap(expression, scanXs);
   if (gapX !== null) {
-    return { status: 'undefined', x: gapX };
+    return { status: 'undefined', x: gapX, isOverflow: overflowsAt(expression, gapX) };
   }
   const values = evaluateBatch(expression, {}, { x: scanXs });
   if (values.every((value) => Math.abs(value - values[0]) <= NOISE_RATIO * Math.abs(value))) {

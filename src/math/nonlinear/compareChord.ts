@@ -2,6 +2,7 @@ import { bindFunction } from '../expression/evaluateExpression';
 import { createBinary, createNumber, type Expression } from '../expression/expressionTree';
 import { differentiateExpression } from '../expression/differentiateExpression';
 import { findDomainGap } from './findDomainGap';
+import { addPeakSamples } from './numericRange';
 import { findSignChanges, listScanPoints } from './signChanges';
 
 /** Where a chord lies against the graph. It is "undefined" over a gap or with equal ends. */
@@ -10,7 +11,7 @@ export type ChordPosition = 'above' | 'below' | 'crossing' | 'along' | 'undefine
 const NOISE_RATIO = 1e-12;
 
 export function compareChord(expression: Expression, a: number, b: number): ChordPosition {
-  const xs = listScanPoints(Math.min(a, b), Math.max(a, b));
+  const xs = addPeakSamples(expression, listScanPoints(Math.min(a, b), Math.max(a, b)));
   if (a === b || findDomainGap(expression, xs) !== null) {
     return 'undefined';
   }

@@ -1,8 +1,7 @@
-import { evaluateExpression } from '../expression/evaluateExpression';
 import { measureDistance, measureLength, offsetPoint, type PlanePoint } from '../planePoint';
 import { roundToStep } from '../scalars';
 import { scanForSeeds } from './seedPoints';
-import { evaluateGradient, type Surface } from './surface';
+import { bindSurface, evaluateGradient, type BoundSurface, type Surface } from './surface';
 
 /** The tangent-line form of one equation: normal · step = distance, with a unit or zero normal. */
 interface Linearization {
@@ -18,9 +17,12 @@ const DISTANCE_TOLERANCE = 1e-10;
 const PARALLEL_TOLERANCE = 1e-12;
 const ROUND_STEP = 0.01;
 const MERGE_DISTANCE = 1e-4;
+/** Near the origin, zeros merge only within this share of their distance from it. */
+const MERGE_SHARE = 0.01;
+const CLOSE_SCAN_SCALE = 0.001;
 
-function linearizeSystem(surface: Surface, point: PlanePoint): Linearization {
-  const value = evaluateExpression(surface.value, point);
+function linearizeSystem(surface: BoundSurface, point: PlanePoint): Linearization {
+  const value = surface.value(point.x, point.y);
   const gradient = evaluateGradient(surface, point);
   const length = measureLength(gradient);
   if (value === 0 && length === 0) {
@@ -29,7 +31,7 @@ function linearizeSystem(surface: Surface, point: PlanePoint): Linearization {
   return { normal: { x: gradient.x / length, y: gradient.y / length }, distance: -value / length };
 }
 
-function takeNewtonStep(surfaces: Surface[], point: PlanePoint): PlanePoint {
+function takeNewtonStep(surfaces: BoundSurface[], point: PlanePoint): PlanePoint {
   const first = linearizeSystem(surfaces[0], point);
   const second = linearizeSystem(surfaces[1], point);
   const determinant = first.normal.x * second.normal.y - first.normal.y * second.normal.x;
@@ -45,12 +47,12 @@ function takeNewtonStep(surfaces: Surface[], point: PlanePoint): PlanePoint {
 }
 
 /** Estimates the distance from `point` to the farther of the two zero curves. */
-function measureResidual(surfaces: Surface[], point: PlanePoint): number {
+function measureResidual(surfaces: BoundSurface[], point: PlanePoint): number {
   return Math.max(...surfaces.map((surface) => Math.abs(linearizeSystem(surface, point).distance)));
 }
 
 /** Rounding blurs a multiple zero, so round coordinates are preferred when they fit as well. */
-function preferRoundPoint(surfaces: Surface[], point: PlanePoint): PlanePoint {
+function preferRoundPoint(surfaces: BoundSurface[], point: PlanePoint): PlanePoint {
   const [x, y] = [point.x, point.y].map((coordinate) => {
     const rounded = roundToStep(coordinate, ROUND_STEP);
     return Math.abs(rounded - coordinate) < MERGE_DISTANCE ? rounded : coordinate;
@@ -60,7 +62,7 @@ function preferRoundPoint(surfaces: Surface[], point: PlanePoint): PlanePoint {
 }
 
 /** Runs Newton's method from `seed` to a point where both `surfaces` are 0. Null if it fails. */
-export function refineCommonZero(surfaces: Surface[], seed: PlanePoint): PlanePoint | null {
+export function refineCommonZero(surfaces: BoundSurface[], seed: PlanePoint): PlanePoint | null {
   let point = seed;
   for (let iteration = 0; iteration < MAX_ITERATIONS; iteration += 1) {
     const next = takeNewtonStep(surfaces, point);
@@ -78,14 +80,30 @@ export function refineCommonZero(surfaces: Surface[], seed: PlanePoint): PlanePo
   return measureResidual(surfaces, zero) <= tolerance ? zero : null;
 }
 
-/** Lists the zeros reached from a scan and from `extraSeeds`, nearest to the origin first. */
-export function findCommonZeros(surfaces: Surface[], extraSeeds: PlanePoint[]): PlanePoint[] {
+function isSameZero(first: PlanePoint, second: PlanePoint): boolean {
+  const tolerance = Math.min(MERGE_DISTANCE, MERGE_SHARE * measureLength(first));
+  return measureDistance(first, second) <= tolerance;
+}
+
+function refineSeeds(surfaces: BoundSurface[], seeds: PlanePoint[]): PlanePoint[] {
   const zeros: PlanePoint[] = [];
-  for (const seed of [...scanForSeeds(surfaces), ...extraSeeds]) {
+  for (const seed of seeds) {
     const zero = refineCommonZero(surfaces, seed);
-    if (zero && zeros.every((other) => measureDistance(other, zero) > MERGE_DISTANCE)) {
+    if (zero && !zeros.some((other) => isSameZero(other, zero))) {
       zeros.push(zero);
     }
   }
   return zeros.sort((first, second) => measureLength(first) - measureLength(second));
+}
+
+/**
+ * Lists the zeros reached from a scan and from `extraSeeds`, nearest to the origin first. If there
+ * are none, a closer scan looks for a problem smaller than the first scan's cells.
+ */
+export function findCommonZeros(surfaces: Surface[], extraSeeds: PlanePoint[]): PlanePoint[] {
+  const boundSurfaces = surfaces.map(bindSurface);
+  const zeros = refineSeeds(boundSurfaces, [...scanForSeeds(surfaces, 1), ...extraSeeds]);
+  return zeros.length > 0
+    ? zeros
+    : refineSeeds(boundSurfaces, scanForSeeds(surfaces, CLOSE_SCAN_SCALE));
 }

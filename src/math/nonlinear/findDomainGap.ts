@@ -1,8 +1,7 @@
-import { differentiateExpression } from '../expression/differentiateExpression';
 import { bindFunction } from '../expression/evaluateExpression';
 import { createCall, dependsOn, type Expression } from '../expression/expressionTree';
 import { evaluateValueAt } from '../pointEvaluation';
-import { findSignChanges } from './signChanges';
+import { findSignChanges, listTurningXs } from './signChanges';
 
 /** A subexpression whose value decides whether the whole expression is defined. */
 interface DomainGuard {
@@ -37,11 +36,6 @@ function listGuards(expression: Expression): DomainGuard[] {
     guards.push({ operand, allowsZero: name === 'sqrt' });
   }
   return guards;
-}
-
-function listTurningXs(expression: Expression, xs: number[]): number[] {
-  const derivative = differentiateExpression(expression, 'x');
-  return dependsOn(derivative, 'x') ? findSignChanges(derivative, xs).map(({ x }) => x) : [];
 }
 
 /** Lists the zeros at which `expression` crosses the axis or only touches it. */

@@ -1,6 +1,6 @@
-import { evaluateExpression, type RealFunction } from '../expression/evaluateExpression';
-import { measureLength, offsetPoint, type PlanePoint } from '../planePoint';
-import { evaluateGradient, type Surface } from './surface';
+import type { RealFunction } from '../expression/evaluateExpression';
+import { measureLength, type PlanePoint } from '../planePoint';
+import type { BoundSurface } from './surface';
 
 interface Trial {
   stepSize: number;
@@ -32,19 +32,20 @@ function refineStepSize(getSlope: RealFunction, downhill: Trial, uphill: Trial):
 }
 
 /** Returns the α at the first minimum of f(`point` − α·`gradient`), or NaN if none is found. */
-export function searchLine(surface: Surface, point: PlanePoint, gradient: PlanePoint): number {
+export function searchLine(surface: BoundSurface, point: PlanePoint, gradient: PlanePoint): number {
   'worklet';
   const length = measureLength(gradient);
   // Scaled so that the slope at α = 0 is −1.
   const getSlope = (stepSize: number): number => {
-    const trialGradient = evaluateGradient(surface, offsetPoint(point, gradient, -stepSize));
-    return -(trialGradient.x * gradient.x + trialGradient.y * gradient.y) / (length * length);
+    const x = point.x - stepSize * gradient.x;
+    const y = point.y - stepSize * gradient.y;
+    return -(surface.dx(x, y) * gradient.x + surface.dy(x, y) * gradient.y) / (length * length);
   };
   let downhill: Trial = { stepSize: 0, slope: -1 };
   let increment = Math.min(FIRST_STEP_SIZE, MAX_FIRST_DISTANCE / length);
   for (let count = 0; count < MAX_TRIAL_COUNT; count += 1) {
     const stepSize = downhill.stepSize + increment;
-    const value = evaluateExpression(surface.value, offsetPoint(point, gradient, -stepSize));
+    const value = surface.value(point.x - stepSize * gradient.x, point.y - stepSize * gradient.y);
     const trial = { stepSize, slope: getSlope(stepSize) };
     if (!Number.isFinite(value)) {
       increment /= 2;

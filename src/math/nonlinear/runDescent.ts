@@ -1,4 +1,3 @@
-import { evaluateExpression } from '../expression/evaluateExpression';
 import { measureLength, offsetPoint, type PlanePoint } from '../planePoint';
 import { searchLine } from './lineSearch';
 import {
@@ -6,7 +5,7 @@ import {
   computeHessianDeterminant,
   evaluateGradient,
   evaluateHessian,
-  type CurvedSurface,
+  type BoundCurvedSurface,
 } from './surface';
 
 export type DescentMethod = 'gradient' | 'lineSearch' | 'momentum' | 'newton';
@@ -37,7 +36,10 @@ const GRADIENT_TOLERANCE = 1e-5;
 const ESCAPE_DISTANCE = 1e7;
 const SINGULAR_RATIO = 1e-13;
 
-function takeNewtonStep(surface: CurvedSurface, { point, gradient }: Iterate): PlanePoint | null {
+function takeNewtonStep(
+  surface: BoundCurvedSurface,
+  { point, gradient }: Iterate,
+): PlanePoint | null {
   'worklet';
   const hessian = evaluateHessian(surface, point);
   const isInvertible =
@@ -46,7 +48,7 @@ function takeNewtonStep(surface: CurvedSurface, { point, gradient }: Iterate): P
 }
 
 function takeStep(
-  surface: CurvedSurface,
+  surface: BoundCurvedSurface,
   current: Iterate,
   lastMove: PlanePoint,
   { method, alpha, beta }: DescentOptions,
@@ -68,7 +70,7 @@ function takeStep(
 }
 
 export function runDescent(
-  surface: CurvedSurface,
+  surface: BoundCurvedSurface,
   start: PlanePoint,
   options: DescentOptions,
 ): DescentRun {
@@ -78,7 +80,7 @@ export function runDescent(
   let point = start;
   let lastMove = { x: 0, y: 0 };
   while (true) {
-    const value = evaluateExpression(surface.value, point);
+    const value = surface.value(point.x, point.y);
     const current = { point, value, gradient: evaluateGradient(surface, point) };
     const slope = measureLength(current.gradient);
     iterates.push(current);

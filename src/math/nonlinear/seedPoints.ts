@@ -8,15 +8,15 @@ const FIXED_XS = [-7.1, -1.4, 0.43, 2.3, 8.7];
 const FIXED_YS = [-8.3, -2.1, -0.47, 1.5, 6.9];
 export const FIXED_SEEDS: PlanePoint[] = FIXED_XS.flatMap((x) => FIXED_YS.map((y) => ({ x, y })));
 
-/** The scan maps t to sinh(t)/2, so its cells are 0.14 wide at the origin and reach about ±1000. */
+/** At scale 1 the scan maps t to sinh(t)/2: cells are 0.14 wide at the origin and reach ±1000. */
 const SCAN_BOUNDS = { xMin: -8.3, xMax: 8.4, yMin: -8.4, yMax: 8.35 };
 const SCAN_SIZE = 60;
 const MAX_SCAN_SEED_COUNT = 80;
 
 /** Lists the centres of the scan's cells in which every one of `surfaces` changes sign. */
-export function scanForSeeds(surfaces: Surface[]): PlanePoint[] {
+export function scanForSeeds(surfaces: Surface[], scale: number): PlanePoint[] {
   const grid = createGrid(SCAN_BOUNDS, SCAN_SIZE, SCAN_SIZE);
-  const [xs, ys] = [grid.xs, grid.ys].map((ts) => ts.map((t) => Math.sinh(t) / 2));
+  const [xs, ys] = [grid.xs, grid.ys].map((ts) => ts.map((t) => (scale * Math.sinh(t)) / 2));
   const fields = surfaces.map(({ value }) => evaluateBatch(value, {}, { x: xs, y: ys }));
   const seeds: PlanePoint[] = [];
   for (let row = 0; row < SCAN_SIZE - 1; row += 1) {

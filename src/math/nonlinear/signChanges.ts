@@ -1,6 +1,7 @@
+import { differentiateExpression } from '../expression/differentiateExpression';
 import { evaluateBatch } from '../expression/evaluateBatch';
 import { bindFunction, type RealFunction } from '../expression/evaluateExpression';
-import type { Expression } from '../expression/expressionTree';
+import { dependsOn, type Expression } from '../expression/expressionTree';
 import { interpolateValue, listIndices, roundToStep } from '../scalars';
 
 export interface SignChange {
@@ -54,4 +55,9 @@ export function findSignChanges(expression: Expression, xs: number[]): SignChang
     }
   }
   return changes;
+}
+
+export function listTurningXs(expression: Expression, xs: number[]): number[] {
+  const derivative = differentiateExpression(expression, 'x');
+  return dependsOn(derivative, 'x') ? findSignChanges(derivative, xs).map(({ x }) => x) : [];
 }

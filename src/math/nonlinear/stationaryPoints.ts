@@ -1,11 +1,12 @@
-import { evaluateExpression } from '../expression/evaluateExpression';
 import { measureLength, offsetPoint, type PlanePoint } from '../planePoint';
 import { findCommonZeros, refineCommonZero } from './findCommonZeros';
 import { FIXED_SEEDS } from './seedPoints';
 import {
+  bindCurvedSurface,
   computeHessianDeterminant,
   evaluateGradient,
   evaluateHessian,
+  type BoundCurvedSurface,
   type CurvedSurface,
   type Hessian,
   type Surface,
@@ -19,8 +20,6 @@ export interface StationaryPoint extends PlanePoint {
   kind: StationaryKind;
 }
 
-export const MAX_STATIONARY_POINTS = 9;
-
 const CANCELLATION_RATIO = 1e-12;
 /** Larger than the error in a stationary point's position. */
 const POSITION_ERROR = 1e-8;
@@ -33,7 +32,7 @@ const PROBE_DIRECTIONS: PlanePoint[] = [
 ];
 
 /** The Hessian test. D counts as 0 if rounding, or the error in `point`, could explain it. */
-function classifyPoint(surface: CurvedSurface, point: PlanePoint): StationaryKind {
+function classifyPoint(surface: BoundCurvedSurface, point: PlanePoint): StationaryKind {
   const hessian = evaluateHessian(surface, point);
   const determinant = computeHessianDeterminant(hessian);
   const variations = PROBE_DIRECTIONS.map((direction) => {
@@ -51,8 +50,8 @@ function classifyPoint(surface: CurvedSurface, point: PlanePoint): StationaryKin
 }
 
 /** Returns null outside the domain of f, and on a plateau such as where exp(−x²) underflows. */
-function describePoint(surface: CurvedSurface, point: PlanePoint): StationaryPoint | null {
-  const value = evaluateExpression(surface.value, point);
+function describePoint(surface: BoundCurvedSurface, point: PlanePoint): StationaryPoint | null {
+  const value = surface.value(point.x, point.y);
   const isOnPlateau = PROBE_DIRECTIONS.some((direction) => {
     const probe = offsetPoint(point, direction, PLATEAU_PROBE_DISTANCE);
     return measureLength(evaluateGradient(surface, probe)) === 0;
@@ -64,24 +63,32 @@ function describePoint(surface: CurvedSurface, point: PlanePoint): StationaryPoi
   return { ...point, value, hessian, kind: classifyPoint(surface, point) };
 }
 
-function listPartials({ dx, dy, dxx, dxy, dyy }: CurvedSurface): Surface[] {
+function listPartials<Formula>({
+  dx,
+  dy,
+  dxx,
+  dxy,
+  dyy,
+}: CurvedSurface<Formula>): Surface<Formula>[] {
   return [
     { value: dx, dx: dxx, dy: dxy },
     { value: dy, dx: dxy, dy: dyy },
   ];
 }
 
-/** A numerical search, so it may miss points. Keeps those nearest the origin. */
+/** A numerical search, so it may miss points. The nearest to the origin is first. */
 export function findStationaryPoints(surface: CurvedSurface): StationaryPoint[] {
-  return findCommonZeros(listPartials(surface), FIXED_SEEDS)
-    .flatMap((point) => describePoint(surface, point) ?? [])
-    .slice(0, MAX_STATIONARY_POINTS);
+  const boundSurface = bindCurvedSurface(surface);
+  return findCommonZeros(listPartials(surface), FIXED_SEEDS).flatMap(
+    (point) => describePoint(boundSurface, point) ?? [],
+  );
 }
 
 export function refineStationaryPoint(
   surface: CurvedSurface,
   seed: PlanePoint,
 ): StationaryPoint | null {
-  const point = refineCommonZero(listPartials(surface), seed);
-  return point && describePoint(surface, point);
+  const boundSurface = bindCurvedSurface(surface);
+  const point = refineCommonZero(listPartials(boundSurface), seed);
+  return point && describePoint(boundSurface, point);
 }

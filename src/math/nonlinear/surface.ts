@@ -1,21 +1,25 @@
 import { differentiateExpression } from '../expression/differentiateExpression';
-import { evaluateExpression } from '../expression/evaluateExpression';
+import { bindFunctionOfXY, type FunctionOfXY } from '../expression/evaluateExpression';
 import type { Expression } from '../expression/expressionTree';
 import type { PlanePoint } from '../planePoint';
 
 /** A function of x and y with its first partial derivatives. */
-export interface Surface {
-  value: Expression;
-  dx: Expression;
-  dy: Expression;
+export interface Surface<Formula = Expression> {
+  value: Formula;
+  dx: Formula;
+  dy: Formula;
 }
 
 /** A surface with its second partial derivatives too. */
-export interface CurvedSurface extends Surface {
-  dxx: Expression;
-  dxy: Expression;
-  dyy: Expression;
+export interface CurvedSurface<Formula = Expression> extends Surface<Formula> {
+  dxx: Formula;
+  dxy: Formula;
+  dyy: Formula;
 }
+
+/** A bound surface holds closures, so it cannot be part of prepared data. */
+export type BoundSurface = Surface<FunctionOfXY>;
+export type BoundCurvedSurface = CurvedSurface<FunctionOfXY>;
 
 export interface Hessian {
   xx: number;
@@ -41,18 +45,36 @@ export function createCurvedSurface(value: Expression): CurvedSurface {
   };
 }
 
-export function evaluateGradient({ dx, dy }: Surface, point: PlanePoint): PlanePoint {
-  'worklet';
-  return { x: evaluateExpression(dx, point), y: evaluateExpression(dy, point) };
-}
-
-export function evaluateHessian({ dxx, dxy, dyy }: CurvedSurface, point: PlanePoint): Hessian {
+export function bindSurface({ value, dx, dy }: Surface): BoundSurface {
   'worklet';
   return {
-    xx: evaluateExpression(dxx, point),
-    xy: evaluateExpression(dxy, point),
-    yy: evaluateExpression(dyy, point),
+    value: bindFunctionOfXY(value, {}),
+    dx: bindFunctionOfXY(dx, {}),
+    dy: bindFunctionOfXY(dy, {}),
   };
+}
+
+export function bindCurvedSurface(surface: CurvedSurface): BoundCurvedSurface {
+  'worklet';
+  return {
+    ...bindSurface(surface),
+    dxx: bindFunctionOfXY(surface.dxx, {}),
+    dxy: bindFunctionOfXY(surface.dxy, {}),
+    dyy: bindFunctionOfXY(surface.dyy, {}),
+  };
+}
+
+export function evaluateGradient({ dx, dy }: BoundSurface, { x, y }: PlanePoint): PlanePoint {
+  'worklet';
+  return { x: dx(x, y), y: dy(x, y) };
+}
+
+export function evaluateHessian(
+  { dxx, dxy, dyy }: BoundCurvedSurface,
+  { x, y }: PlanePoint,
+): Hessian {
+  'worklet';
+  return { xx: dxx(x, y), xy: dxy(x, y), yy: dyy(x, y) };
 }
 
 export function computeHessianDeterminant({ xx, xy, yy }: Hessian): number {
@@ -61,11 +83,15 @@ export function computeHessianDeterminant({ xx, xy, yy }: Hessian): number {
 }
 
 /** Returns the smaller eigenvalue, then the larger. */
-export function computeHessianEigenvalues({ xx, xy, yy }: Hessian): [number, number] {
+export function computeHessianEigenvalues(hessian: Hessian): [number, number] {
   'worklet';
+  const { xx, xy, yy } = hessian;
   const mean = (xx + yy) / 2;
   const radius = Math.hypot((xx - yy) / 2, xy);
-  return [mean - radius, mean + radius];
+  const dominant = mean < 0 ? mean - radius : mean + radius;
+  // The difference of `mean` and `radius` would lose an eigenvalue far smaller than the other.
+  const minor = dominant === 0 ? 0 : computeHessianDeterminant(hessian) / dominant;
+  return mean < 0 ? [dominant, minor] : [minor, dominant];
 }
 
 /** Returns H⁻¹·`vector`. */

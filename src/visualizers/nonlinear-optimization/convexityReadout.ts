@@ -9,9 +9,9 @@ import { compareChord, type ChordPosition } from '@/math/nonlinear/compareChord'
 import { evaluateValueAt } from '@/math/pointEvaluation';
 
 import type { Readout, ReadoutMessage, ReadoutTable, ReadoutValue } from '../model/readout';
-import { composeSentence } from '../parts/composeSentence';
 import type { ConvexityProblem, PreparedGraph } from './convexityProblem';
 import { formatExtremumKind } from './convexityScene';
+import { describeGap } from './describeGap';
 
 const CHORD_TEXTS: Record<ChordPosition, string> = {
   above: 'above',
@@ -30,8 +30,7 @@ function getGlobalValue(analysis: IntervalAnalysis, kind: Extremum['kind']): Rea
 
 function getMessage({ start, end, analysis }: PreparedGraph, chord: ChordPosition): ReadoutMessage {
   if (analysis.status === 'undefined') {
-    const detail = composeSentence`f has no finite value at x = ${analysis.x}. Narrow the interval.`;
-    return { tone: 'warning', title: 'A break in the graph', detail };
+    return describeGap(analysis, 'Narrow the interval.');
   }
   if (analysis.status === 'oscillating') {
     const detail = `Narrow the interval to ${MAX_TURNING_POINTS} turning points or fewer.`;
@@ -50,7 +49,7 @@ function getMessage({ start, end, analysis }: PreparedGraph, chord: ChordPositio
           title: `Convex on ${interval}`,
           detail: 'No chord dips.',
         }
-      : { tone: 'info', title: `Concave on ${interval}`, detail: 'Every chord dips.' };
+      : { tone: 'info', title: `Concave on ${interval}`, detail: 'No chord rises.' };
   }
   const isCounterexample = chord === 'below' || chord === 'crossing';
   const detail = isCounterexample ? 'This chord dips below f.' : 'Find a chord below f.';

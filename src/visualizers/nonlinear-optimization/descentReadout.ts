@@ -1,7 +1,7 @@
 import { formatCompact } from '@/math/formatNumber';
 import type { DescentRun, Iterate } from '@/math/nonlinear/runDescent';
-import { MAX_STATIONARY_POINTS, type StationaryPoint } from '@/math/nonlinear/stationaryPoints';
 import {
+  bindCurvedSurface,
   computeHessianDeterminant,
   computeHessianEigenvalues,
   evaluateHessian,
@@ -13,7 +13,7 @@ import type { Readout, ReadoutFigure, ReadoutTable, ReadoutValue } from '../mode
 import { getStepIndex } from '../model/state';
 import { composeSentence } from '../parts/composeSentence';
 import { getDescentMessage, getStepSizeLimit } from './descentMessage';
-import { getMethod, runProblem, type DescentProblem } from './descentProblem';
+import { getMethod, runProblem, type DescentProblem, type PreparedSurface } from './descentProblem';
 import { STATIONARY_STYLES } from './descentScene';
 import { describePoint } from './describePoint';
 
@@ -48,7 +48,7 @@ function listSteps(problem: DescentProblem, { iterates, outcome }: DescentRun): 
 }
 
 function listDetails(problem: DescentProblem, current: Iterate, name: string): ReadoutFigure[] {
-  const hessian = evaluateHessian(problem.prepared.surface, current.point);
+  const hessian = evaluateHessian(bindCurvedSurface(problem.prepared.surface), current.point);
   const [smaller, larger] = computeHessianEigenvalues(hessian);
   const limit = getStepSizeLimit(problem);
   // A derivative's formula can have a value outside the domain of f.
@@ -60,12 +60,12 @@ function listDetails(problem: DescentProblem, current: Iterate, name: string): R
   ];
 }
 
-function buildHessianTable(points: StationaryPoint[]): ReadoutTable {
-  const scope = points.length === MAX_STATIONARY_POINTS ? `first ${MAX_STATIONARY_POINTS} ` : '';
+function buildHessianTable({ stationaryPoints, hasUnlistedPoints }: PreparedSurface): ReadoutTable {
+  const scope = hasUnlistedPoints ? `${stationaryPoints.length} of the` : 'the';
   return {
-    title: `Hessian test at the ${scope}stationary points found`,
+    title: `Hessian test at ${scope} stationary points found`,
     columnLabels: ['Point', 'x', 'y', 'f', 'D'],
-    rows: points.map(({ x, y, value, hessian, kind }) => [
+    rows: stationaryPoints.map(({ x, y, value, hessian, kind }) => [
       STATIONARY_STYLES[kind].text,
       x,
       y,
@@ -91,7 +91,7 @@ export function getDescentReadout(problem: DescentProblem): Readout {
     message: getDescentMessage(problem, run),
     details: listDetails(problem, current, `p${subscript}`),
     tables: [
-      buildHessianTable(problem.prepared.stationaryPoints),
+      buildHessianTable(problem.prepared),
       {
         title: 'Iterates',
         columnLabels: ['k', 'x', 'y', 'f'],

@@ -6,7 +6,7 @@ import type { ColorRole, Coordinates, Mark } from '../model/marks';
 import { containsPixel, projectPoint, type View, type ViewFit } from '../model/view';
 import { createViewGrid } from '../parts/contourMarks';
 import { buildContourMap, MAP_DRAGGING_CELL_PX } from './contourMap';
-import { getMethod, runProblem, type DescentProblem } from './descentProblem';
+import { runProblem, type DescentProblem } from './descentProblem';
 import { fitSquare } from './fitSquare';
 
 export const STATIONARY_STYLES: Record<StationaryKind, { text: string; color: ColorRole }> = {
@@ -20,12 +20,12 @@ const VIEW_MARGIN = 1.25;
 /** Points this many times farther from the focus than the start would shrink the picture. */
 const MAX_REACH_RATIO = 1.6;
 const MIN_STATIONARY_REACH = 8;
+const MAX_FITTED_POINT_COUNT = 9;
 const UNSETTLED_FIT_COUNT = 4;
 const MAX_LABEL_COUNT = 5;
 const MIN_ARROW_PX = 22;
 const MIN_MOVE_PX = 3;
 const MAX_ARROW_COUNT = 30;
-const DRAGGING_LINE_SEARCH_SHARE = 0.25;
 
 export function fitDescentView(problem: DescentProblem): ViewFit {
   const { iterates, outcome } = runProblem(problem);
@@ -36,6 +36,7 @@ export function fitDescentView(problem: DescentProblem): ViewFit {
   const focus = findNearestPoint(stationaryPoints, start) ?? { x: 0, y: 0 };
   const reach = MAX_REACH_RATIO * measureDistance(start, focus);
   const landmarks = stationaryPoints
+    .slice(0, MAX_FITTED_POINT_COUNT)
     .filter((point) => point.kind !== 'undecided')
     .filter((point) => measureDistance(point, focus) <= Math.max(reach, MIN_STATIONARY_REACH));
   // The start's mirror image centres a lone stationary point.
@@ -105,10 +106,9 @@ function buildStationaryMarks(points: StationaryPoint[], startX: number): Mark[]
 
 export function buildDescentMarks(problem: DescentProblem, view: View): Mark[] {
   'worklet';
-  const { values, data } = problem.state;
+  const { values } = problem.state;
   const { surface, stationaryPoints } = problem.prepared;
-  const isShortened = view.isDragging && getMethod(data) === 'lineSearch';
-  const { iterates } = runProblem(problem, isShortened ? DRAGGING_LINE_SEARCH_SHARE : 1);
+  const { iterates } = runProblem(problem);
   const shownIterates = values.step === undefined ? iterates : iterates.slice(0, values.step + 2);
   // The contour through a saddle crosses itself there, even when the Hessian test is undecided.
   const saddle = stationaryPoints

@@ -1,9 +1,11 @@
 import { bindFunction } from '@/math/expression/evaluateExpression';
 import { analyzeInterval, type IntervalAnalysis } from '@/math/nonlinear/analyzeInterval';
 import type { Bracket, Reduction } from '@/math/nonlinear/goldenSection';
+import { evaluateValueAt } from '@/math/pointEvaluation';
 
 import type { Readout, ReadoutMessage, ReadoutValue } from '../model/readout';
 import { composeSentence } from '../parts/composeSentence';
+import { describeGap } from './describeGap';
 import {
   runSearch,
   type SearchGoal,
@@ -61,8 +63,7 @@ function getMessage(
   }
   const analysis = analyzeBracket(problem, initial);
   if (analysis.status === 'undefined') {
-    const detail = composeSentence`f has no finite value at x = ${analysis.x}, so the bracket proves nothing.`;
-    return { tone: 'warning', title: 'A break in the graph', detail };
+    return describeGap(analysis, 'The bracket proves nothing.');
   }
   if (analysis.status !== 'solved') {
     const detail = analysis.status === 'constant' ? 'f is constant.' : 'f turns many times.';
@@ -102,7 +103,10 @@ export function getSectionReadout(problem: SectionProblem): Readout {
     message: getMessage(problem, search),
     details: [
       { label: 'Bracket', value: describeBracket(shownBracket), color: 'accent' },
-      { label: 'f at the midpoint', value: bindFunction(problem.prepared, {})(midpoint) },
+      {
+        label: 'f at the midpoint',
+        value: evaluateValueAt(bindFunction(problem.prepared, {}), midpoint),
+      },
     ],
     tables: [
       {

@@ -1,13 +1,9 @@
 import { dependsOn } from '@/math/expression/expressionTree';
 import { parseExpression } from '@/math/expression/parseExpression';
 import { InputError } from '@/math/InputError';
-import {
-  findCandidates,
-  listLevelPoints,
-  projectOntoLevel,
-  type Candidate,
-} from '@/math/nonlinear/lagrangeCandidates';
-import { createSurface, type Surface } from '@/math/nonlinear/surface';
+import { findCandidates, type Candidate } from '@/math/nonlinear/lagrangeCandidates';
+import { listLevelPoints, projectOntoLevel } from '@/math/nonlinear/levelCurve';
+import { bindSurface, createSurface, type Surface } from '@/math/nonlinear/surface';
 import { findNearestPoint, type PlanePoint } from '@/math/planePoint';
 
 import type { State } from '../model/state';
@@ -23,12 +19,28 @@ export interface PreparedConstraint {
   g: Surface;
   /** Points spread over the constraint. Empty if none was found. */
   levelPoints: PlanePoint[];
+  /** Nearest to the origin first. */
   candidates: Candidate[];
+  hasUnlistedCandidates: boolean;
 }
 
 export type LagrangeProblem = Problem<LagrangeData, PreparedConstraint>;
 
 export const VARIABLES = ['x', 'y'];
+
+const MAX_NEAREST_COUNT = 16;
+const TIE_RATIO = 1e-10;
+
+/** Keeps the first few of `candidates`, and the highest and the lowest wherever they are. */
+function selectCandidates(candidates: Candidate[]): Candidate[] {
+  const values = candidates.map(({ value }) => value);
+  const extremeIndices = [Math.min(...values), Math.max(...values)].map((extreme) =>
+    values.findIndex((value) => Math.abs(value - extreme) <= TIE_RATIO * Math.abs(extreme)),
+  );
+  return candidates.filter(
+    (_, index) => index < MAX_NEAREST_COUNT || extremeIndices.includes(index),
+  );
+}
 
 export function prepareConstraint({ expr, data, values }: State<LagrangeData>): PreparedConstraint {
   const f = createSurface(parseExpression(expr, VARIABLES));
@@ -36,8 +48,16 @@ export function prepareConstraint({ expr, data, values }: State<LagrangeData>): 
   if (!VARIABLES.some((variable) => dependsOn(g.value, variable))) {
     throw new InputError('The constraint needs an x or a y');
   }
-  const levelPoints = listLevelPoints(g, values.c);
-  return { f, g, levelPoints, candidates: findCandidates(f, g, values.c, levelPoints) };
+  const levelPoints = listLevelPoints(bindSurface(g), values.c);
+  const allCandidates = findCandidates(f, g, values.c, levelPoints);
+  const candidates = selectCandidates(allCandidates);
+  return {
+    f,
+    g,
+    levelPoints,
+    candidates,
+    hasUnlistedCandidates: candidates.length < allCandidates.length,
+  };
 }
 
 /** Moves `target` onto the constraint. Returns null if the constraint has no points. */
@@ -46,7 +66,7 @@ export function projectOntoConstraint(
   target: PlanePoint,
 ): PlanePoint | null {
   'worklet';
-  const projected = projectOntoLevel(prepared.g, state.values.c, target);
+  const projected = projectOntoLevel(bindSurface(prepared.g), state.values.c, target);
   return projected ?? findNearestPoint(prepared.levelPoints, target) ?? null;
 }
 

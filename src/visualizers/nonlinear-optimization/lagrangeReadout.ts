@@ -1,13 +1,12 @@
-import { evaluateExpression } from '@/math/expression/evaluateExpression';
 import { formatExpression } from '@/math/expression/formatExpression';
 import {
-  computeSlopeAlongLevel,
   describeCandidate,
-  MAX_CANDIDATES,
+  getSlopeSign,
   type Candidate,
   type CandidateKind,
 } from '@/math/nonlinear/lagrangeCandidates';
-import { evaluateGradient } from '@/math/nonlinear/surface';
+import { computeSlopeAlongLevel } from '@/math/nonlinear/levelCurve';
+import { bindSurface, evaluateGradient } from '@/math/nonlinear/surface';
 import { measureDistance, measureLength, type PlanePoint } from '@/math/planePoint';
 
 import type {
@@ -43,12 +42,11 @@ function findCandidateAt(
   { state, prepared }: LagrangeProblem,
   point: PlanePoint,
 ): Candidate | undefined {
-  const { f, g, candidates } = prepared;
-  const listedCandidate = candidates.find(
+  const [f, g] = [prepared.f, prepared.g].map(bindSurface);
+  const listedCandidate = prepared.candidates.find(
     (candidate) => measureDistance(candidate, point) <= MATCH_TOLERANCE * measureLength(point),
   );
-  const slope = computeSlopeAlongLevel(f, g, point);
-  const isAligned = Math.abs(slope) <= MATCH_TOLERANCE * measureLength(evaluateGradient(f, point));
+  const isAligned = getSlopeSign(f, g, point) === 0;
   return (
     listedCandidate ?? (isAligned ? describeCandidate(f, g, state.values.c, point) : undefined)
   );
@@ -67,10 +65,12 @@ function getSlopeMessage(slope: number, candidates: Candidate[]): ReadoutMessage
     : { tone: 'info', title: 'Not lined up', detail: 'Sliding still changes f.' };
 }
 
-function buildCandidateTable(candidates: Candidate[], current?: Candidate): ReadoutTable {
+function buildCandidateTable(
+  { candidates, hasUnlistedCandidates }: PreparedConstraint,
+  current?: Candidate,
+): ReadoutTable {
   const sorted = [...candidates].sort((first, second) => second.value - first.value);
-  const subject =
-    sorted.length === MAX_CANDIDATES ? `First ${MAX_CANDIDATES} candidates` : 'Candidates';
+  const subject = hasUnlistedCandidates ? `${sorted.length} of the candidates` : 'Candidates';
   return {
     title: `${subject} found, highest f first`,
     columnLabels: ['Local', 'f', 'x', 'y', 'λ'],
@@ -105,22 +105,25 @@ function listFigures(
 }
 
 export function getLagrangeReadout(problem: LagrangeProblem): Readout {
-  const { f, g, candidates } = problem.prepared;
+  const { prepared } = problem;
+  const [f, g] = [prepared.f, prepared.g].map(bindSurface);
   const point = getSlidingPoint(problem);
   if (!point) {
     return {
       figures: listFigures('–', '–', '–'),
       message: { tone: 'warning', title: 'No curve', detail: 'No point with g = c was found.' },
-      details: listEquations(problem.prepared),
+      details: listEquations(prepared),
     };
   }
-  const value = evaluateExpression(f.value, point);
+  const value = f.value(point.x, point.y);
   const isDefined = Number.isFinite(value);
   const slope = isDefined ? computeSlopeAlongLevel(f, g, point) : NaN;
   const candidate = isDefined ? findCandidateAt(problem, point) : undefined;
   return {
     figures: listFigures(value, slope, candidate?.multiplier ?? '–'),
-    message: candidate ? CANDIDATE_MESSAGES[candidate.kind] : getSlopeMessage(slope, candidates),
+    message: candidate
+      ? CANDIDATE_MESSAGES[candidate.kind]
+      : getSlopeMessage(slope, prepared.candidates),
     details: [
       { label: 'Point', value: describePoint(point) },
       {
@@ -129,8 +132,8 @@ export function getLagrangeReadout(problem: LagrangeProblem): Readout {
         color: 'yellow',
       },
       { label: '∇g', value: describePoint(evaluateGradient(g, point)), color: 'teal' },
-      ...listEquations(problem.prepared),
+      ...listEquations(prepared),
     ],
-    tables: [buildCandidateTable(candidates, candidate)],
+    tables: [buildCandidateTable(prepared, candidate)],
   };
 }

@@ -2,7 +2,7 @@ import { traceLevelCurve } from '@/math/contours/traceContours';
 import { evaluateExpression } from '@/math/expression/evaluateExpression';
 import { formatCompact } from '@/math/formatNumber';
 import type { Candidate } from '@/math/nonlinear/lagrangeCandidates';
-import { evaluateGradient } from '@/math/nonlinear/surface';
+import { bindSurface, evaluateGradient } from '@/math/nonlinear/surface';
 import { measureDistance, measureLength } from '@/math/planePoint';
 import { roundToStep } from '@/math/scalars';
 
@@ -17,8 +17,9 @@ import { traceArrow } from './traceArrow';
 
 /** Leaves room for the arrows outside the curve. */
 const VIEW_MARGIN = 1.5;
-/** Parts of the curve this many times farther out than every candidate are left out of view. */
+/** Parts of the curve this many times farther out than the fitted candidates are out of view. */
 const MAX_REACH_RATIO = 1.5;
+const MAX_FITTED_CANDIDATE_COUNT = 8;
 const OBJECTIVE_ARROW_SHARE = 0.21;
 const CONSTRAINT_ARROW_SHARE = 0.14;
 const MAX_LABEL_COUNT = 4;
@@ -29,7 +30,11 @@ const LABEL_PRECISION = 1e-10;
 export function fitLagrangeView(problem: LagrangeProblem): ViewFit {
   const { candidates, levelPoints } = problem.prepared;
   const origin = { x: 0, y: 0 };
-  const landmarks = [origin, getSlidingPoint(problem) ?? origin, ...candidates];
+  const landmarks = [
+    origin,
+    getSlidingPoint(problem) ?? origin,
+    ...candidates.slice(0, MAX_FITTED_CANDIDATE_COUNT),
+  ];
   const reach = MAX_REACH_RATIO * Math.max(...landmarks.map(measureLength));
   const nearbyPoints = levelPoints.filter((point) => measureLength(point) <= reach);
   return fitSquare([...landmarks, ...nearbyPoints], VIEW_MARGIN);
@@ -49,7 +54,7 @@ function buildGradientMarks({ prepared }: LagrangeProblem, point: Point, view: V
     { surface: prepared.g, share: CONSTRAINT_ARROW_SHARE, color: 'teal' },
   ] as const;
   return arrows.map(({ surface, share, color }) => {
-    const direction = evaluateGradient(surface, point);
+    const direction = evaluateGradient(bindSurface(surface), point);
     const lengthPx = share * Math.min(view.width, view.height);
     return {
       kind: 'arrows',
