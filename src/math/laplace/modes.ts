@@ -1,5 +1,6 @@
 import type { BoundedValue } from '../boundedValue';
 import type { Complex } from '../complex/complexNumber';
+import { createZeros } from '../numberArrays';
 import { computeFactorial, sumValues } from '../scalars';
 import { expandPartialFractions } from './partialFractions';
 
@@ -38,9 +39,10 @@ export function invertTransform(numerator: number[], poles: Complex[]): Mode[] {
 
 export function sampleModes(modes: Mode[], times: number[]): number[] {
   'worklet';
-  const values = new Array<number>(times.length).fill(0);
+  const count = times.length;
+  const values = createZeros(count);
   for (const { rate, frequency, power, cosine, sine } of modes) {
-    for (let index = 0; index < times.length; index += 1) {
+    for (let index = 0; index < count; index += 1) {
       const t = times[index];
       const angle = frequency * t;
       const wave = angle === 0 ? cosine : cosine * Math.cos(angle) + sine * Math.sin(angle);

@@ -73,8 +73,9 @@ export function expandPartialFractions(numerator: number[], poles: Complex[]): P
   const upperPoles = distinctPoles.filter((pole) => pole.im >= 0);
   return upperPoles.flatMap((pole) => {
     let series = expandNumerator(numerator, pole);
-    for (const other of distinctPoles.filter((candidate) => candidate !== pole)) {
-      for (let repeat = 0; repeat < other.multiplicity; repeat += 1) {
+    for (const other of distinctPoles) {
+      const repeatCount = other === pole ? 0 : other.multiplicity;
+      for (let repeat = 0; repeat < repeatCount; repeat += 1) {
         series = divideSeries(series, subtractComplex(pole, other));
       }
     }

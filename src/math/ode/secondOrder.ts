@@ -8,6 +8,7 @@ import {
   sampleModes,
   type Mode,
 } from '../laplace/modes';
+import { createZeros } from '../numberArrays';
 import { integrateAdaptively } from '../quadrature/integrateAdaptively';
 
 /** The left side of a·y″ + b·y′ + c·y = g(t), with y(0) = y0 and y′(0) = v0. `a` is positive. */
@@ -91,14 +92,14 @@ export function simulateMotion(
     impulseModes,
     differentiateModes(impulseModes),
   ].map((modes) => sampleModes(modes, [timeStep])[0]);
-  const positions = [problem.y0];
-  const velocities = [problem.v0];
+  const positions = [problem.y0].concat(createZeros(forces.length));
+  const velocities = [problem.v0].concat(createZeros(forces.length));
   for (let index = 0; index < forces.length; index += 1) {
     const y = positions[index];
     const v = velocities[index];
     const netForce = forces[index] - c * y;
-    positions.push(y + a * impulse * v + step * netForce);
-    velocities.push(a * impulseSlope * v + impulse * netForce);
+    positions[index + 1] = y + a * impulse * v + step * netForce;
+    velocities[index + 1] = a * impulseSlope * v + impulse * netForce;
   }
   return { positions, velocities };
 }

@@ -2,9 +2,10 @@ import type { BoundedValue } from '../boundedValue';
 import { evaluateBatch } from '../expression/evaluateBatch';
 import { bindFunction } from '../expression/evaluateExpression';
 import type { Expression } from '../expression/expressionTree';
+import { createZeros } from '../numberArrays';
 import { evaluateValueAt } from '../pointEvaluation';
 import { integrateAdaptively } from '../quadrature/integrateAdaptively';
-import { listIndices, sumValues } from '../scalars';
+import { sumValues } from '../scalars';
 
 /** The equation u_tt = speed²·u_xx, with u(x, 0) = shape and u_t(x, 0) = velocity. */
 export interface VibratingString {
@@ -25,38 +26,69 @@ export interface Displacement {
   total: BoundedValue;
 }
 
+interface FoldedPoints {
+  positions: number[];
+  /** −1 after an odd number of reflections, 0 at an image of an end, and otherwise 1. */
+  signs: number[];
+}
+
 const OFFSET_SAMPLE_COUNT = 96;
 const END_TOLERANCE = 1e-12;
 
-/** Reduces `x` to [−length, length], one period of the odd extension. */
-function reduceToPeriod(x: number, length: number): number {
+/** Maps each of `xs` to the point of the string whose data the odd extension carries there. */
+function foldOntoString(xs: number[], length: number | null): FoldedPoints {
   'worklet';
-  return x - 2 * length * Math.round(x / (2 * length));
-}
-
-/** Maps `x` to the point of the string whose data it carries. */
-function foldOntoString(x: number, length: number | null): number {
-  'worklet';
-  return length === null ? x : Math.min(length, Math.abs(reduceToPeriod(x, length)));
-}
-
-/** Returns −1 after an odd number of reflections, 0 at an image of an end, and otherwise 1. */
-function getReflectionSign(x: number, length: number | null): number {
-  'worklet';
+  const count = xs.length;
+  const positions = xs.concat();
+  const signs = createZeros(count);
   if (length === null) {
-    return 1;
+    return { positions, signs: signs.fill(1) };
   }
-  const phase = Math.sin((Math.PI * x) / length);
-  return Math.abs(phase) < END_TOLERANCE ? 0 : Math.sign(phase);
+  const period = 2 * length;
+  const tolerance = END_TOLERANCE * length;
+  for (let index = 0; index < count; index += 1) {
+    const reducedX = xs[index] - period * Math.round(xs[index] / period);
+    const sign = reducedX < 0 ? -1 : 1;
+    const position = sign * reducedX;
+    positions[index] = position < length ? position : length;
+    signs[index] = position < tolerance || position > length - tolerance ? 0 : sign;
+  }
+  return { positions, signs };
 }
 
 function sampleExtension(expression: Expression, xs: number[], length: number | null): number[] {
   'worklet';
-  const values = evaluateBatch(expression, {}, { x: xs.map((x) => foldOntoString(x, length)) });
+  const { positions, signs } = foldOntoString(xs, length);
+  const values = evaluateBatch(expression, {}, { x: positions });
   for (let index = 0; index < xs.length; index += 1) {
-    values[index] *= getReflectionSign(xs[index], length);
+    values[index] *= signs[index];
   }
   return values;
+}
+
+function shiftPositions(xs: number[], offset: number): number[] {
+  'worklet';
+  const shifted = xs.concat();
+  for (let index = 0; index < xs.length; index += 1) {
+    shifted[index] += offset;
+  }
+  return shifted;
+}
+
+/** Applies the midpoint rule, skipping points where `expression` has no finite value. */
+function estimateIntegral(expression: Expression, start: number, end: number): number {
+  'worklet';
+  const step = (end - start) / OFFSET_SAMPLE_COUNT;
+  const xs = createZeros(OFFSET_SAMPLE_COUNT);
+  for (let index = 0; index < OFFSET_SAMPLE_COUNT; index += 1) {
+    xs[index] = start + (index + 0.5) * step;
+  }
+  const values = evaluateBatch(expression, {}, { x: xs });
+  let total = 0;
+  for (let index = 0; index < OFFSET_SAMPLE_COUNT; index += 1) {
+    total += Number.isFinite(values[index]) ? values[index] : 0;
+  }
+  return step * total;
 }
 
 /** Integrates the velocity from `referenceX` to each of the evenly spaced `xs`, by the midpoint rule. */
@@ -65,20 +97,15 @@ function accumulateVelocity(
   xs: number[],
 ): number[] {
   'worklet';
-  const totals = new Array<number>(xs.length).fill(0);
+  const totals = createZeros(xs.length);
   if (velocity.kind === 'number' && velocity.value === 0) {
     return totals;
   }
   // The integral of an odd periodic function is even and periodic, so the limit can be folded.
-  const offsetStep = (foldOntoString(xs[0], length) - referenceX) / OFFSET_SAMPLE_COUNT;
-  const offsetXs = listIndices(OFFSET_SAMPLE_COUNT).map(
-    (index) => referenceX + (index + 0.5) * offsetStep,
-  );
-  const offsetValues = evaluateBatch(velocity, {}, { x: offsetXs });
-  totals[0] = offsetStep * sumValues(offsetValues.filter(Number.isFinite));
+  const [limit] = foldOntoString([xs[0]], length).positions;
+  totals[0] = estimateIntegral(velocity, referenceX, limit);
   const spacing = xs[1] - xs[0];
-  const midpoints = xs.map((x) => x + spacing / 2);
-  const values = sampleExtension(velocity, midpoints, length);
+  const values = sampleExtension(velocity, shiftPositions(xs, spacing / 2), length);
   for (let index = 1; index < xs.length; index += 1) {
     // A step written as |x|/x is NaN at one point, which adds no area.
     totals[index] = totals[index - 1] + spacing * (values[index - 1] || 0);
@@ -97,8 +124,7 @@ export function sampleTravellingWave(
   t: number,
 ): number[] {
   'worklet';
-  const shift = direction * string.speed * t;
-  const origins = xs.map((x) => x - shift);
+  const origins = shiftPositions(xs, -direction * string.speed * t);
   const values = sampleExtension(string.shape, origins, string.length);
   const totals = accumulateVelocity(string, origins);
   for (let index = 0; index < xs.length; index += 1) {
@@ -110,13 +136,12 @@ export function sampleTravellingWave(
 /** Evaluates d'Alembert's formula. */
 export function evaluateDisplacement(string: VibratingString, x: number, t: number): Displacement {
   const { speed, length } = string;
-  const origins = [x - speed * t, x + speed * t];
-  const [start, end] = origins.map((origin) => foldOntoString(origin, length));
+  const { positions, signs } = foldOntoString([x - speed * t, x + speed * t], length);
+  const [start, end] = positions;
   const f = bindFunction(string.shape, {});
-  const shapeValues = origins.map((origin) => {
-    const sign = getReflectionSign(origin, length);
-    return sign === 0 ? 0 : sign * evaluateValueAt(f, foldOntoString(origin, length));
-  });
+  const shapeValues = signs.map((sign, index) =>
+    sign === 0 ? 0 : sign * evaluateValueAt(f, positions[index]),
+  );
   const shapePart = sumValues(shapeValues) / 2;
   const integral = integrateAdaptively(bindFunction(string.velocity, {}), start, end);
   const velocityPart = { value: integral.value / (2 * speed), error: integral.error / (2 * speed) };

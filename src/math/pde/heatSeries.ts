@@ -1,5 +1,6 @@
 import type { BoundedValue } from '../boundedValue';
 import type { RealFunction } from '../expression/evaluateExpression';
+import { createZeros } from '../numberArrays';
 import { integrateAdaptively } from '../quadrature/integrateAdaptively';
 import { interpolateValue, listIndices, sumValues } from '../scalars';
 
@@ -13,6 +14,11 @@ export interface Rod {
   /** Both are 0 for an insulated rod. */
   leftValue: number;
   rightValue: number;
+}
+
+export interface Coefficient extends BoundedValue {
+  /** A mode with a smaller amplitude is only rounding error. */
+  zeroTolerance: number;
 }
 
 /** The term coefficient·e^(rate·t) times the sine or cosine of number·πx/length. */
@@ -36,18 +42,23 @@ export function computeCoefficients(
   f: RealFunction,
   length: number,
   usesCosines: boolean,
-): BoundedValue[] {
+): Coefficient[] {
   const basis = usesCosines ? Math.cos : Math.sin;
-  return listIndices(MAX_MODE_NUMBER + 1).map((modeNumber) => {
+  const integrals = listIndices(MAX_MODE_NUMBER + 1).map((modeNumber) => {
     const weight = modeNumber === 0 ? 1 : 2;
-    const { value, error } = integrateAdaptively(
+    return integrateAdaptively(
       (fraction) => weight * f(fraction * length) * basis(modeNumber * Math.PI * fraction),
       0,
       1,
       { initialPanelCount: BASE_PANEL_COUNT + modeNumber, maxSplitCount: MAX_SPLIT_COUNT },
     );
-    return { value, error };
   });
+  const scale = Math.max(...integrals.map(({ value }) => Math.abs(value)));
+  return integrals.map(({ value, error }) => ({
+    value,
+    error,
+    zeroTolerance: Math.max(error, RELATIVE_ZERO_TOLERANCE * scale),
+  }));
 }
 
 function getRate({ length, diffusivity, growthRate }: Rod, modeNumber: number): number {
@@ -57,22 +68,21 @@ function getRate({ length, diffusivity, growthRate }: Rod, modeNumber: number): 
 }
 
 /** Lists the non-zero modes that remain after the line between the end values is subtracted. */
-export function listHeatModes(rod: Rod, coefficients: BoundedValue[]): HeatMode[] {
+export function listHeatModes(rod: Rod, coefficients: Coefficient[]): HeatMode[] {
   'worklet';
-  const scale = Math.max(...coefficients.map(({ value }) => Math.abs(value)));
   const modes: HeatMode[] = [];
   for (let number = 0; number < coefficients.length; number += 1) {
-    const { value, error } = coefficients[number];
+    const { value, error, zeroTolerance } = coefficients[number];
     const endSum = rod.leftValue + (number % 2 === 0 ? -rod.rightValue : rod.rightValue);
     const coefficient = number === 0 ? value : value - (2 * endSum) / (number * Math.PI);
-    if (Math.abs(coefficient) > Math.max(error, RELATIVE_ZERO_TOLERANCE * scale)) {
+    if (Math.abs(coefficient) > zeroTolerance) {
       modes.push({ number, coefficient, coefficientError: error, rate: getRate(rod, number) });
     }
   }
   return modes;
 }
 
-/** Sums the series at each of `xs`, skipping modes that have decayed to `minAmplitude`. */
+/** Sums the series at the evenly spaced `xs`, skipping modes no larger than `minAmplitude`. */
 export function sampleTemperatures(
   rod: Rod,
   modes: HeatMode[],
@@ -82,16 +92,27 @@ export function sampleTemperatures(
 ): number[] {
   'worklet';
   const basis = rod.isInsulated ? Math.cos : Math.sin;
-  const temperatures = xs.map((x) =>
-    interpolateValue(rod.leftValue, rod.rightValue, x / rod.length),
-  );
+  const count = xs.length;
+  const spacing = count > 1 ? xs[1] - xs[0] : 0;
+  const gradient = (rod.rightValue - rod.leftValue) / rod.length;
+  const temperatures = createZeros(count);
+  for (let index = 0; index < count; index += 1) {
+    temperatures[index] = rod.leftValue + gradient * xs[index];
+  }
   for (let modeIndex = 0; modeIndex < modes.length; modeIndex += 1) {
     const mode = modes[modeIndex];
     const amplitude = mode.coefficient * Math.exp(mode.rate * t);
     if (Math.abs(amplitude) > minAmplitude) {
       const waveNumber = (mode.number * Math.PI) / rod.length;
-      for (let index = 0; index < xs.length; index += 1) {
-        temperatures[index] += amplitude * basis(waveNumber * xs[index]);
+      // Chebyshev's recurrence gives each sample of the mode from the two before it.
+      const factor = 2 * Math.cos(waveNumber * spacing);
+      let previous = amplitude * basis(waveNumber * (xs[0] - spacing));
+      let current = amplitude * basis(waveNumber * xs[0]);
+      for (let index = 0; index < count; index += 1) {
+        temperatures[index] += current;
+        const next = factor * current - previous;
+        previous = current;
+        current = next;
       }
     }
   }
@@ -103,11 +124,16 @@ export function sampleHistory(rod: Rod, modes: HeatMode[], x: number, times: num
   'worklet';
   const basis = rod.isInsulated ? Math.cos : Math.sin;
   const steadyValue = interpolateValue(rod.leftValue, rod.rightValue, x / rod.length);
-  const temperatures = new Array<number>(times.length).fill(steadyValue);
+  const count = times.length;
+  const temperatures = new Array<number>(count).fill(steadyValue);
   for (const { number, coefficient, rate } of modes) {
     const amplitude = coefficient * basis((number * Math.PI * x) / rod.length);
-    for (let index = 0; index < times.length && rate * times[index] > MIN_EXPONENT; index += 1) {
-      temperatures[index] += amplitude * Math.exp(rate * times[index]);
+    for (let index = 0; index < count; index += 1) {
+      const exponent = rate * times[index];
+      if (exponent <= MIN_EXPONENT) {
+        break;
+      }
+      temperatures[index] += amplitude * Math.exp(exponent);
     }
   }
   return temperatures;

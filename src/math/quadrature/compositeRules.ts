@@ -1,5 +1,6 @@
 import { addDenoised } from '../expression/denoisedArithmetic';
 import type { RealFunction } from '../expression/evaluateExpression';
+import { createZeros } from '../numberArrays';
 import { interpolateValue, listIndices, sumValues } from '../scalars';
 
 /** A closed Newton–Cotes rule: factor·h·Σ weights[i]·fᵢ over one group of subintervals. */
@@ -25,12 +26,12 @@ export function roundUpToEven(count: number): number {
 /** Lists the `intervalCount` + 1 equally spaced nodes from `a` to exactly `b`. */
 export function listNodes(a: number, b: number, intervalCount: number): number[] {
   'worklet';
-  const nodes: number[] = [];
+  const nodes = createZeros(intervalCount + 1);
   for (let index = 0; index < intervalCount; index += 1) {
     // Denoising puts a node exactly on 0, where a pole is likely.
-    nodes.push(addDenoised(a, ((b - a) * index) / intervalCount));
+    nodes[index] = addDenoised(a, ((b - a) * index) / intervalCount);
   }
-  nodes.push(b);
+  nodes[intervalCount] = b;
   return nodes;
 }
 

@@ -1,10 +1,10 @@
 import { evaluateBatch } from '@/math/expression/evaluateBatch';
 import { listNodes } from '@/math/quadrature/compositeRules';
 import { sampleExpression } from '@/math/sampling/sampleCurve';
-import { clampValue } from '@/math/scalars';
 
 import type { ColorRole, Coordinates, Mark } from '../model/marks';
 import type { View } from '../model/view';
+import { interleaveSamples } from '../parts/polylines';
 import { getSamplingWindow } from '../parts/samplingWindow';
 import { closeToAxis } from '../parts/shapes';
 import { clampHeights } from '../parts/smoothGraph';
@@ -36,20 +36,14 @@ function listOrdinates({ state, prepared }: QuadratureProblem, intervalCount: nu
   return { xs, ys };
 }
 
-function traceChords({ xs, ys }: Ordinates): Coordinates {
-  'worklet';
-  const coordinates: Coordinates = [];
-  for (let index = 0; index < xs.length; index += 1) {
-    coordinates.push(xs[index], ys[index]);
-  }
-  return coordinates;
-}
-
 function traceParabolas({ xs, ys }: Ordinates, view: View): Coordinates {
   'worklet';
   const h = xs[1] - xs[0];
   const idealCount = Math.ceil((Math.abs(h) * view.xScale) / PARABOLA_SPACING_PX);
-  const segmentCount = clampValue(idealCount, 1, MAX_SEGMENTS_PER_SUBINTERVAL);
+  if (idealCount <= 1) {
+    return interleaveSamples(xs, ys);
+  }
+  const segmentCount = Math.min(idealCount, MAX_SEGMENTS_PER_SUBINTERVAL);
   const coordinates = [xs[0], ys[0]];
   for (let middle = 1; middle < xs.length; middle += 2) {
     const slope = (ys[middle + 1] - ys[middle - 1]) / 2;
@@ -90,7 +84,7 @@ function buildShapeMarks(shape: RuleShape, view: View): Mark[] {
     marks.push({ kind: 'curve', pieces: [topEdge], color, width: 2 });
   }
   if (widthPx >= MIN_DOTTED_WIDTH_PX) {
-    const coordinates = clampHeights(traceChords(shape), view);
+    const coordinates = clampHeights(interleaveSamples(xs, ys), view);
     marks.push({ kind: 'points', coordinates, color: 'ink', radius: 3 });
   }
   return marks;
@@ -109,7 +103,7 @@ export function buildTrapezoidalMarks(problem: QuadratureProblem, view: View): M
   'worklet';
   const intervalCount = getTrapezoidalCount(problem.state);
   const ordinates = listOrdinates(problem, intervalCount);
-  const topEdge = traceChords(ordinates);
+  const topEdge = interleaveSamples(ordinates.xs, ordinates.ys);
   return [
     ...buildBackdropMarks(problem, view),
     ...buildShapeMarks({ ...ordinates, topEdge, groupSize: 1, color: 'coral' }, view),

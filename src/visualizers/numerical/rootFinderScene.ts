@@ -1,14 +1,21 @@
-import { bindFunction } from '@/math/expression/evaluateExpression';
+import { bindFunction, type RealFunction } from '@/math/expression/evaluateExpression';
 import type { Expression } from '@/math/expression/expressionTree';
 import type { Iteration, RootSearch } from '@/math/roots/rootSearch';
 import { sampleExpression } from '@/math/sampling/sampleCurve';
+import { listIndices } from '@/math/scalars';
 import { formatSubscript } from '@/math/unicodeScripts';
 
-import type { LabelMark, Mark } from '../model/marks';
+import type { Coordinates, LabelMark, Mark } from '../model/marks';
 import { getStepIndex, type State } from '../model/state';
 import type { View, ViewFit } from '../model/view';
 import { fitGraph, fitInterval } from '../parts/fitting';
-import { keepFinite, traceLine } from '../parts/shapes';
+import { traceLine } from '../parts/shapes';
+
+interface IterationPaths {
+  risers: Coordinates[];
+  chords: Coordinates[];
+  graphPoints: Coordinates;
+}
 
 const FITTED_ITERATION_COUNT = 4;
 const MIN_LABEL_GAP_PX = 14;
@@ -34,22 +41,39 @@ export function buildGraphMarks(expression: Expression, view: View): Mark[] {
 /** Names the latest iterate, and the early ones that lie apart from those already named. */
 function buildIterateLabels(iterations: Iteration[], view: View): LabelMark[] {
   'worklet';
-  const labels = iterations.map(({ inputs, x }, index): LabelMark => {
-    const color = index === iterations.length - 1 ? 'yellow' : 'accent';
-    return {
-      kind: 'label',
-      text: `x${formatSubscript(index + inputs.length)}`,
-      x,
-      y: 0,
-      color,
-      side: 'below',
-    };
+  const lastIndex = iterations.length - 1;
+  const labels: LabelMark[] = [];
+  for (const index of [lastIndex, ...listIndices(Math.min(lastIndex, FITTED_ITERATION_COUNT))]) {
+    const { inputs, x } = iterations[index];
+    if (labels.every((label) => Math.abs(label.x - x) * view.xScale > MIN_LABEL_GAP_PX)) {
+      const text = `x${formatSubscript(index + inputs.length)}`;
+      const color = index === lastIndex ? 'yellow' : 'accent';
+      labels.push({ kind: 'label', text, x, y: 0, color, side: 'below' });
+    }
+  }
+  return labels;
+}
+
+/** Traces each input's riser to the graph, and the chord from there to the next iterate. */
+function traceIterations(f: RealFunction, iterations: Iteration[]): IterationPaths {
+  'worklet';
+  const paths: IterationPaths = { risers: [], chords: [], graphPoints: [] };
+  iterations.forEach(({ inputs, x }, iterationIndex) => {
+    for (let index = 0; index < inputs.length; index += 1) {
+      const input = inputs[index];
+      const y = f(input);
+      if (!Number.isFinite(y)) {
+        continue;
+      }
+      paths.chords.push([input, y, x, 0]);
+      // A secant shares its older input with the previous iteration.
+      if (iterationIndex === 0 || index === inputs.length - 1) {
+        paths.risers.push([input, 0, input, y]);
+        paths.graphPoints.push(input, y);
+      }
+    }
   });
-  const candidates = [labels[labels.length - 1], ...labels.slice(0, FITTED_ITERATION_COUNT)];
-  return candidates.filter((label, index) => {
-    const earlierLabels = candidates.slice(0, index);
-    return earlierLabels.every(({ x }) => Math.abs(x - label.x) * view.xScale > MIN_LABEL_GAP_PX);
-  });
+  return paths;
 }
 
 /** Draws the graph and each tangent or secant up to the current step. */
@@ -66,26 +90,16 @@ export function buildSlopeMarks(
   if (iterations.length === 0) {
     return buildGraphMarks(expression, view);
   }
-  const risers = iterations.flatMap(({ inputs }) =>
-    inputs.map((input) => [input, 0, input, f(input)]),
-  );
-  const chords = iterations.flatMap(({ inputs, x }) =>
-    inputs.map((input) => [input, f(input), x, 0]),
-  );
+  const { risers, chords, graphPoints } = traceIterations(f, iterations);
   const current = iterations[stepIndex];
   const origin = current.inputs[current.inputs.length - 1];
   const currentLine = traceLine({ x: current.x, y: 0 }, origin - current.x, f(origin), view);
   return [
     ...buildGraphMarks(expression, view),
-    { kind: 'curve', pieces: keepFinite(risers), color: 'quiet', width: 1, dashed: true },
-    { kind: 'curve', pieces: keepFinite(chords), color: 'accent', width: 1.5 },
+    { kind: 'curve', pieces: risers, color: 'quiet', width: 1, dashed: true },
+    { kind: 'curve', pieces: chords, color: 'accent', width: 1.5 },
     { kind: 'curve', pieces: currentLine, color: 'yellow', width: 1.5 },
-    {
-      kind: 'points',
-      coordinates: keepFinite(risers).flatMap((riser) => riser.slice(2)),
-      color: 'accent',
-      radius: 3.5,
-    },
+    { kind: 'points', coordinates: graphPoints, color: 'accent', radius: 3.5 },
     { kind: 'points', coordinates: [current.x, 0], color: 'yellow', radius: 5.5 },
     ...buildIterateLabels(iterations, view),
   ];

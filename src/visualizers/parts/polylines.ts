@@ -1,3 +1,4 @@
+import { createZeros } from '@/math/numberArrays';
 import { interpolateValue } from '@/math/scalars';
 
 import type { Coordinates } from '../model/marks';
@@ -11,31 +12,60 @@ export function limitPolyline(coordinates: Coordinates, { yMin, yMax }: Bounds):
   'worklet';
   const lowest = yMin - MAX_OVERHANG * (yMax - yMin);
   const highest = yMax + MAX_OVERHANG * (yMax - yMin);
-  let piece: Coordinates = [];
-  const pieces = [piece];
-  for (let index = 0; index < coordinates.length; index += 2) {
-    const y = coordinates[index + 1];
+  const limited = coordinates.concat();
+  const count = limited.length;
+  const pieces: Coordinates[] = [];
+  let pieceStart = 0;
+  for (let index = 1; index < count; index += 2) {
+    const y = limited[index];
     if (y >= lowest && y <= highest) {
-      piece.push(coordinates[index], y);
-    } else if (Number.isFinite(y)) {
-      piece.push(coordinates[index], y < lowest ? lowest : highest);
-    } else if (piece.length > 0) {
-      piece = [];
-      pieces.push(piece);
+      continue;
     }
+    if (Number.isFinite(y)) {
+      limited[index] = y < lowest ? lowest : highest;
+      continue;
+    }
+    if (index - 1 > pieceStart) {
+      pieces.push(limited.slice(pieceStart, index - 1));
+    }
+    pieceStart = index + 1;
   }
+  pieces.push(pieceStart === 0 ? limited : limited.slice(pieceStart));
   return pieces.filter((candidate) => candidate.length >= 4);
+}
+
+export function interleaveSamples(xs: number[], ys: number[]): Coordinates {
+  'worklet';
+  const count = xs.length;
+  const coordinates = createZeros(2 * count);
+  for (let index = 0; index < count; index += 1) {
+    coordinates[2 * index] = xs[index];
+    coordinates[2 * index + 1] = ys[index];
+  }
+  return coordinates;
 }
 
 /** Joins samples into the pieces of a curve mark. */
 export function traceSamples(xs: number[], ys: number[], bounds: Bounds): Coordinates[] {
   'worklet';
-  const coordinates = new Array<number>(2 * xs.length);
-  for (let index = 0; index < xs.length; index += 1) {
-    coordinates[2 * index] = xs[index];
-    coordinates[2 * index + 1] = ys[index];
+  return limitPolyline(interleaveSamples(xs, ys), bounds);
+}
+
+/** Drops each vertex whose removal changes the polygon's area by less than `minArea`. */
+export function simplifyPolygon(polygon: Coordinates, minArea: number): Coordinates {
+  const kept = polygon.slice(0, 2);
+  for (let index = 2; index < polygon.length; index += 2) {
+    const x = polygon[index];
+    const y = polygon[index + 1];
+    const nextIndex = (index + 2) % polygon.length;
+    const doubleArea =
+      (kept[kept.length - 2] - x) * (polygon[nextIndex + 1] - y) -
+      (kept[kept.length - 1] - y) * (polygon[nextIndex] - x);
+    if (Math.abs(doubleArea) >= 2 * minArea) {
+      kept.push(x, y);
+    }
   }
-  return limitPolyline(coordinates, bounds);
+  return kept;
 }
 
 /** Returns the height of a polyline at `x`, or NaN if it does not pass `x`. */
@@ -53,7 +83,7 @@ export function interpolatePolyline(coordinates: Coordinates, x: number): number
 /** Lists `intervalCount` + 1 evenly spaced values from `start` to `end`. */
 export function listSamplePositions(start: number, end: number, intervalCount: number): number[] {
   'worklet';
-  const positions = new Array<number>(intervalCount + 1);
+  const positions = createZeros(intervalCount + 1);
   for (let index = 0; index <= intervalCount; index += 1) {
     positions[index] = start + ((end - start) * index) / intervalCount;
   }

@@ -1,4 +1,5 @@
 import type { RealFunction } from '@/math/expression/evaluateExpression';
+import { createZeros } from '@/math/numberArrays';
 
 import type { Coordinates } from '../model/marks';
 import type { View } from '../model/view';
@@ -42,14 +43,15 @@ export function traceSmoothGraph(
   }
   const spacingPx = view.isDragging ? DRAGGING_SPACING_PX : RESTING_SPACING_PX;
   const segmentCount = Math.ceil((width * view.xScale) / spacingPx);
-  const piece: Coordinates = [];
+  const piece = createZeros(2 * (segmentCount + 1));
   for (let index = 0; index <= segmentCount; index += 1) {
     const x = Math.min(end, firstX + (width * index) / segmentCount);
     const y = f(x);
     if (Number.isNaN(y)) {
       return [];
     }
-    piece.push(x, y);
+    piece[2 * index] = x;
+    piece[2 * index + 1] = y;
   }
   return [clampHeights(piece, view)];
 }

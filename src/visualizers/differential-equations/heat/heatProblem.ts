@@ -1,9 +1,14 @@
-import type { BoundedValue } from '@/math/boundedValue';
 import { bindFunction } from '@/math/expression/evaluateExpression';
 import type { Expression } from '@/math/expression/expressionTree';
 import { parseExpression } from '@/math/expression/parseExpression';
 import { InputError } from '@/math/InputError';
-import { computeCoefficients, listHeatModes, type HeatMode, type Rod } from '@/math/pde/heatSeries';
+import {
+  computeCoefficients,
+  listHeatModes,
+  type Coefficient,
+  type HeatMode,
+  type Rod,
+} from '@/math/pde/heatSeries';
 import { clampValue } from '@/math/scalars';
 
 import { MAX_MAGNITUDE } from '../../model/loadProblem';
@@ -19,9 +24,10 @@ export interface HeatData {
 
 export interface PreparedHeat {
   expression: Expression;
-  coefficients: BoundedValue[];
+  coefficients: Coefficient[];
   /** u(x, 0) at evenly spaced points, including both ends. */
   initialTemperatures: number[];
+  maxInitialMagnitude: number;
 }
 
 export type HeatState = State<HeatData>;
@@ -44,7 +50,11 @@ export function prepareProblem({ expr, values, data }: HeatState): PreparedHeat 
     throw new InputError('u(x, 0) must be defined and finite all along the rod, and not too wavy');
   }
   const xs = listSamplePositions(0, values.length, INITIAL_INTERVAL_COUNT);
-  return { expression, coefficients, initialTemperatures: xs.map((x) => f(x)) };
+  const initialTemperatures = xs.map((x) => f(x));
+  const maxInitialMagnitude = Math.max(
+    ...initialTemperatures.filter(Number.isFinite).map(Math.abs),
+  );
+  return { expression, coefficients, initialTemperatures, maxInitialMagnitude };
 }
 
 export function getRod({ values, data }: HeatState): Rod {

@@ -1,4 +1,4 @@
-import { sampleTemperatures } from '@/math/pde/heatSeries';
+import { sampleTemperatures, type HeatMode } from '@/math/pde/heatSeries';
 import { clampValue } from '@/math/scalars';
 
 import type { Handle, LegendMark, Mark } from '../../model/marks';
@@ -32,6 +32,7 @@ const STRIP_MARGIN_SHARE = 0.14;
 /** Samples u(x, t) evenly along the rod. The series converges too slowly to use at t = 0. */
 function sampleProfile(
   problem: HeatProblem,
+  modes: HeatMode[],
   intervalCount: number,
   minAmplitude: number,
 ): number[] {
@@ -41,12 +42,12 @@ function sampleProfile(
     return problem.prepared.initialTemperatures;
   }
   const xs = listSamplePositions(0, length, intervalCount);
-  return sampleTemperatures(getRod(problem.state), listModes(problem), xs, t, minAmplitude);
+  return sampleTemperatures(getRod(problem.state), modes, xs, t, minAmplitude);
 }
 
 function fitView(problem: HeatProblem): ViewFit {
   const { length, leftValue, rightValue } = getRod(problem.state);
-  const profile = sampleProfile(problem, DRAGGING_INTERVAL_COUNT, 0);
+  const profile = sampleProfile(problem, listModes(problem), DRAGGING_INTERVAL_COUNT, 0);
   const ys = [0, leftValue, rightValue, ...problem.prepared.initialTemperatures, ...profile];
   const bounds = addTextMargins(fitBounds([0, length], ys), UPPER_FRAME);
   return { ...bounds, yMin: bounds.yMin - STRIP_MARGIN_SHARE * (bounds.yMax - bounds.yMin) };
@@ -61,8 +62,7 @@ function traceProfile(temperatures: number[], length: number, view: View): numbe
 function buildStripMarks({ state, prepared }: HeatProblem, profile: number[], view: View): Mark[] {
   'worklet';
   const { length, leftValue, rightValue } = getRod(state);
-  const givenValues = prepared.initialTemperatures.concat(leftValue, rightValue);
-  const scale = Math.max(...givenValues.filter(Number.isFinite).map(Math.abs));
+  const scale = Math.max(prepared.maxInitialMagnitude, Math.abs(leftValue), Math.abs(rightValue));
   const bottom = view.yMin + STRIP_BOTTOM_PX / view.yScale;
   const top = view.yMin + STRIP_TOP_PX / view.yScale;
   const cellWidth = length / STRIP_CELL_COUNT;
@@ -90,7 +90,8 @@ function buildMarks(problem: HeatProblem, view: View): Mark[] {
   'worklet';
   const rod = getRod(problem.state);
   const intervalCount = view.isDragging ? DRAGGING_INTERVAL_COUNT : RESTING_INTERVAL_COUNT;
-  const profile = sampleProfile(problem, intervalCount, MIN_AMPLITUDE_PX / view.yScale);
+  const modes = listModes(problem);
+  const profile = sampleProfile(problem, modes, intervalCount, MIN_AMPLITUDE_PX / view.yScale);
   const pieces = traceProfile(profile, rod.length, view);
   const initialPieces = traceProfile(problem.prepared.initialTemperatures, rod.length, view);
   const entries: LegendMark['entries'] = [
@@ -102,9 +103,10 @@ function buildMarks(problem: HeatProblem, view: View): Mark[] {
     { kind: 'region', pieces: closeToAxis(pieces), color: 'coral', opacity: 0.14 },
     { kind: 'curve', pieces: initialPieces, color: 'quiet', width: 1.5, dashed: true },
   ];
-  const lastingModes = listModes(problem).filter(({ rate }) => rate >= 0);
+  const lastingModes = modes.filter(({ rate }) => rate >= 0);
   if (lastingModes.every(({ rate }) => rate === 0)) {
-    const xs = listSamplePositions(0, rod.length, STEADY_INTERVAL_COUNT);
+    const isStraight = lastingModes.every(({ number }) => number === 0);
+    const xs = listSamplePositions(0, rod.length, isStraight ? 1 : STEADY_INTERVAL_COUNT);
     const steadyPieces = traceSamples(xs, sampleTemperatures(rod, lastingModes, xs, 0), view);
     marks.push({ kind: 'curve', pieces: steadyPieces, color: 'teal', width: 1.5 });
     entries.push({ text: 'steady state', color: 'teal' });

@@ -1,19 +1,20 @@
+import { listHeatModes } from '@/math/pde/heatSeries';
 import { listIndices } from '@/math/scalars';
 
 import type { Coordinates, Mark } from '../../model/marks';
 import type { View } from '../../model/view';
 import { LOWER_RIGHT_FRAME } from '../../parts/panelLayout';
-import { listModes, type HeatPanel, type HeatProblem } from './heatProblem';
+import { getRod, type HeatPanel, type HeatProblem } from './heatProblem';
 
 const BAR_COUNT = 7;
 const BAR_WIDTH_SHARE = 0.64;
 const INSET_PX = { side: 14, top: 30, bottom: 22 };
 const NUMBER_OFFSET_PX = 10;
 
-function buildMarks(problem: HeatProblem, view: View): Mark[] {
+function buildMarks({ state, prepared }: HeatProblem, view: View): Mark[] {
   'worklet';
-  const { values, data } = problem.state;
-  const modes = listModes(problem);
+  const { values, data } = state;
+  const modes = listHeatModes(getRod(state), prepared.coefficients.slice(0, BAR_COUNT + 1));
   const pitch = (view.width - 2 * INSET_PX.side) / BAR_COUNT;
   const baseline = view.height - INSET_PX.bottom;
   const bars = listIndices(BAR_COUNT).map((index) => {

@@ -1,4 +1,5 @@
 import { listStages, solveWithFixedStep, type MethodName } from '@/math/ode/fixedStepMethods';
+import { listNodes } from '@/math/quadrature/compositeRules';
 import { clampValue } from '@/math/scalars';
 import { formatSubscript } from '@/math/unicodeScripts';
 
@@ -24,8 +25,6 @@ import {
 
 const SLOPE_HALF_LENGTH_PX = 15;
 const FADED_OPACITY = 0.35;
-/** With more steps than this across all methods, a drag draws only the selected method. */
-const MAX_DRAGGED_STEP_TOTAL = 150;
 const MIN_NODE_SPACING_PX = 9;
 
 function fitView(problem: SolverProblem): ViewFit {
@@ -73,7 +72,8 @@ function buildMethodMarks(problem: SolverProblem, method: MethodName, view: View
   const h = getStepSize(state);
   const ys = solveWithFixedStep(method, bindInitialValueProblem(problem), h, stepCount);
   const stepIndex = getStepIndex(state, stepCount);
-  const xs = ys.slice(0, stepIndex + 2).map((_, index) => x0 + index * h);
+  const drawnCount = Math.min(stepIndex + 1, ys.length - 1);
+  const xs = listNodes(x0, x0 + drawnCount * h, drawnCount);
   const pieces = traceSamples(xs, ys, view);
   const isSelected = method === state.data.method;
   const color = METHOD_COLORS[method];
@@ -99,8 +99,6 @@ function buildMarks(problem: SolverProblem, view: View): Mark[] {
   const stepStart = x0 + getStepIndex(state, stepCount) * h;
   const exactCurve = traceSolution(bindInitialValueProblem(problem), xEnd, view);
   const methods = listShownMethods(state.data);
-  const isOverBudget = view.isDragging && methods.length * stepCount > MAX_DRAGGED_STEP_TOTAL;
-  const drawnMethods = isOverBudget ? [state.data.method] : methods;
   return [
     { kind: 'axes' },
     {
@@ -116,7 +114,7 @@ function buildMarks(problem: SolverProblem, view: View): Mark[] {
       width: 5,
       opacity: 0.45,
     },
-    ...drawnMethods.flatMap((method) => buildMethodMarks(problem, method, view)),
+    ...methods.flatMap((method) => buildMethodMarks(problem, method, view)),
     {
       kind: 'legend',
       entries: [

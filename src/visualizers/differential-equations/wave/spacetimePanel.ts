@@ -1,4 +1,4 @@
-import type { ColorRole, Coordinates, Handle, Mark, Point } from '../../model/marks';
+import type { ColorRole, Coordinates, Handle, LegendMark, Mark, Point } from '../../model/marks';
 import { setValues } from '../../model/state';
 import type { View, ViewFit } from '../../model/view';
 import { fitInterval } from '../../parts/fitting';
@@ -9,6 +9,10 @@ const MAX_REFLECTION_COUNT = 24;
 const LAYER_OPACITY = 0.3;
 const LOWER_MARGIN_SHARE = 0.14;
 const UPPER_MARGIN_SHARE = 0.32;
+const SHADING_ENTRIES: LegendMark['entries'] = [
+  { text: 'u > 0', color: 'teal' },
+  { text: 'u < 0', color: 'accent' },
+];
 
 function fitView({ prepared: { domain } }: WaveProblem): ViewFit {
   const [xMin, xMax] = fitInterval([domain.xMin, domain.xMax]);
@@ -52,6 +56,7 @@ function buildMarks({ state, prepared }: WaveProblem): Mark[] {
   'worklet';
   const { t } = state.values;
   const { xMin, xMax, yMax } = prepared.domain;
+  const shadingEntries = prepared.crestLayers.length > 0 ? SHADING_ENTRIES : [];
   return [
     ...buildLayerMarks(prepared.crestLayers, 'teal'),
     ...buildLayerMarks(prepared.troughLayers, 'accent'),
@@ -60,14 +65,7 @@ function buildMarks({ state, prepared }: WaveProblem): Mark[] {
     { kind: 'curve', pieces: [[xMin, t, xMax, t]], color: 'ink', width: 1, dashed: true },
     ...buildCharacteristicMarks(state, 1, 'coral'),
     ...buildCharacteristicMarks(state, -1, 'blue'),
-    {
-      kind: 'legend',
-      entries: [
-        { text: 'time t ↑', color: 'ink' },
-        { text: 'u > 0', color: 'teal' },
-        { text: 'u < 0', color: 'accent' },
-      ],
-    },
+    { kind: 'legend', entries: [{ text: 'time t ↑', color: 'ink' }, ...shadingEntries] },
   ];
 }
 

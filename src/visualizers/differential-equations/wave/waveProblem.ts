@@ -1,15 +1,12 @@
-import { createGrid } from '@/math/contours/grid';
-import { traceContours } from '@/math/contours/traceContours';
 import type { Expression } from '@/math/expression/expressionTree';
 import { parseExpression } from '@/math/expression/parseExpression';
-import { sampleTravellingWave, type VibratingString } from '@/math/pde/dAlembert';
+import type { VibratingString } from '@/math/pde/dAlembert';
 import { clampValue } from '@/math/scalars';
 
-import type { Coordinates } from '../../model/marks';
 import type { State } from '../../model/state';
 import type { Bounds } from '../../model/view';
 import type { Panel, Problem } from '../../model/visualizer';
-import { listSamplePositions } from '../../parts/polylines';
+import { shadeDomain, type WaveShading } from './waveShading';
 
 export const END_CONDITIONS = ['fixed', 'endless'] as const;
 
@@ -24,14 +21,9 @@ interface InitialConditions {
   velocity: Expression;
 }
 
-export interface PreparedWave extends InitialConditions {
+export interface PreparedWave extends InitialConditions, WaveShading {
   /** The part of the x–t plane that is shown. */
   domain: Bounds;
-  /** The least and greatest u on `domain`. */
-  displacementRange: [number, number];
-  /** Nested regions of `domain` in which u is increasingly positive. */
-  crestLayers: Coordinates[][];
-  troughLayers: Coordinates[][];
 }
 
 export type WaveState = State<WaveData>;
@@ -41,11 +33,6 @@ export type WavePanel = Panel<WaveData, PreparedWave>;
 export const VARIABLES = ['x'];
 
 const ENDLESS_HALF_WIDTH = 5;
-const GRID_COLUMN_COUNT = 49;
-const GRID_ROW_COUNT = 49;
-const SHADING_LEVELS = [-0.7, -0.2];
-/** The grid cannot resolve more periods than this, so they are not shaded. */
-const MAX_SHADED_PERIOD_COUNT = 2;
 
 export function getString(state: WaveState, initial: InitialConditions): VibratingString {
   'worklet';
@@ -90,29 +77,6 @@ export function prepareProblem(state: WaveState): PreparedWave {
     shape: parseExpression(state.expr, VARIABLES),
     velocity: parseExpression(state.data.velocity, VARIABLES),
   };
-  const string = getString(state, initial);
   const domain = getDomain(state);
-  const grid = createGrid(domain, GRID_COLUMN_COUNT, GRID_ROW_COUNT);
-  const xs = grid.xs.slice(0, GRID_COLUMN_COUNT);
-  const displacements = listSamplePositions(0, domain.yMax, GRID_ROW_COUNT - 1).flatMap((t) => {
-    const leftward = sampleTravellingWave(string, -1, xs, t);
-    return sampleTravellingWave(string, 1, xs, t).map((value, index) => value + leftward[index]);
-  });
-  const finiteValues = displacements.filter(Number.isFinite);
-  const lowest = Math.min(0, ...finiteValues);
-  const highest = Math.max(0, ...finiteValues);
-  const amplitude = Math.max(highest, -lowest);
-  const isResolved =
-    string.length === null || domain.yMax <= MAX_SHADED_PERIOD_COUNT * getDuration(state);
-  const traceLayers = (sign: number): Coordinates[][] => {
-    const depths = displacements.map((value) => (-sign * value) / amplitude);
-    return traceContours(grid, depths, SHADING_LEVELS).map(({ polygons }) => polygons);
-  };
-  return {
-    ...initial,
-    domain,
-    displacementRange: [lowest, highest],
-    crestLayers: isResolved ? traceLayers(1) : [],
-    troughLayers: isResolved ? traceLayers(-1) : [],
-  };
+  return { ...initial, domain, ...shadeDomain(getString(state, initial), domain) };
 }

@@ -1,4 +1,5 @@
 import { getModulus } from '@/math/complex/complexNumber';
+import { createZeros } from '@/math/numberArrays';
 
 import type { Handle, LegendMark, Mark } from '../../model/marks';
 import type { View, ViewFit } from '../../model/view';
@@ -31,14 +32,16 @@ const MIN_VISIBLE_PX = 0.5;
 function sampleSpectrum(problem: SignalProblem, frequencies: number[]): SpectrumSamples {
   'worklet';
   const spectrum = bindSpectrum(problem);
-  const samples: SpectrumSamples = { moduli: [], realParts: [], imaginaryParts: [] };
+  const moduli = createZeros(frequencies.length);
+  const realParts = moduli.concat();
+  const imaginaryParts = moduli.concat();
   for (let index = 0; index < frequencies.length; index += 1) {
     const { re, im } = spectrum(frequencies[index]);
-    samples.moduli.push(Math.sqrt(re * re + im * im));
-    samples.realParts.push(re);
-    samples.imaginaryParts.push(im);
+    moduli[index] = Math.sqrt(re * re + im * im);
+    realParts[index] = re;
+    imaginaryParts[index] = im;
   }
-  return samples;
+  return { moduli, realParts, imaginaryParts };
 }
 
 function fitView(problem: SignalProblem): ViewFit {
