@@ -12,11 +12,13 @@ import { PracticeSetupScreen } from '@/screens/PracticeSetupScreen';
 import { QuestionScreen } from '@/screens/QuestionScreen';
 import { ReviewListScreen } from '@/screens/ReviewListScreen';
 import { SessionScreen } from '@/screens/SessionScreen';
+import { SolutionScreen } from '@/screens/SolutionScreen';
+import { TopicDetailScreen } from '@/screens/TopicDetailScreen';
 import { TopicListScreen } from '@/screens/TopicListScreen';
 import { createNavigationTheme } from '@/theme/libraryThemes';
 
-import { loadSolutionScreen, loadTopicDetailScreen, loadVisualizerScreen } from './lazyScreens';
 import { LINKING } from './linking';
+import { loadVisualizerScreen } from './loadVisualizerScreen';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
@@ -56,9 +58,9 @@ export function RootNavigator({ isRecoveringFromCrash }: RootNavigatorProps): Re
       <Stack.Navigator initialRouteName="Tabs" screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="TopicList" component={TopicListScreen} />
-        <Stack.Screen name="TopicDetail" getComponent={loadTopicDetailScreen} />
+        <Stack.Screen name="TopicDetail" component={TopicDetailScreen} />
         <Stack.Screen name="PracticeSetup" component={PracticeSetupScreen} />
-        <Stack.Screen name="Solution" getComponent={loadSolutionScreen} />
+        <Stack.Screen name="Solution" component={SolutionScreen} />
         <Stack.Screen name="Paper" component={PaperScreen} />
         <Stack.Screen name="ReviewList" component={ReviewListScreen} />
         <Stack.Screen name="AboutContent" component={AboutContentScreen} />

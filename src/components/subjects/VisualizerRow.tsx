@@ -1,12 +1,11 @@
+import { THUMBNAILS } from '@assets/generated/thumbnails';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { VisualizerThumbnail } from '@/components/visualizer/VisualizerThumbnail';
+import { useThemeName } from '@/contexts/ThemeContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { StateOverride } from '@/study/content/visualizerSchema';
-
-const THUMBNAIL_SIZE = 72;
 
 interface VisualizerRowProps {
   visualizerId: string;
@@ -22,10 +21,11 @@ export function VisualizerRow({
   subtitle,
 }: VisualizerRowProps): ReactNode {
   const navigation = useAppNavigation();
+  const themeName = useThemeName();
   const params = state ? { visualizerId, state: JSON.stringify(state) } : { visualizerId };
   const thumbnail = (
-    <View className="-ml-1">
-      <VisualizerThumbnail visualizerId={visualizerId} state={state} size={THUMBNAIL_SIZE} />
+    <View aria-hidden className="-ml-1 overflow-hidden rounded-xl bg-page">
+      <Image source={THUMBNAILS[visualizerId][themeName]} style={styles.thumbnail} />
     </View>
   );
   return (
@@ -37,3 +37,8 @@ export function VisualizerRow({
     />
   );
 }
+
+// A bundled image takes its pixel size unless `style` overrides it.
+const styles = StyleSheet.create({
+  thumbnail: { width: 72, height: 72 },
+});

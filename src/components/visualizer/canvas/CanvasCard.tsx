@@ -28,7 +28,7 @@ interface CanvasCardProps {
 export function CanvasCard({ store, scene, live, size, summary }: CanvasCardProps): ReactNode {
   const { panels } = store.visualizer;
   const { subscribeToWheel } = usePlatform();
-  const kit = useRenderKit('canvas');
+  const kit = useRenderKit();
   const cardRef = useRef<View>(null);
 
   const handleTap = useCallback(

@@ -1,11 +1,11 @@
-import {
+import type {
   PaintStyle,
+  SkFont,
   Skia,
+  SkPaint,
+  SkTypeface,
   StrokeCap,
   StrokeJoin,
-  type SkFont,
-  type SkPaint,
-  type SkTypeface,
 } from '@shopify/react-native-skia';
 
 import type { Palette } from '@/theme/tokens';
@@ -13,13 +13,17 @@ import { CANVAS_GLYPHS, type GlyphWidths } from '@/visualizers/layout/glyphs';
 
 import type { RenderKit } from './renderKit';
 
+const STROKE: PaintStyle.Stroke = 1;
+const ROUND_CAP: StrokeCap.Round = 1;
+const ROUND_JOIN: StrokeJoin.Round = 1;
+
 const MEASURING_FONT_SIZE = 100;
 const DASH_INTERVALS = [6, 5];
 
-function createStrokePaint(): SkPaint {
-  const paint = Skia.Paint();
-  paint.setStyle(PaintStyle.Stroke);
-  paint.setStrokeJoin(StrokeJoin.Round);
+function createStrokePaint(skia: typeof Skia): SkPaint {
+  const paint = skia.Paint();
+  paint.setStyle(STROKE);
+  paint.setStrokeJoin(ROUND_JOIN);
   return paint;
 }
 
@@ -33,22 +37,24 @@ function measureGlyphs(font: SkFont): GlyphWidths {
   return Object.fromEntries(entries);
 }
 
+/** `skia` is an argument because the thumbnail build passes Skia's headless API. */
 export function createRenderKit(
+  skia: typeof Skia,
   typeface: SkTypeface,
   palette: Palette,
   strokeScale = 1,
 ): RenderKit {
-  const font = Skia.Font(typeface, MEASURING_FONT_SIZE);
+  const font = skia.Font(typeface, MEASURING_FONT_SIZE);
   font.setLinearMetrics(true);
-  const solidPaint = createStrokePaint();
-  solidPaint.setStrokeCap(StrokeCap.Round);
-  const dashedPaint = createStrokePaint();
-  dashedPaint.setPathEffect(Skia.PathEffect.MakeDash(DASH_INTERVALS));
-  const colorEntries = Object.entries(palette).map(([role, color]) => [role, Skia.Color(color)]);
+  const solidPaint = createStrokePaint(skia);
+  solidPaint.setStrokeCap(ROUND_CAP);
+  const dashedPaint = createStrokePaint(skia);
+  dashedPaint.setPathEffect(skia.PathEffect.MakeDash(DASH_INTERVALS));
+  const colorEntries = Object.entries(palette).map(([role, color]) => [role, skia.Color(color)]);
   return {
-    skia: Skia,
+    skia,
     font,
-    fillPaint: Skia.Paint(),
+    fillPaint: skia.Paint(),
     solidPaint,
     dashedPaint,
     colors: Object.fromEntries(colorEntries),

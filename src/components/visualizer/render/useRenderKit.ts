@@ -1,4 +1,4 @@
-import { loadData, Skia, type SkTypeface } from '@shopify/react-native-skia';
+import { loadData, Skia } from '@shopify/react-native-skia';
 import { useEffect, useState } from 'react';
 
 import { useThemeName } from '@/contexts/ThemeContext';
@@ -7,20 +7,10 @@ import { FONT_FAMILIES, PALETTES, type ThemeName } from '@/theme/tokens';
 
 import { createRenderKit } from './createRenderKit';
 import type { RenderKit } from './renderKit';
-import { THUMBNAIL_STROKE_SCALE } from './renderThumbnail';
 
-/** A canvas draws on the UI thread and a thumbnail on the JS thread, so they share no kit. */
-type KitPurpose = 'canvas' | 'thumbnail';
-type RenderKits = Record<KitPurpose, Record<ThemeName, RenderKit>>;
+type RenderKits = Record<ThemeName, RenderKit>;
 
 let kitsPromise: Promise<RenderKits> | undefined;
-
-function createThemeKits(typeface: SkTypeface, strokeScale: number): Record<ThemeName, RenderKit> {
-  return {
-    light: createRenderKit(typeface, PALETTES.light, strokeScale),
-    dark: createRenderKit(typeface, PALETTES.dark, strokeScale),
-  };
-}
 
 async function loadRenderKits(): Promise<RenderKits> {
   const typeface = await loadData(FONT_ASSETS[FONT_FAMILIES.math], (data) =>
@@ -30,18 +20,18 @@ async function loadRenderKits(): Promise<RenderKits> {
     throw new Error(`Skia could not decode the font ${FONT_FAMILIES.math}`);
   }
   return {
-    canvas: createThemeKits(typeface, 1),
-    thumbnail: createThemeKits(typeface, THUMBNAIL_STROKE_SCALE),
+    light: createRenderKit(Skia, typeface, PALETTES.light),
+    dark: createRenderKit(Skia, typeface, PALETTES.dark),
   };
 }
 
 /** Returns null until the bundled font has loaded. The kits are created once and never disposed. */
-export function useRenderKit(purpose: KitPurpose): RenderKit | null {
+export function useRenderKit(): RenderKit | null {
   const themeName = useThemeName();
   const [kits, setKits] = useState<RenderKits | null>(null);
   useEffect(() => {
     kitsPromise ??= loadRenderKits();
     void kitsPromise.then(setKits);
   }, []);
-  return kits?.[purpose][themeName] ?? null;
+  return kits?.[themeName] ?? null;
 }
