@@ -5,11 +5,18 @@ import { useCallback, useMemo, useState } from 'react';
 import { usePlatform } from '@/contexts/PlatformContext';
 import { catalog } from '@/services/catalog';
 import { computeProgress, type Progress } from '@/study/progress';
+import type { Records } from '@/study/records/records';
+import type { Attempt } from '@/study/records/recordSchemas';
 
-import { useFocusedRecords } from './useFocusedRecords';
+import { useFocusedSelector } from './useFocusedRecords';
+
+const selectAttempts = ({ history }: Records): Attempt[] => history.attempts;
+const selectAttemptCount = ({ history }: Records): number => history.attempts.length;
 
 export function useProgress(): Progress {
-  const records = useFocusedRecords();
+  const attempts = useFocusedSelector(selectAttempts);
+  // The array grows in place, so its length tells when to compute again.
+  const attemptCount = useFocusedSelector(selectAttemptCount);
   const { getNow } = usePlatform();
   const [now, setNow] = useState(getNow);
   // A tab can stay mounted for days, and the date windows have to move with the clock.
@@ -19,5 +26,8 @@ export function useProgress(): Progress {
       setNow((previousNow) => (isSameHour(previousNow, focusedAt) ? previousNow : focusedAt));
     }, [getNow]),
   );
-  return useMemo(() => computeProgress(catalog, records.history.attempts, now), [records, now]);
+  return useMemo(
+    () => computeProgress(catalog, attempts.slice(0, attemptCount), now),
+    [attempts, attemptCount, now],
+  );
 }

@@ -55,8 +55,10 @@ function tallyByKey(
   answers: Attempt[],
   getKeys: (question: Question) => string[],
 ): Map<string, Tally> {
+  const answeredIds = new Set(answers.map((answer) => answer.questionId));
+  const answeredQuestions = [...answeredIds].flatMap((id) => catalog.questionById.get(id) ?? []);
   const keysByQuestionId = new Map(
-    catalog.questions.map((question) => [question.id, [...new Set(getKeys(question))]]),
+    answeredQuestions.map((question) => [question.id, [...new Set(getKeys(question))]]),
   );
   const tallies = new Map<string, Tally>();
   for (const answer of answers) {
