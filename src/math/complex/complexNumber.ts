@@ -74,13 +74,14 @@ export function divideComplex(dividend: Complex, divisor: Complex): Complex {
 /** Uses repeated squaring, so that i² is exactly −1. `exponent` may be negative. */
 export function raiseToIntegerPower(base: Complex, exponent: number): Complex {
   'worklet';
-  let power = createComplex(1);
+  let power = { re: 1, im: 0 };
   let square = base;
-  for (let remaining = Math.abs(exponent); remaining > 0; remaining = Math.floor(remaining / 2)) {
-    if (remaining % 2 === 1) {
-      power = multiplyComplex(power, square);
-    }
-    square = multiplyComplex(square, square);
+  let remaining = Math.abs(exponent);
+  while (remaining > 0) {
+    const bit = remaining % 2;
+    remaining = (remaining - bit) / 2;
+    power = bit === 1 ? multiplyComplex(power, square) : power;
+    square = remaining > 0 ? multiplyComplex(square, square) : square;
   }
   return exponent < 0 ? divideComplex(createComplex(1), power) : power;
 }

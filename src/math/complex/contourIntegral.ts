@@ -9,7 +9,7 @@ import {
   subtractComplex,
   type Complex,
 } from './complexNumber';
-import { evaluateComplex } from './evaluateComplex';
+import { bindComplexFunction, type ComplexFunction } from './evaluateComplex';
 import {
   getPathPoint,
   getPathVelocity,
@@ -34,14 +34,9 @@ export const FAILED_INTEGRAL: ContourIntegral = {
   partialSums: [],
 };
 
-function integrateArc(
-  expression: Expression,
-  path: Path,
-  start: number,
-  end: number,
-): BoundedComplex {
+function integrateArc(f: ComplexFunction, path: Path, start: number, end: number): BoundedComplex {
   function evaluateIntegrand(fraction: number): Complex {
-    const value = evaluateComplex(expression, getPathPoint(path, fraction));
+    const value = f(getPathPoint(path, fraction));
     return multiplyComplex(value, getPathVelocity(path, fraction));
   }
   const [real, imaginary] = (['re', 'im'] as const).map((part) =>
@@ -55,6 +50,7 @@ function integrateArc(
 
 /** Integrates `expression` anticlockwise round `shape` by quadrature, without using residues. */
 export function integrateAroundShape(expression: Expression, shape: Shape): ContourIntegral {
+  const f = bindComplexFunction(expression);
   const paths = listBoundaryPaths(shape);
   const arcsPerPath = ARC_COUNT / paths.length;
   let value = createComplex(0);
@@ -62,7 +58,7 @@ export function integrateAroundShape(expression: Expression, shape: Shape): Cont
   const partialSums = [value];
   for (const path of paths) {
     for (let index = 0; index < arcsPerPath; index += 1) {
-      const arc = integrateArc(expression, path, index / arcsPerPath, (index + 1) / arcsPerPath);
+      const arc = integrateArc(f, path, index / arcsPerPath, (index + 1) / arcsPerPath);
       if (!isFiniteComplex(arc.value)) {
         return FAILED_INTEGRAL;
       }

@@ -1,42 +1,83 @@
-import type { Expression } from '../expression/expressionTree';
+import type { BinaryOperator, Expression } from '../expression/expressionTree';
 import { applyComplexFunction, raiseToComplexPower } from './complexFunctions';
 import { divideComplex, scaleComplex, type Complex } from './complexNumber';
 
-/** Evaluates an expression in z, i, x = Re z and y = Im z. It is non-finite where undefined. */
-export function evaluateComplex(expression: Expression, z: Complex): Complex {
+export type ComplexFunction = (z: Complex) => Complex;
+
+function compileOperator(
+  operator: BinaryOperator,
+  left: ComplexFunction,
+  right: ComplexFunction,
+): ComplexFunction {
   'worklet';
-  switch (expression.kind) {
-    case 'variable':
-      if (expression.name === 'z') {
-        return z;
-      }
-      if (expression.name === 'i') {
-        return { re: 0, im: 1 };
-      }
-      return { re: expression.name === 'x' ? z.re : z.im, im: 0 };
-    case 'number':
-      return { re: expression.value, im: 0 };
-    case 'call':
-      return applyComplexFunction(expression.name, evaluateComplex(expression.operand, z));
-    case 'negate':
-      return scaleComplex(evaluateComplex(expression.operand, z), -1);
-  }
-  const left = evaluateComplex(expression.left, z);
-  const right = evaluateComplex(expression.right, z);
   // Hermes does not inline calls, so the commonest operators are written out.
-  switch (expression.operator) {
+  switch (operator) {
     case '*':
-      return {
-        re: left.re * right.re - left.im * right.im,
-        im: left.re * right.im + left.im * right.re,
+      return (z) => {
+        const first = left(z);
+        const second = right(z);
+        return {
+          re: first.re * second.re - first.im * second.im,
+          im: first.re * second.im + first.im * second.re,
+        };
       };
     case '+':
-      return { re: left.re + right.re, im: left.im + right.im };
-    case '-':
-      return { re: left.re - right.re, im: left.im - right.im };
+    case '-': {
+      const sign = operator === '+' ? 1 : -1;
+      return (z) => {
+        const first = left(z);
+        const second = right(z);
+        return { re: first.re + sign * second.re, im: first.im + sign * second.im };
+      };
+    }
     case '/':
-      return divideComplex(left, right);
+      return (z) => divideComplex(left(z), right(z));
     case '^':
-      return raiseToComplexPower(left, right);
+      return (z) => raiseToComplexPower(left(z), right(z));
   }
+}
+
+function compileVariable(name: string): ComplexFunction {
+  'worklet';
+  switch (name) {
+    case 'x':
+      return (z) => ({ re: z.re, im: 0 });
+    case 'y':
+      return (z) => ({ re: z.im, im: 0 });
+    case 'i':
+      return () => ({ re: 0, im: 1 });
+    default:
+      return (z) => z;
+  }
+}
+
+/**
+ * Compiles an expression in z, i, x = Re z and y = Im z to one closure per node. The result is
+ * non-finite where it is undefined. The closure cannot cross threads.
+ */
+export function bindComplexFunction(expression: Expression): ComplexFunction {
+  'worklet';
+  if (expression.kind === 'variable') {
+    return compileVariable(expression.name);
+  }
+  if (expression.kind === 'number') {
+    const value = { re: expression.value, im: 0 };
+    return () => value;
+  }
+  if (expression.kind === 'binary') {
+    const { operator, left, right } = expression;
+    return compileOperator(operator, bindComplexFunction(left), bindComplexFunction(right));
+  }
+  const operand = bindComplexFunction(expression.operand);
+  if (expression.kind === 'negate') {
+    return (z) => scaleComplex(operand(z), -1);
+  }
+  const { name } = expression;
+  return (z) => applyComplexFunction(name, operand(z));
+}
+
+/** Each call compiles `expression` again, so a loop should call `bindComplexFunction` instead. */
+export function evaluateComplex(expression: Expression, z: Complex): Complex {
+  'worklet';
+  return bindComplexFunction(expression)(z);
 }

@@ -15,14 +15,14 @@ import {
   subtractComplex,
   type Complex,
 } from './complexNumber';
-import { evaluateComplex } from './evaluateComplex';
+import { bindComplexFunction, type ComplexFunction } from './evaluateComplex';
 import { getDistance, samplePath, type Circle } from './planeShapes';
 
 export type Zero = PolynomialRoot;
 
 interface DifferentiatedFunction {
-  expression: Expression;
-  derivative: Expression;
+  getValue: ComplexFunction;
+  getDerivative: ComplexFunction;
 }
 
 const SEED_COUNT = 60;
@@ -46,8 +46,8 @@ function listSeeds({ center, radius }: Circle): Complex[] {
 function runNewton(f: DifferentiatedFunction, seed: Complex, disc: Circle): Complex | null {
   let z = seed;
   for (let stepIndex = 0; stepIndex < MAX_NEWTON_STEP_COUNT; stepIndex += 1) {
-    const value = evaluateComplex(f.expression, z);
-    const step = divideComplex(value, evaluateComplex(f.derivative, z));
+    const value = f.getValue(z);
+    const step = divideComplex(value, f.getDerivative(z));
     if (getModulus(value) === 0 || getModulus(step) < NEWTON_TOLERANCE) {
       return z;
     }
@@ -66,7 +66,7 @@ function runNewton(f: DifferentiatedFunction, seed: Complex, disc: Circle): Comp
 function isolateZero(f: DifferentiatedFunction, circle: Circle): Zero | null {
   const nodes = samplePath(circle, MOMENT_NODE_COUNT).map((z) => ({
     offset: subtractComplex(z, circle.center),
-    ratio: divideComplex(evaluateComplex(f.derivative, z), evaluateComplex(f.expression, z)),
+    ratio: divideComplex(f.getDerivative(z), f.getValue(z)),
   }));
   // Moment k is the sum of the k-th powers of the zeros' offsets from the centre.
   const [count, offsetSum, squareSum] = [0, 1, 2].map((power) => {
@@ -102,7 +102,10 @@ function refineZero(f: DifferentiatedFunction, estimate: Complex): Zero | null {
 
 /** Searches `disc` for zeros of an analytic `expression`. It can miss some where there are many. */
 export function searchForZeros(expression: Expression, disc: Circle): Zero[] {
-  const f = { expression, derivative: differentiateExpression(expression, 'z') };
+  const f = {
+    getValue: bindComplexFunction(expression),
+    getDerivative: bindComplexFunction(differentiateExpression(expression, 'z')),
+  };
   const zeros: Zero[] = [];
   const isNewInDisc = (z: Complex): boolean =>
     getDistance(z, disc.center) <= disc.radius &&

@@ -2,7 +2,7 @@ import { classifyAccuracy, type Accuracy } from '../boundedValue';
 import type { Expression } from '../expression/expressionTree';
 import { listIndices } from '../scalars';
 import { createComplex, getModulus, scaleComplex, type Complex } from './complexNumber';
-import { evaluateComplex } from './evaluateComplex';
+import { bindComplexFunction } from './evaluateComplex';
 import { getDistance, samplePath } from './planeShapes';
 
 /** A computed complex number with an estimate of its absolute error. */
@@ -53,7 +53,7 @@ function computeTerm(samples: Complex[], order: number): Complex {
 
 function expandOnCircle(expression: Expression, center: Complex, radius: number): CircleExpansion {
   const nodes = samplePath({ kind: 'circle', center, radius }, NODE_COUNT);
-  const samples = nodes.map((z) => evaluateComplex(expression, z));
+  const samples = nodes.map(bindComplexFunction(expression));
   const maxModulus = Math.max(...samples.map(getModulus));
   const terms = listIndices(TERM_COUNT).map((index) => computeTerm(samples, index + 1));
   const moduli = terms.map(getModulus);

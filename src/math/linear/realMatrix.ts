@@ -16,7 +16,11 @@ export function transposeMatrix<Entry>(matrix: Entry[][]): Entry[][] {
 
 export function computeInnerProduct(first: readonly number[], second: readonly number[]): number {
   'worklet';
-  return first.reduce((total, entry, index) => total + entry * second[index], 0);
+  let total = 0;
+  for (let index = 0; index < first.length; index += 1) {
+    total += first[index] * second[index];
+  }
+  return total;
 }
 
 export function applyMatrix(matrix: Matrix, vector: number[]): number[] {

@@ -1,4 +1,5 @@
 import { computeInnerProduct } from '@/math/linear/realMatrix';
+import { createZeros } from '@/math/numberArrays';
 import { clampValue } from '@/math/scalars';
 import type { Vector3 } from '@/math/vector3';
 
@@ -107,15 +108,14 @@ export function projectSpaceCoordinates(
   coordinates: SpaceCoordinates,
 ): Coordinates {
   'worklet';
-  const pixels: Coordinates = [];
-  for (let index = 0; index < coordinates.length; index += 3) {
-    const x = coordinates[index];
-    const y = coordinates[index + 1];
-    const z = coordinates[index + 2];
-    pixels.push(
-      origin.x + right[0] * x + right[1] * y,
-      origin.y + down[0] * x + down[1] * y + down[2] * z,
-    );
+  const pointCount = coordinates.length / 3;
+  const pixels = createZeros(2 * pointCount);
+  for (let index = 0; index < pointCount; index += 1) {
+    const x = coordinates[3 * index];
+    const y = coordinates[3 * index + 1];
+    const z = coordinates[3 * index + 2];
+    pixels[2 * index] = origin.x + right[0] * x + right[1] * y;
+    pixels[2 * index + 1] = origin.y + down[0] * x + down[1] * y + down[2] * z;
   }
   return pixels;
 }

@@ -1,49 +1,135 @@
-import type { Coordinates } from '../model/marks';
+import { createZeros } from '@/math/numberArrays';
 
-export interface MeshCells {
-  /** One quadrilateral per cell, in pixels. */
-  outlines: Coordinates[];
-  /** The mean of the values at each cell's corners. */
-  values: number[];
+import type { Coordinates } from '../model/marks';
+import { projectSpaceCoordinates, type SpaceCamera, type SpaceCoordinates } from './spaceCamera';
+
+/** A grid of quadrilateral cells. A cell has the index of its first vertex. */
+export interface SpaceMesh {
+  /** The vertices, row by row. */
+  coordinates: SpaceCoordinates;
+  verticesPerRow: number;
 }
+
+export interface ProjectedMesh {
+  pixels: Coordinates;
+  verticesPerRow: number;
+  /** The side of each cell that the viewer sees; 0 if the cell is empty, undefined or absent. */
+  sides: number[];
+}
+
+/** Neighbouring cells of one row that have the same key. */
+export interface MeshStrip {
+  key: number;
+  outline: Coordinates;
+}
+
+/** Seen from the front, the direction to the next row turns anticlockwise to the next column. */
+export const FRONT_SIDE = 1;
+export const BACK_SIDE = -1;
+
+export type MeshSide = typeof FRONT_SIDE | typeof BACK_SIDE;
 
 /** In square pixels. */
 const MIN_CELL_AREA = 1e-3;
 
-/**
- * Splits a projected grid into cells, omitting those that are empty or undefined. `pixels` and
- * `values` list the vertices row by row. The front of the surface is the side on which the
- * direction to the next row turns anticlockwise into the direction to the next column.
- */
-export function listMeshCells(
-  pixels: Coordinates,
-  values: number[],
-  columnCount: number,
-): { front: MeshCells; back: MeshCells } {
+export function projectMesh(camera: SpaceCamera, mesh: SpaceMesh): ProjectedMesh {
   'worklet';
-  const front: MeshCells = { outlines: [], values: [] };
-  const back: MeshCells = { outlines: [], values: [] };
-  for (let rowStart = 0; rowStart + columnCount < values.length; rowStart += columnCount) {
-    for (let index = rowStart; index < rowStart + columnCount - 1; index += 1) {
-      const below = index + columnCount;
-      const x1 = pixels[2 * index];
-      const y1 = pixels[2 * index + 1];
-      const x2 = pixels[2 * below];
-      const y2 = pixels[2 * below + 1];
-      const x3 = pixels[2 * below + 2];
-      const y3 = pixels[2 * below + 3];
-      const x4 = pixels[2 * index + 2];
-      const y4 = pixels[2 * index + 3];
-      const clockwiseArea = ((x3 - x1) * (y4 - y2) - (y3 - y1) * (x4 - x2)) / 2;
-      const size = Math.abs(clockwiseArea);
-      if (size > MIN_CELL_AREA && size < Infinity) {
-        const cells = clockwiseArea < 0 ? front : back;
-        cells.outlines.push([x1, y1, x2, y2, x3, y3, x4, y4]);
-        cells.values.push(
-          (values[index] + values[index + 1] + values[below] + values[below + 1]) / 4,
-        );
+  const { verticesPerRow } = mesh;
+  const pixels = projectSpaceCoordinates(camera, mesh.coordinates);
+  const sides = createZeros(pixels.length / 2);
+  const maxArea = Infinity;
+  for (let rowEnd = verticesPerRow; rowEnd < sides.length; rowEnd += verticesPerRow) {
+    for (let cell = rowEnd - verticesPerRow; cell < rowEnd - 1; cell += 1) {
+      const upper = 2 * cell;
+      const lower = upper + 2 * verticesPerRow;
+      const diagonalX = pixels[lower + 2] - pixels[upper];
+      const diagonalY = pixels[lower + 3] - pixels[upper + 1];
+      const antidiagonalX = pixels[upper + 2] - pixels[lower];
+      const antidiagonalY = pixels[upper + 3] - pixels[lower + 1];
+      const signedArea = (diagonalY * antidiagonalX - diagonalX * antidiagonalY) / 2;
+      const side = signedArea > 0 ? FRONT_SIDE : BACK_SIDE;
+      const area = side * signedArea;
+      if (area > MIN_CELL_AREA && area < maxArea) {
+        sides[cell] = side;
       }
     }
   }
-  return { front, back };
+  return { pixels, verticesPerRow, sides };
+}
+
+/** Returns the outline of the cells of one row from `start` up to, but excluding, `end`. */
+function traceStrip(
+  { pixels, verticesPerRow }: ProjectedMesh,
+  start: number,
+  end: number,
+): Coordinates {
+  'worklet';
+  const outline = pixels.slice(2 * start, 2 * end + 2);
+  for (let vertex = end + verticesPerRow; vertex >= start + verticesPerRow; vertex -= 1) {
+    outline.push(pixels[2 * vertex], pixels[2 * vertex + 1]);
+  }
+  return outline;
+}
+
+/** Joins the cells that show `side` into strips, which have far fewer vertices to draw. */
+export function listMeshStrips(
+  mesh: ProjectedMesh,
+  side: MeshSide,
+  cellKeys: number[],
+): MeshStrip[] {
+  'worklet';
+  const { sides } = mesh;
+  const cellCount = sides.length;
+  const strips: MeshStrip[] = [];
+  let start = 0;
+  while (start < cellCount) {
+    let end = start + 1;
+    if (sides[start] === side) {
+      const key = cellKeys[start];
+      while (sides[end] === side && cellKeys[end] === key) {
+        end += 1;
+      }
+      strips.push({ key, outline: traceStrip(mesh, start, end) });
+    }
+    start = end;
+  }
+  return strips;
+}
+
+/** `step` is the index offset to the next vertex on a line, and `across` to the next line. */
+function traceParallelLines(
+  { pixels, sides }: ProjectedMesh,
+  side: MeshSide,
+  step: number,
+  across: number,
+): Coordinates[] {
+  'worklet';
+  const vertexCount = sides.length;
+  // 1 for each vertex whose edge to the next vertex is still to be traced.
+  const pendingEdges = createZeros(vertexCount);
+  const lines: Coordinates[] = [];
+  for (let cell = 0; cell < vertexCount; cell += 1) {
+    if (sides[cell] === side) {
+      pendingEdges[cell] = 1;
+      pendingEdges[cell + across] = 1;
+    }
+  }
+  for (let start = 0; start < vertexCount; start += 1) {
+    if (pendingEdges[start] === 1) {
+      const line = [pixels[2 * start], pixels[2 * start + 1]];
+      for (let vertex = start; pendingEdges[vertex] === 1; vertex += step) {
+        pendingEdges[vertex] = 0;
+        line.push(pixels[2 * (vertex + step)], pixels[2 * (vertex + step) + 1]);
+      }
+      lines.push(line);
+    }
+  }
+  return lines;
+}
+
+/** Traces each edge of the cells that show `side` once, joined into polylines. */
+export function traceMeshLines(mesh: ProjectedMesh, side: MeshSide): Coordinates[] {
+  'worklet';
+  const rowLines = traceParallelLines(mesh, side, 1, mesh.verticesPerRow);
+  return rowLines.concat(traceParallelLines(mesh, side, mesh.verticesPerRow, 1));
 }

@@ -1,7 +1,7 @@
-import { evaluateComplex } from '@/math/complex/evaluateComplex';
+import { bindComplexFunction, type ComplexFunction } from '@/math/complex/evaluateComplex';
 import { createGrid, type Grid } from '@/math/contours/grid';
 import { traceContours, type Contour } from '@/math/contours/traceContours';
-import type { Expression } from '@/math/expression/expressionTree';
+import { createZeros } from '@/math/numberArrays';
 import { getRoundStep, listIndices } from '@/math/scalars';
 
 import type { ColorRole, Mark } from '../../model/marks';
@@ -30,14 +30,14 @@ interface ValueRange {
   spread: number;
 }
 
-function sampleParts(expression: Expression, { xs, ys }: Grid): { u: number[]; v: number[] } {
+function sampleParts(f: ComplexFunction, { xs, ys }: Grid): { u: number[]; v: number[] } {
   'worklet';
-  const u: number[] = [];
-  const v: number[] = [];
+  const u = createZeros(xs.length);
+  const v = createZeros(xs.length);
   for (let index = 0; index < xs.length; index += 1) {
-    const value = evaluateComplex(expression, { re: xs[index], im: ys[index] });
-    u.push(value.re);
-    v.push(value.im);
+    const value = f({ re: xs[index], im: ys[index] });
+    u[index] = value.re;
+    v[index] = value.im;
   }
   return { u, v };
 }
@@ -78,17 +78,15 @@ function traceLevels(
 /** Draws level curves of u and v at one spacing, so that an analytic function shows squares. */
 export function buildLevelCurves({ expression, nodeCount }: PreparedFunction, view: View): Mark[] {
   'worklet';
-  const samples = sampleParts(
-    expression,
-    createGrid(view, RANGE_NODES_PER_SIDE, RANGE_NODES_PER_SIDE),
-  );
+  const f = bindComplexFunction(expression);
+  const samples = sampleParts(f, createGrid(view, RANGE_NODES_PER_SIDE, RANGE_NODES_PER_SIDE));
   const uRange = measureRange(samples.u);
   const vRange = measureRange(samples.v);
   const spacing = getRoundStep(Math.max(uRange.spread, vRange.spread) / LEVELS_PER_SPREAD);
   const draggingCellPx = Math.max(MIN_DRAGGING_CELL_PX, Math.sqrt(CELL_AREA_PER_NODE * nodeCount));
   const grid = createViewGrid(view, draggingCellPx);
   const levels = view.isDragging ? DRAGGING_LEVELS : RESTING_LEVELS;
-  const { u, v } = sampleParts(expression, grid);
+  const { u, v } = sampleParts(f, grid);
   return [
     buildContourLines(traceLevels(grid, u, uRange, spacing, levels), U_COLOR),
     buildContourLines(traceLevels(grid, v, vRange, spacing, levels), V_COLOR),

@@ -7,7 +7,7 @@ import {
   subtractComplex,
   type Complex,
 } from '@/math/complex/complexNumber';
-import { evaluateComplex } from '@/math/complex/evaluateComplex';
+import { bindComplexFunction } from '@/math/complex/evaluateComplex';
 import { listIndices } from '@/math/scalars';
 
 import type { Mark } from '../../model/marks';
@@ -15,6 +15,9 @@ import type { View, ViewFit } from '../../model/view';
 import { BASE_POINT_COLOR, getBasePoint } from '../basePoint';
 import { buildPointLabel, fitPoints, toCoordinates, toPieces } from '../complexPlane';
 import { FRAMES, STEP_COLOR, type QuotientPanel, type QuotientProblem } from './quotientProblem';
+
+/** Lists Δf/Δz for a step in the direction of each of `angles`. A `length` of 0 gives the limits. */
+type QuotientLister = (length: number, angles: number[]) => Complex[];
 
 /** A step of this share of |z₀| gives the limit to well within a pixel. */
 const LIMIT_STEP_SHARE = 1e-7;
@@ -29,21 +32,17 @@ function listAngles(count: number): number[] {
   return listIndices(count).map((index) => (FULL_TURN * index) / count);
 }
 
-/** Lists Δf/Δz for a step in the direction of each of `angles`. A `length` of 0 gives the limits. */
-function listQuotients(
-  { state, prepared }: QuotientProblem,
-  length: number,
-  angles: number[],
-): Complex[] {
+function bindQuotients({ state, prepared }: QuotientProblem): QuotientLister {
   'worklet';
+  const f = bindComplexFunction(prepared.expression);
   const basePoint = getBasePoint(state);
-  const baseValue = evaluateComplex(prepared.expression, basePoint);
+  const baseValue = f(basePoint);
   const minLength = LIMIT_STEP_SHARE * Math.max(1, getModulus(basePoint));
-  return angles.map((angle) => {
-    const step = createFromPolar(Math.max(length, minLength), angle);
-    const value = evaluateComplex(prepared.expression, addComplex(basePoint, step));
-    return divideComplex(subtractComplex(value, baseValue), step);
-  });
+  return (length, angles) =>
+    angles.map((angle) => {
+      const step = createFromPolar(Math.max(length, minLength), angle);
+      return divideComplex(subtractComplex(f(addComplex(basePoint, step)), baseValue), step);
+    });
 }
 
 function fitView(problem: QuotientProblem): ViewFit {
@@ -51,14 +50,20 @@ function fitView(problem: QuotientProblem): ViewFit {
   const { stepLength } = problem.state.values;
   const angles = listAngles(FIT_ANGLE_COUNT);
   const shortestLength = problem.prepared.differentiability === 'singular' ? stepLength : 0;
+  const listQuotients = bindQuotients(problem);
   return fitPoints([
-    ...listQuotients(problem, Math.max(stepLength, MIN_FITTED_STEP_LENGTH), angles),
-    ...listQuotients(problem, shortestLength, angles),
+    ...listQuotients(Math.max(stepLength, MIN_FITTED_STEP_LENGTH), angles),
+    ...listQuotients(shortestLength, angles),
   ]);
 }
 
 /** The length of `angles` is a multiple of 4, so that they include the vertical direction. */
-function buildLimitMarks(problem: QuotientProblem, angles: number[], isDragging: boolean): Mark[] {
+function buildLimitMarks(
+  problem: QuotientProblem,
+  listQuotients: QuotientLister,
+  angles: number[],
+  isDragging: boolean,
+): Mark[] {
   'worklet';
   const { differentiability } = problem.prepared;
   const color = BASE_POINT_COLOR;
@@ -66,18 +71,14 @@ function buildLimitMarks(problem: QuotientProblem, angles: number[], isDragging:
     return [];
   }
   if (differentiability !== 'notDifferentiable') {
-    const derivative = listQuotients(problem, 0, [0])[0];
+    const derivative = listQuotients(0, [0])[0];
     return [
       { kind: 'points', coordinates: toCoordinates([derivative]), color, radius: 5 },
       ...buildPointLabel(derivative, 'f′(z₀)', color, 'below'),
     ];
   }
   // The limits trace their circle twice, so half of the directions are enough during a drag.
-  const limits = listQuotients(
-    problem,
-    0,
-    isDragging ? angles.slice(0, angles.length / 2) : angles,
-  );
+  const limits = listQuotients(0, isDragging ? angles.slice(0, angles.length / 2) : angles);
   const horizontal = limits[0];
   const vertical = limits[angles.length / 4];
   return [
@@ -97,12 +98,13 @@ function buildMarks(problem: QuotientProblem, view: View): Mark[] {
   'worklet';
   const { stepLength, stepAngle } = problem.state.values;
   const angles = listAngles(view.isDragging ? DRAGGING_ANGLE_COUNT : RESTING_ANGLE_COUNT);
-  const loop = listQuotients(problem, stepLength, angles);
-  const current = listQuotients(problem, stepLength, [stepAngle]);
+  const listQuotients = bindQuotients(problem);
+  const loop = listQuotients(stepLength, angles);
+  const current = listQuotients(stepLength, [stepAngle]);
   return [
     { kind: 'axes' },
     { kind: 'curve', pieces: toPieces(loop), color: STEP_COLOR, closed: true },
-    ...buildLimitMarks(problem, angles, view.isDragging),
+    ...buildLimitMarks(problem, listQuotients, angles, view.isDragging),
     {
       kind: 'points',
       coordinates: toCoordinates(current),

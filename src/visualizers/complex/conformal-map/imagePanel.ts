@@ -1,6 +1,6 @@
 import { getArgument, getModulus, type Complex } from '@/math/complex/complexNumber';
 import { evaluateDenoisedComplex } from '@/math/complex/directionalDerivative';
-import { evaluateComplex } from '@/math/complex/evaluateComplex';
+import { bindComplexFunction, evaluateComplex } from '@/math/complex/evaluateComplex';
 import { getDistance, samplePath } from '@/math/complex/planeShapes';
 
 import type { Mark } from '../../model/marks';
@@ -37,7 +37,7 @@ function fitView({ state, prepared }: MapProblem): ViewFit {
     .flat()
     .flatMap((path) => samplePath(path, FIT_SAMPLES_PER_PATH));
   const images = [...sampleBoundary(shape), ...meshPoints]
-    .map((z) => evaluateComplex(prepared.map, z))
+    .map(bindComplexFunction(prepared.map))
     .filter(isDrawable);
   return fitPoints([
     ...removeOutliers(images),
@@ -48,12 +48,13 @@ function fitView({ state, prepared }: MapProblem): ViewFit {
 function buildMarks({ state, prepared }: MapProblem, view: View): Mark[] {
   'worklet';
   const basePoint = getBasePoint(state);
-  const image = evaluateComplex(prepared.map, basePoint);
+  const map = bindComplexFunction(prepared.map);
+  const image = map(basePoint);
   const slope = evaluateComplex(prepared.derivative, basePoint);
   const isConformal = getModulus(slope) > 0 && !findCriticalPointAt(prepared, basePoint);
   return [
     { kind: 'axes', hidesGrid: true },
-    ...buildMeshMarks(getShape(state), (path) => traceImage(prepared.map, path, view)),
+    ...buildMeshMarks(getShape(state), (path) => traceImage(map, path, view)),
     ...(isConformal ? buildRightAngleMarks(image, getArgument(slope), view) : []),
     { kind: 'points', coordinates: toCoordinates([image]), color: BASE_POINT_COLOR, radius: 5 },
     { kind: 'legend', entries: [{ text: 'w-plane', color: 'ink' }] },

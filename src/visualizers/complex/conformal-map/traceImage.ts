@@ -1,7 +1,6 @@
 import type { Complex } from '@/math/complex/complexNumber';
-import { evaluateComplex } from '@/math/complex/evaluateComplex';
+import type { ComplexFunction } from '@/math/complex/evaluateComplex';
 import { getDistance, getPathPoint, type Path } from '@/math/complex/planeShapes';
-import type { Expression } from '@/math/expression/expressionTree';
 
 import type { Coordinates } from '../../model/marks';
 import type { View } from '../../model/view';
@@ -30,14 +29,14 @@ function isChordOutOfView(start: Complex, end: Complex, view: View): boolean {
 }
 
 /** Traces the visible image of `path` under `map`, broken at poles and branch cuts. */
-export function traceImage(map: Expression, path: Path, view: View): Coordinates[] {
+export function traceImage(map: ComplexFunction, path: Path, view: View): Coordinates[] {
   'worklet';
   const quality = view.isDragging ? DRAGGING_QUALITY : RESTING_QUALITY;
   const intervalCount =
     quality.intervalCount * (path.kind === 'circle' ? CIRCLE_INTERVAL_FACTOR : 1);
   const createSample = (fraction: number): Sample => ({
     fraction,
-    image: evaluateComplex(map, getPathPoint(path, fraction)),
+    image: map(getPathPoint(path, fraction)),
   });
   // A stack, with the next sample along the path on top.
   const pending: Sample[] = [];

@@ -7,13 +7,23 @@ import { computeNorm } from '@/math/linear/realMatrix';
 import { normalizeVector, type Vector3 } from '@/math/vector3';
 
 import type { State } from '../../model/state';
+import { getReferenceMagnitude } from '../../parts/fieldArrows';
+import type { SpaceMesh } from '../../parts/spaceMesh';
+import { createTintedMesh } from '../meshTints';
 import {
   getFluxIntegrand,
   samplePatch,
   type ArrowSite,
-  type FaceMesh,
   type FluxData,
+  type FluxSurface,
 } from './fluxModel';
+
+interface FaceSamples {
+  mesh: SpaceMesh;
+  /** The normal component of the field at each vertex. */
+  densities: number[];
+  arrows: { point: Vector3; normal: Vector3; density: number }[];
+}
 
 const ROUND_COLUMN_COUNT = 24;
 const FLAT_COLUMN_COUNT = 8;
@@ -34,12 +44,12 @@ function listArrowIndices(isRound: boolean, rowCount: number, columnCount: numbe
   return indices;
 }
 
-export function createFaceMesh(
+function sampleFace(
   { values, data }: State<FluxData>,
   field: VectorField,
   solid: Solid,
   patch: Patch,
-): FaceMesh {
+): FaceSamples {
   const isTop = patch === solid.top;
   const rowCount = isTop ? TOP_ROW_COUNTS[data.shape] : SIDE_ROW_COUNT;
   const columnCount = patch.isPeriodic ? ROUND_COLUMN_COUNT : FLAT_COLUMN_COUNT;
@@ -50,17 +60,33 @@ export function createFaceMesh(
     const area = computeNorm(areaVectors[index]);
     return area > MIN_AREA_ELEMENT ? flux / area : 0;
   });
-  const arrowSites = listArrowIndices(isTop && patch.isPeriodic, rowCount, columnCount)
+  const arrows = listArrowIndices(isTop && patch.isPeriodic, rowCount, columnCount)
     .filter((index) => Math.abs(densities[index]) > ZERO_TOLERANCE)
-    .map((index): ArrowSite => ({
+    .map((index) => ({
       point: elements[index].point,
       normal: normalizeVector(areaVectors[index]),
       density: densities[index],
     }));
+  const coordinates = elements.flatMap(({ point }) => point);
+  return { mesh: { coordinates, verticesPerRow: columnCount + 1 }, densities, arrows };
+}
+
+/** Tints and arrows have one scale on all of `patches`, which are faces of `solid`. */
+export function createFluxSurface(
+  state: State<FluxData>,
+  field: VectorField,
+  solid: Solid,
+  patches: Patch[],
+): FluxSurface {
+  const faces = patches.map((patch) => sampleFace(state, field, solid, patch));
+  const arrows = faces.flatMap((face) => face.arrows);
+  const reference = getReferenceMagnitude(arrows.map(({ density }) => density));
   return {
-    coordinates: elements.flatMap(({ point }) => point),
-    densities,
-    verticesPerRow: columnCount + 1,
-    arrowSites,
+    meshes: faces.map(({ mesh, densities }) => createTintedMesh(mesh, densities, reference)),
+    arrowSites: arrows.map(({ point, normal, density }): ArrowSite => ({
+      point,
+      normal,
+      lengthShare: Math.sign(density) * Math.sqrt(Math.min(1, Math.abs(density) / reference)),
+    })),
   };
 }

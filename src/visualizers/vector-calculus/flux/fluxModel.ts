@@ -13,6 +13,7 @@ import type { Vector3 } from '@/math/vector3';
 import type { State } from '../../model/state';
 import type { Problem } from '../../model/visualizer';
 import type { SpaceBox, SpaceCoordinates } from '../../parts/spaceCamera';
+import type { TintedMesh } from '../meshTints';
 
 const rangeSchema = z
   .array(z.number())
@@ -47,23 +48,20 @@ export interface FluxIntegrals {
 export interface ArrowSite {
   point: Vector3;
   normal: Vector3;
-  /** The normal component of the field. */
-  density: number;
+  /** From −1 for the longest inward arrow to 1 for the longest outward arrow. */
+  lengthShare: number;
 }
 
-export interface FaceMesh {
-  /** The vertices, row by row. */
-  coordinates: SpaceCoordinates;
-  /** The normal component of the field at each vertex. */
-  densities: number[];
-  verticesPerRow: number;
+export interface FluxSurface {
+  /** The top comes first. Each is tinted by the normal component of the field. */
+  meshes: TintedMesh[];
   arrowSites: ArrowSite[];
 }
 
 export interface PreparedFlux {
   /** The values from which the rest was computed. */
   values: Record<string, number>;
-  meshes: FaceMesh[];
+  surface: FluxSurface;
   /** The boundary of the surface for Stokes; empty for Gauss. */
   edge: SpaceCoordinates;
   field: VectorField;

@@ -14,8 +14,9 @@ import {
 } from '../../parts/spaceTurntable';
 import { CIRCULATION_COLORS, FLUX_COLORS } from '../signedMarks';
 import type { FluxData, FluxProblem } from './fluxModel';
-import { buildProbeMarks, listProbeHandles, moveProbe } from './fluxProbe';
+import { buildProbeMarks, listProbeHandles } from './fluxProbe';
 import { buildSurfaceMarks } from './fluxSurface';
+import { moveProbe } from './moveProbe';
 
 const EDGE_ARROWHEAD_COUNT = 4;
 

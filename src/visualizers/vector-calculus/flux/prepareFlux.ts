@@ -12,7 +12,7 @@ import type { Vector3 } from '@/math/vector3';
 import type { State } from '../../model/state';
 import type { SpaceBox } from '../../parts/spaceCamera';
 import { parseField, PLANE_VARIABLES, SPACE_VARIABLES } from '../fieldInput';
-import { createFaceMesh } from './fluxMesh';
+import { createFluxSurface } from './fluxMesh';
 import {
   createSolid,
   samplePatch,
@@ -109,7 +109,7 @@ export function prepareFlux(state: State<FluxData>): PreparedFlux {
   const drawnPatches = isGauss ? [solid.top, ...solid.sides] : [solid.top];
   return {
     values: state.values,
-    meshes: drawnPatches.map((patch) => createFaceMesh(state, field, solid, patch)),
+    surface: createFluxSurface(state, field, solid, drawnPatches),
     edge: isGauss ? [] : samplePath(solid.edge, EDGE_SEGMENT_COUNT).flatMap(({ point }) => point),
     field,
     top,

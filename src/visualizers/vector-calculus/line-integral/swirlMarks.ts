@@ -1,3 +1,5 @@
+import { listIndices } from '@/math/scalars';
+
 import type { Coordinates, Mark, Point } from '../../model/marks';
 import type { View } from '../../model/view';
 import { getReferenceMagnitude } from '../../parts/fieldArrows';
@@ -11,6 +13,10 @@ const MAX_RADIUS_PX = 10;
 const SWEEP_ANGLE = 1.5 * Math.PI;
 const SEGMENT_COUNT = 9;
 const ARROW_HALF_LENGTH_SHARE = 0.7;
+/** An anticlockwise arc of radius 1, traced backwards from its arrowhead at the top. */
+const UNIT_ARC: Coordinates = listIndices(SEGMENT_COUNT + 1)
+  .map((step) => (SWEEP_ANGLE * step) / SEGMENT_COUNT)
+  .flatMap((angle) => [Math.sin(angle), Math.cos(angle)]);
 
 /** Draws a small circular arrow at each point, with the sense and relative size of its curl. */
 export function buildSwirlMarks(swirls: Swirl[], view: View): Mark[] {
@@ -22,11 +28,10 @@ export function buildSwirlMarks(swirls: Swirl[], view: View): Mark[] {
     const share = Math.sqrt(Math.min(1, Math.abs(curl) / reference));
     const radius = Math.max(MIN_RADIUS_PX, share * MAX_RADIUS_PX) / view.xScale;
     const sense = Math.sign(curl);
-    const arc: Coordinates = [];
-    // The arc is traced backwards from its arrowhead, which is at the top.
-    for (let step = 0; step <= SEGMENT_COUNT; step += 1) {
-      const angle = (SWEEP_ANGLE * step) / SEGMENT_COUNT;
-      arc.push(x + sense * radius * Math.sin(angle), y + radius * Math.cos(angle));
+    const arc = UNIT_ARC.concat();
+    for (let index = 0; index < arc.length; index += 2) {
+      arc[index] = x + sense * radius * arc[index];
+      arc[index + 1] = y + radius * arc[index + 1];
     }
     arcs.push(arc);
     const halfLength = sense * ARROW_HALF_LENGTH_SHARE * radius;

@@ -7,23 +7,22 @@ import { createScalarField, type ScalarField } from '@/math/fields/scalarField';
 
 import type { NoData, State } from '../../model/state';
 import type { Problem } from '../../model/visualizer';
-import type { SpaceBox, SpaceCoordinates } from '../../parts/spaceCamera';
+import type { SpaceBox } from '../../parts/spaceCamera';
+import { createTintedMesh, type TintedMesh } from '../meshTints';
 
 export interface PreparedSurface {
   field: ScalarField;
   secondPartials: { xx: Expression; xy: Expression; yy: Expression };
   box: SpaceBox;
-  /** The vertices of the surface, row by row. z is NaN where f is undefined or leaves `box`. */
-  mesh: SpaceCoordinates;
-  /** The height of each vertex, from 0 at the bottom of `box` to 1 at its top. */
-  heightShares: number[];
+  /** Tinted by height. z is NaN where f is undefined or leaves `box`. */
+  mesh: TintedMesh;
 }
 
 export type SliceProblem = Problem<NoData, PreparedSurface>;
 
 export const SURFACE_VARIABLES = ['x', 'y'];
-export const MESH_VERTEX_COUNT = 15;
 
+const MESH_VERTEX_COUNT = 15;
 const MAX_HEIGHT = 1e15;
 const OUTLIER_SHARE = 0.08;
 const FLATNESS_TOLERANCE = 1e-9;
@@ -64,6 +63,12 @@ export function prepareSurface({ expr, values }: State): PreparedSurface {
   const grid = createGrid(bounds, MESH_VERTEX_COUNT, MESH_VERTEX_COUNT);
   const heights = evaluateBatch(field.expression, {}, { x: grid.xs, y: grid.ys });
   const [zMin, zMax] = fitHeights(heights);
+  const coordinates = heights.flatMap((z, index) => [
+    grid.xs[index],
+    grid.ys[index],
+    z >= zMin && z <= zMax ? z : NaN,
+  ]);
+  const heightShares = heights.map((z) => (z - zMin) / (zMax - zMin));
   const [xPartial, yPartial] = field.partials;
   return {
     field,
@@ -73,11 +78,6 @@ export function prepareSurface({ expr, values }: State): PreparedSurface {
       yy: differentiateExpression(yPartial, 'y'),
     },
     box: { min: [xMin, yMin, zMin], max: [bounds.xMax, bounds.yMax, zMax] },
-    mesh: heights.flatMap((z, index) => [
-      grid.xs[index],
-      grid.ys[index],
-      z >= zMin && z <= zMax ? z : NaN,
-    ]),
-    heightShares: heights.map((z) => (z - zMin) / (zMax - zMin)),
+    mesh: createTintedMesh({ coordinates, verticesPerRow: MESH_VERTEX_COUNT }, heightShares, 1),
   };
 }

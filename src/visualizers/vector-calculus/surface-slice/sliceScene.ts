@@ -12,11 +12,18 @@ import {
   type SpaceCamera,
   type SpaceCoordinates,
 } from '../../parts/spaceCamera';
-import { listMeshCells, type MeshCells } from '../../parts/spaceMesh';
+import {
+  BACK_SIDE,
+  FRONT_SIDE,
+  listMeshStrips,
+  projectMesh,
+  traceMeshLines,
+  type MeshSide,
+} from '../../parts/spaceMesh';
 import { buildTurntableMarks } from '../../parts/spaceTurntable';
 import { getPointScope } from '../fieldInput';
-import { buildSignedTints } from '../signedMarks';
-import { MESH_VERTEX_COUNT, SURFACE_VARIABLES, type SliceProblem } from './sliceModel';
+import { buildTintMarks, type TintedMesh } from '../meshTints';
+import { SURFACE_VARIABLES, type SliceProblem } from './sliceModel';
 
 /** A slice is sampled as finely as a plot of this width and height. */
 const SLICE_SIZE_PX = 90;
@@ -24,13 +31,18 @@ const SLICE_SIZE_PX = 90;
 const TANGENT_REACH_SHARE = 0.17;
 const SURFACE_OPACITY = 0.45;
 
-function buildCellMarks({ outlines, values }: MeshCells, color: ColorRole): Mark[] {
+function buildMeshMarks(mesh: TintedMesh, camera: SpaceCamera): Mark[] {
   'worklet';
-  const colors = { positive: color, negative: color };
-  return [
-    ...buildSignedTints(outlines, values, { colors, reference: 1, maxOpacity: SURFACE_OPACITY }),
-    { kind: 'curve', pieces: outlines, closed: true, color, width: 0.75, opacity: 0.4 },
-  ];
+  const projected = projectMesh(camera, mesh);
+  const buildSideMarks = (side: MeshSide, color: ColorRole): Mark[] => {
+    const strips = listMeshStrips(projected, side, mesh.tintLevels);
+    return [
+      ...buildTintMarks(strips, { positive: color, negative: color }, SURFACE_OPACITY),
+      { kind: 'curve', pieces: traceMeshLines(projected, side), color, width: 0.75, opacity: 0.4 },
+    ];
+  };
+  // The grid's rows advance in y and its columns in x, so the mesh's front is the underside.
+  return [...buildSideMarks(FRONT_SIDE, 'quiet'), ...buildSideMarks(BACK_SIDE, 'accent')];
 }
 
 /** Draws the curve through the point along which only the coordinate `axis` varies. */
@@ -123,20 +135,13 @@ function buildPointMarks({ state }: SliceProblem, height: number, camera: SpaceC
 export function buildSurfaceSliceMarks(problem: SliceProblem, view: View): Mark[] {
   'worklet';
   const { values } = problem.state;
-  const { field, box, mesh, heightShares } = problem.prepared;
+  const { field, box, mesh } = problem.prepared;
   const camera = createSpaceCamera(box, values, view);
   const linearization = linearizeField(field, getPointScope(values));
-  // The grid's rows advance in y and its columns in x, so the mesh's front is the underside.
-  const { front: underside, back: upperSide } = listMeshCells(
-    projectSpaceCoordinates(camera, mesh),
-    heightShares,
-    MESH_VERTEX_COUNT,
-  );
   return [
     ...buildTurntableMarks(camera),
     ...buildSpaceAxisMarks(camera),
-    ...buildCellMarks(underside, 'quiet'),
-    ...buildCellMarks(upperSide, 'accent'),
+    ...buildMeshMarks(mesh, camera),
     ...buildSliceMarks(problem, 0, 'teal', camera),
     ...buildSliceMarks(problem, 1, 'coral', camera),
     ...(linearization.isDifferentiable ? buildTangentMarks(problem, linearization, camera) : []),
