@@ -19,7 +19,11 @@ const ROUND_STEP = 0.01;
 const MERGE_DISTANCE = 1e-4;
 /** Near the origin, zeros merge only within this share of their distance from it. */
 const MERGE_SHARE = 0.01;
+const WIDE_SCAN_RATE = 8.4;
 const CLOSE_SCAN_SCALE = 0.001;
+/** The second scan covers this many of the nearest zeros, with this margin. */
+const RESCANNED_ZERO_COUNT = 16;
+const RESCAN_MARGIN = 1.5;
 
 function linearizeSystem(surface: BoundSurface, point: PlanePoint): Linearization {
   const value = surface.value(point.x, point.y);
@@ -96,14 +100,23 @@ function refineSeeds(surfaces: BoundSurface[], seeds: PlanePoint[]): PlanePoint[
   return zeros.sort((first, second) => measureLength(first) - measureLength(second));
 }
 
-/**
- * Lists the zeros reached from a scan and from `extraSeeds`, nearest to the origin first. If there
- * are none, a closer scan looks for a problem smaller than the first scan's cells.
- */
+/** Gives cells that are 0.14 wide at the origin and reach about ±1000. */
+function getWideCoordinate(position: number): number {
+  return Math.sinh(WIDE_SCAN_RATE * position) / 2;
+}
+
+/** One wide cell can hold several zeros, or a whole small problem, so a finer scan follows. */
+function rescanForSeeds(surfaces: Surface[], zeros: PlanePoint[]): PlanePoint[] {
+  const radius = Math.max(0, ...zeros.slice(0, RESCANNED_ZERO_COUNT).map(measureLength));
+  return scanForSeeds(surfaces, (position) =>
+    radius > 0 ? RESCAN_MARGIN * radius * position : CLOSE_SCAN_SCALE * getWideCoordinate(position),
+  );
+}
+
+/** Lists the zeros reached from two scans and from `extraSeeds`, nearest to the origin first. */
 export function findCommonZeros(surfaces: Surface[], extraSeeds: PlanePoint[]): PlanePoint[] {
   const boundSurfaces = surfaces.map(bindSurface);
-  const zeros = refineSeeds(boundSurfaces, [...scanForSeeds(surfaces, 1), ...extraSeeds]);
-  return zeros.length > 0
-    ? zeros
-    : refineSeeds(boundSurfaces, scanForSeeds(surfaces, CLOSE_SCAN_SCALE));
+  const wideSeeds = scanForSeeds(surfaces, getWideCoordinate);
+  const zeros = refineSeeds(boundSurfaces, [...wideSeeds, ...extraSeeds]);
+  return refineSeeds(boundSurfaces, [...zeros, ...rescanForSeeds(surfaces, zeros)]);
 }

@@ -1,5 +1,6 @@
 import { createGrid } from '../contours/grid';
 import { evaluateBatch } from '../expression/evaluateBatch';
+import type { RealFunction } from '../expression/evaluateExpression';
 import { measureLength, type PlanePoint } from '../planePoint';
 import type { Surface } from './surface';
 
@@ -8,15 +9,18 @@ const FIXED_XS = [-7.1, -1.4, 0.43, 2.3, 8.7];
 const FIXED_YS = [-8.3, -2.1, -0.47, 1.5, 6.9];
 export const FIXED_SEEDS: PlanePoint[] = FIXED_XS.flatMap((x) => FIXED_YS.map((y) => ({ x, y })));
 
-/** At scale 1 the scan maps t to sinh(t)/2: cells are 0.14 wide at the origin and reach ±1000. */
-const SCAN_BOUNDS = { xMin: -8.3, xMax: 8.4, yMin: -8.4, yMax: 8.35 };
+/** Asymmetric, so that no node lies on an axis. */
+const SCAN_BOUNDS = { xMin: -0.988, xMax: 1, yMin: -1, yMax: 0.994 };
 const SCAN_SIZE = 60;
 const MAX_SCAN_SEED_COUNT = 80;
 
-/** Lists the centres of the scan's cells in which every one of `surfaces` changes sign. */
-export function scanForSeeds(surfaces: Surface[], scale: number): PlanePoint[] {
+/**
+ * Lists the centres of the cells in which every one of `surfaces` changes sign. `getCoordinate`
+ * maps evenly spaced positions in [−1, 1] to the coordinates of the grid lines.
+ */
+export function scanForSeeds(surfaces: Surface[], getCoordinate: RealFunction): PlanePoint[] {
   const grid = createGrid(SCAN_BOUNDS, SCAN_SIZE, SCAN_SIZE);
-  const [xs, ys] = [grid.xs, grid.ys].map((ts) => ts.map((t) => (scale * Math.sinh(t)) / 2));
+  const [xs, ys] = [grid.xs, grid.ys].map((ts) => ts.map(getCoordinate));
   const fields = surfaces.map(({ value }) => evaluateBatch(value, {}, { x: xs, y: ys }));
   const seeds: PlanePoint[] = [];
   for (let row = 0; row < SCAN_SIZE - 1; row += 1) {
