@@ -36,10 +36,15 @@ function buildRects(grid: Grid, coordinates: number[], style: TileStyle): RectsM
 /** Draws a rounded tile in each of `cells`, as one mark. */
 export function buildCellTiles(grid: Grid, cells: GridCell[], style: TileStyle): RectsMark {
   'worklet';
-  const coordinates: number[] = [];
+  const { rowEdges, columnEdges } = grid;
+  const inset = style.inset ?? TILE_INSET_PX;
+  const coordinates = new Array<number>(4 * cells.length);
   for (let index = 0; index < cells.length; index += 1) {
-    const corners = traceBlock(grid, cells[index], cells[index], style.inset ?? TILE_INSET_PX);
-    coordinates.push(corners[0], corners[1], corners[2], corners[3]);
+    const { row, column } = cells[index];
+    coordinates[4 * index] = columnEdges[column] + inset;
+    coordinates[4 * index + 1] = rowEdges[row] + inset;
+    coordinates[4 * index + 2] = columnEdges[column + 1] - inset;
+    coordinates[4 * index + 3] = rowEdges[row + 1] - inset;
   }
   return buildRects(grid, coordinates, style);
 }

@@ -21,6 +21,8 @@ export interface NetworkEdge extends Partial<Stroked> {
   label?: string;
   /** The default is the edge's colour. */
   labelColor?: ColorRole;
+  /** Draws a plain line in a directed network. */
+  isUndirected?: boolean;
 }
 
 /** Vertices and edges on a diagram panel, in pixels. */

@@ -84,14 +84,16 @@ function routeLoop(vertex: Point, { vertices, vertexRadius }: Network): EdgeRout
     outwardPoint.x -= vertices[index].x / vertices.length;
     outwardPoint.y -= vertices[index].y / vertices.length;
   }
-  return { ...createRoute(vertex, outwardPoint), length: LOOP_DISTANCE_SHARE * vertexRadius };
+  const route = createRoute(vertex, outwardPoint);
+  route.length = LOOP_DISTANCE_SHARE * vertexRadius;
+  return route;
 }
 
 /** Returns one route per edge. Two opposite arrows bend apart. */
 export function routeEdges(network: Network): EdgeRoute[] {
   'worklet';
   const { vertices, edges, isDirected } = network;
-  const hasArrow = new Array<boolean>(isDirected ? vertices.length ** 2 : 0).fill(false);
+  const hasArrow: Record<number, boolean> = {};
   if (isDirected) {
     edges.forEach(({ from, to }) => {
       hasArrow[from * vertices.length + to] = true;
