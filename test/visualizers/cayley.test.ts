@@ -2,7 +2,7 @@ import { gcd } from 'mathjs';
 
 import { listIntegers } from '../support/enumeration';
 import { tapHandle } from './support/canvasInput';
-import { selectOption, typeText } from './support/controlInput';
+import { findControl, selectOption, typeText } from './support/controlInput';
 import { openQuestion, openShippedState, openVisualizer } from './support/openVisualizer';
 
 function openGroup(family, n, generator = '') {
@@ -99,4 +99,10 @@ test.each([
   ['gate-2024-cs2-q63', 'Self-inverse elements', '4'],
 ])('question %s has "%s" = %s', (questionId, label, expected) => {
   expect(openQuestion(questionId).values[label]).toBe(expected);
+});
+
+test('a button of the element control sets the generator', () => {
+  const { rows } = findControl(openVisualizer('cayley', { values: { n: 30 } }), 'Generate H from');
+  const button = rows.flatMap(({ cells }) => cells).find(({ text }) => text === '25');
+  expect(openVisualizer('cayley', button.apply()).values['Order of 25']).toBe('6');
 });

@@ -3,7 +3,7 @@ import { gcd, lcm } from 'mathjs';
 import { listCombinations, listIntegers, listPermutations } from '../support/enumeration';
 import { createSeededRandom } from '../support/seededRandom';
 import { tapHandle } from './support/canvasInput';
-import { pressAction, typeText } from './support/controlInput';
+import { findControl, pressAction, typeText } from './support/controlInput';
 import { openQuestion, openShippedState, openVisualizer } from './support/openVisualizer';
 
 function listDivisors(n) {
@@ -109,4 +109,14 @@ test.each([
   ['gate-2024-cs2-q34', 'Total orders that contain it', '5'],
 ])('question %s has "%s" = %s', (questionId, label, expected) => {
   expect(openQuestion(questionId).values[label]).toBe(expected);
+});
+
+test('a button of the element control pairs with the latest selection', () => {
+  const opened = openVisualizer('hasse', {
+    values: { n: 360 },
+    data: { selectedNames: ['6', '4'] },
+  });
+  const buttons = findControl(opened, 'Pair').rows.flatMap(({ cells }) => cells);
+  const state = buttons.find(({ text }) => text === '45').apply();
+  expect(openVisualizer('hasse', state).values.Join).toBe('180');
 });

@@ -2,7 +2,7 @@ import { listIntegers, listTuples } from '../support/enumeration';
 import { parseLogicFormula } from '../support/logicFormula';
 import { createSeededRandom } from '../support/seededRandom';
 import { tapHandle } from './support/canvasInput';
-import { pressAction, typeText } from './support/controlInput';
+import { findControl, pressAction, typeText } from './support/controlInput';
 import { openQuestion, openShippedState, openVisualizer } from './support/openVisualizer';
 
 function listVerdicts({ readout }) {
@@ -70,4 +70,9 @@ test.each([
   ['logic-15', [true, true]],
 ])('question %s has the verdicts %j', (questionId, expected) => {
   expect(listVerdicts(openQuestion(questionId))).toEqual(expected);
+});
+
+test('a button of the grid control switches its own fact', () => {
+  const { rows } = findControl(openVisualizer('quantifiers', { data: { pairs: [] } }), 'Grid');
+  expect(rows[3].cells[1].apply().data.pairs).toEqual([[4, 2]]);
 });

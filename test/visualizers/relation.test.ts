@@ -3,7 +3,7 @@ import { Matrix } from 'ml-matrix';
 import { listIntegers, listSubsets, listTuples } from '../support/enumeration';
 import { createSeededRandom } from '../support/seededRandom';
 import { tapHandle } from './support/canvasInput';
-import { typeText } from './support/controlInput';
+import { findControl, typeText } from './support/controlInput';
 import { openQuestion, openShippedState, openVisualizer } from './support/openVisualizer';
 
 function openPairs(size, pairs, closure = 'none') {
@@ -125,4 +125,25 @@ test.each([
   ['sets-relations-06', 'Pairs in R', '40'],
 ])('question %s has "%s" = %s', (questionId, label, expected) => {
   expect(openQuestion(questionId).values[label]).toBe(expected);
+});
+
+test.each([
+  ['2, 4, ..., 12', '2 4 6 8 10 12'],
+  ['{−3,−1,1,…,5}', '-3 -1 1 3 5'],
+  ['9,6,…,0', '9 6 3 0'],
+  ['1, 4…6', '1 4 5 6'],
+])('the set %s holds %s', (elements, expected) => {
+  expect(openRule(elements, 'x<y').scene.prepared.names.join(' ')).toBe(expected);
+});
+
+test.each(['1,2,4,…,16', '2,4,…,9', '2,2,…,2'])(
+  'the uneven progression %s is refused',
+  (elements) => {
+    expect(() => openRule(elements, 'x<y')).toThrow('Use equal steps');
+  },
+);
+
+test('a button of the matrix control toggles its own pair', () => {
+  const { rows } = findControl(openRule('1..12', 'x>12'), 'Matrix');
+  expect(rows[10].cells[2].apply().data.pairs).toBe('(11,3)');
 });

@@ -21,7 +21,12 @@ export function listIntersections(setNames: string[]): string[] {
 
 export function isRegionInside(region: string, intersection: string): boolean {
   'worklet';
-  return intersection.split('').every((setName) => region.includes(setName));
+  for (let index = 0; index < intersection.length; index += 1) {
+    if (!region.includes(intersection[index])) {
+      return false;
+    }
+  }
+  return true;
 }
 
 export function getTermSign(intersection: string): number {

@@ -6,6 +6,9 @@ const RANGE_PATTERN = /^(-?\d{1,4})…(-?\d{1,4})$/;
 /** Two or more dots or an ellipsis, with any commas around it, as in "1, ..., 9". */
 const ELLIPSIS_PATTERN = /[\s,]*(\.{2,}|…)[\s,]*/g;
 
+/** Two or more terms, an ellipsis and a last term, as in "2, 4, …, 12". */
+const PROGRESSION_PATTERN = /(?:-?\b\d{1,4}\s*,\s*){2,}(?:\.{2,}|…)[\s,]*-?\d{1,4}\b/g;
+
 /** Returns the canonical name of an integer or a letter. */
 export function parseElementName(text: string): string {
   const name = text.trim().replace('−', '-').toLowerCase();
@@ -19,6 +22,21 @@ export function parseElementName(text: string): string {
     throw new InputError(`"${name}" is not a letter or a whole number of up to 4 digits`);
   }
   return name;
+}
+
+/** Writes out a match of PROGRESSION_PATTERN. Throws an InputError unless its steps are equal. */
+function expandProgression(text: string): string {
+  const terms = text.replace(ELLIPSIS_PATTERN, ',').split(',').map(Number);
+  const [first, second] = terms;
+  const getTerm = (index: number): number => first + index * (second - first);
+  const stepCount = (terms[terms.length - 1] - first) / (second - first);
+  const hasEqualSteps = terms.slice(0, -1).every((term, index) => term === getTerm(index));
+  if (!hasEqualSteps || !Number.isInteger(stepCount) || stepCount < terms.length - 1) {
+    throw new InputError('Use equal steps with dots, as in 2, 4, …, 12');
+  }
+  return listIndices(stepCount + 1)
+    .map(getTerm)
+    .join(',');
 }
 
 function expandRange(item: string): string[] {
@@ -38,6 +56,7 @@ function expandRange(item: string): string[] {
 export function parseElements(source: string, maxCount: number): string[] {
   const items = source
     .replace(/−/g, '-')
+    .replace(PROGRESSION_PATTERN, expandProgression)
     .replace(ELLIPSIS_PATTERN, '…')
     .split(/[\s,;{}]+/)
     .filter((item) => item !== '');

@@ -1,10 +1,9 @@
 import type { Handle, Mark } from '../../model/marks';
 import type { Readout } from '../../model/readout';
-import { clearStep, setData } from '../../model/state';
 import type { View } from '../../model/view';
 import type { CanvasTap, Visualizer } from '../../model/visualizer';
 import { getAxiomReadout } from './axiomReadout';
-import { listCayleyControls } from './cayleyControls';
+import { listCayleyControls, selectGenerator } from './cayleyControls';
 import {
   cayleySchema,
   formatGroupName,
@@ -64,16 +63,8 @@ function findTappedName(problem: CayleyProblem, tap: CanvasTap, view: View): str
 }
 
 function handleTap(problem: CayleyProblem, tap: CanvasTap, view: View): CayleyState {
-  const { state, prepared } = problem;
   const tappedName = findTappedName(problem, tap, view);
-  if (prepared.failure || tappedName === null) {
-    return state;
-  }
-  const latestName = prepared.names[prepared.generators[prepared.generators.length - 1]];
-  const keepsLatest = state.data.generatorCount === 'two' && latestName !== tappedName;
-  return setData(clearStep(state), {
-    generatorNames: keepsLatest ? [latestName, tappedName] : [tappedName],
-  });
+  return tappedName === null ? problem.state : selectGenerator(problem, tappedName);
 }
 
 function getReadout({ state, prepared }: CayleyProblem): Readout {

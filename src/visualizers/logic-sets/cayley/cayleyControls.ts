@@ -3,9 +3,10 @@ import { InputError } from '@/math/InputError';
 import { formatSubscript } from '@/math/unicodeScripts';
 
 import type { ChoiceControl, Control } from '../../model/controls';
-import { setData, setValues } from '../../model/state';
+import { clearStep, setData, setValues } from '../../model/state';
 import { buildChoiceControl, buildExpressionControl } from '../../parts/controlBuilders';
 import { buildExampleControl, type Example } from '../../parts/exampleControl';
+import { buildElementTable } from '../elementTable';
 import { formatSet } from '../formatElements';
 import { buildSymbolControl, INTEGER_LIST_KEY_ROWS } from '../symbolControl';
 import {
@@ -114,12 +115,38 @@ function buildGeneratorCountControl(state: CayleyState): ChoiceControl<CayleyDat
   });
 }
 
-export function listCayleyControls(problem: CayleyProblem): Control<CayleyData>[] {
+export function selectGenerator({ state, prepared }: CayleyProblem, name: string): CayleyState {
+  if (prepared.failure) {
+    return state;
+  }
+  const latestName = prepared.names[prepared.generators[prepared.generators.length - 1]];
+  const keepsLatest = state.data.generatorCount === 'two' && latestName !== name;
+  return setData(clearStep(state), { generatorNames: keepsLatest ? [latestName, name] : [name] });
+}
+
+function listSubgroupControls(problem: CayleyProblem): Control<CayleyData>[] {
   const { state, prepared } = problem;
+  if (prepared.failure) {
+    return [];
+  }
+  return [
+    buildPictureControl(problem),
+    buildGeneratorCountControl(state),
+    buildElementTable({
+      label: 'Generate H from',
+      names: prepared.names,
+      selectedIndices: prepared.generators,
+      select: (name) => selectGenerator(problem, name),
+    }),
+  ];
+}
+
+export function listCayleyControls(problem: CayleyProblem): Control<CayleyData>[] {
+  const { state } = problem;
   return [
     buildFamilyControl(state),
     ...listDefinitionControls(state),
-    ...(prepared.failure ? [] : [buildPictureControl(problem), buildGeneratorCountControl(state)]),
+    ...listSubgroupControls(problem),
     buildExampleControl(state, EXAMPLES),
   ];
 }

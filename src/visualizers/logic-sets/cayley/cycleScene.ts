@@ -51,17 +51,23 @@ export function buildCycleMarks(state: CayleyState, group: Group, size: Size): M
   const { names, products, generators } = group;
   const { points, radius } = layOutRings(state, names.length, size);
   const colors = listElementColors({ state, prepared: group });
-  const vertices = points.map((point, element) => ({
-    ...point,
+  const vertices = points.map(({ x, y }, element) => ({
+    x,
+    y,
     name: abbreviateName(names[element]),
     color: colors[element] ?? 'outline',
     isFilled: colors[element] !== null,
   }));
   const edges = generators.flatMap((generator, generatorIndex) =>
     products.map((row, from): NetworkEdge => {
-      const edge = { from, to: row[generator], dashed: generatorIndex > 0 };
       const color = colors[from];
-      return color ? { ...edge, color, width: 1.5 } : { ...edge, color: 'outline', width: 1 };
+      return {
+        from,
+        to: row[generator],
+        color: color ?? 'outline',
+        width: color ? 1.5 : 1,
+        dashed: generatorIndex > 0,
+      };
     }),
   );
   const entries = generators.map((generator, index) => ({

@@ -17,6 +17,7 @@ import {
   type CellTextStyle,
   type TileStyle,
 } from '../../parts/gridMarks';
+import { groupCellsByColor } from '../tileGroups';
 import { getOperatorSymbol, type CayleyProblem, type NonGroup } from './cayleyModel';
 import { abbreviateName, listElementColors } from './elementStyles';
 
@@ -88,7 +89,6 @@ export function buildTableMarks(problem: CayleyProblem, size: Size): Mark[] {
   const names = prepared.names.map(abbreviateName);
   const colors = listElementColors(problem);
   const entryStyle: CellTextStyle = { color: 'ink' };
-  const cellsByColor: Partial<Record<ColorRole, GridCell[]>> = {};
   const marks: Mark[] = [
     buildCellText(grid, { row: 0, column: 0 }, getOperatorSymbol(state.data), entryStyle),
   ];
@@ -101,19 +101,15 @@ export function buildTableMarks(problem: CayleyProblem, size: Size): Mark[] {
     for (let column = 1; column <= elements.length; column += 1) {
       const cell = { row: index + 1, column };
       const product = prepared.products[left][elements[column - 1]];
-      const color = colors[product] ?? 'fill';
-      cellsByColor[color] = cellsByColor[color] ?? [];
-      cellsByColor[color].push(cell);
       marks.push(buildCellText(grid, cell, names[product], entryStyle));
     }
   });
-  const tiles = (Object.keys(cellsByColor) as ColorRole[]).map((color) => {
+  const entryColors = elements.map((left) =>
+    elements.map((right) => colors[prepared.products[left][right]]),
+  );
+  const tiles = groupCellsByColor(entryColors).map(({ color, cells }) => {
     const opacity = color === 'fill' ? 1 : TILE_OPACITY;
-    return buildCellTiles(grid, cellsByColor[color] ?? [], {
-      color,
-      opacity,
-      inset: TILE_INSET_PX,
-    });
+    return buildCellTiles(grid, cells, { color, opacity, inset: TILE_INSET_PX });
   });
   const outlines = prepared.failure
     ? buildFailureMarks(layout, prepared)

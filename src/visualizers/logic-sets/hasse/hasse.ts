@@ -5,6 +5,7 @@ import { setData } from '../../model/state';
 import type { CanvasTap, Visualizer } from '../../model/visualizer';
 import { buildChoiceControl } from '../../parts/controlBuilders';
 import { buildExampleControl, type Example } from '../../parts/exampleControl';
+import { buildElementTable } from '../elementTable';
 import { formatSet } from '../formatElements';
 import { buildSymbolControl, INTEGER_LIST_KEY_ROWS } from '../symbolControl';
 import {
@@ -63,7 +64,13 @@ function buildSourceControl(state: HasseState): Control<HasseData> {
   }
 }
 
-function listControls({ state }: HasseProblem): Control<HasseData>[] {
+function selectElement({ state, prepared }: HasseProblem, name: string): HasseState {
+  const latestName = prepared.names[prepared.selectedPair[1]];
+  return name === latestName ? state : setData(state, { selectedNames: [latestName, name] });
+}
+
+function listControls(problem: HasseProblem): Control<HasseData>[] {
+  const { state, prepared } = problem;
   const unselectedState = setData(state, { selectedNames: [] });
   return [
     buildChoiceControl(unselectedState, 'source', 'Kind of order', {
@@ -73,16 +80,18 @@ function listControls({ state }: HasseProblem): Control<HasseData>[] {
       chains: 'Custom',
     }),
     buildSourceControl(unselectedState),
+    buildElementTable({
+      label: 'Pair',
+      names: prepared.names,
+      selectedIndices: prepared.selectedPair,
+      select: (name) => selectElement(problem, name),
+    }),
     buildExampleControl(unselectedState, EXAMPLES),
   ];
 }
 
-function handleTap({ state, prepared }: HasseProblem, { handleId }: CanvasTap): HasseState {
-  const latestName = prepared.names[prepared.selectedPair[1]];
-  if (handleId === null || handleId === latestName) {
-    return state;
-  }
-  return setData(state, { selectedNames: [latestName, handleId] });
+function handleTap(problem: HasseProblem, { handleId }: CanvasTap): HasseState {
+  return handleId === null ? problem.state : selectElement(problem, handleId);
 }
 
 export const hasse: Visualizer<HasseData, HasseDiagram> = {

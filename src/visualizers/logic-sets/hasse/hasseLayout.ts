@@ -16,9 +16,12 @@ interface LayeredGraph {
 const MAX_LEVEL_COUNT = 10;
 const MAX_LEVEL_SIZE = 10;
 const MAX_SUBDIVIDED_LEVEL_SIZE = 7;
+/** A longer chain leans, which leaves room for larger vertices. */
+const MAX_UPRIGHT_CHAIN_LENGTH = 7;
+const CHAIN_OFFSET_PER_LEVEL = 0.19;
 const ORDERING_PASS_COUNT = 3;
 /** By number of prime factors: the horizontal step for multiplying by each prime. */
-const PRIME_DIRECTIONS = [[], [0], [-0.5, 0.5], [-1, 1, 0]];
+const PRIME_DIRECTIONS: Record<number, number[]> = { 2: [-0.5, 0.5], 3: [-1, 1, 0] };
 
 /** An element's level is the length of the longest chain below it. */
 function listLevels(elementCount: number, covers: Pair[]): number[] {
@@ -92,6 +95,10 @@ export function layOutByLevels(elementCount: number, covers: Pair[]): Position[]
       `The diagram can be up to ${MAX_LEVEL_COUNT} elements tall and ${MAX_LEVEL_SIZE} wide`,
     );
   }
+  const isChain = getMaxLevelSize(levels) === 1;
+  if (isChain && elementCount > MAX_UPRIGHT_CHAIN_LENGTH) {
+    return levels.map((level) => ({ level, offset: level * CHAIN_OFFSET_PER_LEVEL }));
+  }
   const subdivided = subdivideEdges({ levels, covers });
   const canSubdivide = getMaxLevelSize(subdivided.levels) <= MAX_SUBDIVIDED_LEVEL_SIZE;
   const offsets = listOffsets(canSubdivide ? subdivided : { levels, covers });
@@ -102,7 +109,7 @@ function getExponent(integer: number, prime: number): number {
   return integer % prime === 0 ? 1 + getExponent(integer / prime, prime) : 0;
 }
 
-/** Gives each of up to three primes its own direction, so that the lattice is a grid or a box. */
+/** Gives each of two or three primes its own direction, so that the lattice is a grid or a box. */
 export function layOutDivisors(divisors: number[], covers: Pair[]): Position[] {
   const positions = layOutByLevels(divisors.length, covers);
   const top = divisors[divisors.length - 1];

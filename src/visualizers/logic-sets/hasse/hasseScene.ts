@@ -1,4 +1,5 @@
 import type { Pair } from '@/math/relations/relationMatrix';
+import { clampValue } from '@/math/scalars';
 
 import type { ColorRole, Handle, Mark, Point } from '../../model/marks';
 import type { View } from '../../model/view';
@@ -24,6 +25,21 @@ const MAX_COLUMN_SPACING_PX = 96;
 const MAX_LEVEL_SPACING_PX = 96;
 const MAX_VERTEX_RADIUS_PX = 17;
 const VERTEX_RADIUS_SHARE = 0.39;
+/** Fits a name of three digits. */
+const LEGIBLE_RADIUS_PX = 12;
+
+function measureLeastDistance(points: Point[]): number {
+  'worklet';
+  let leastSquare = Infinity;
+  for (let first = 0; first < points.length; first += 1) {
+    for (let second = 0; second < first; second += 1) {
+      const dx = points[first].x - points[second].x;
+      const dy = points[first].y - points[second].y;
+      leastSquare = Math.min(leastSquare, dx * dx + dy * dy);
+    }
+  }
+  return Math.sqrt(leastSquare);
+}
 
 function placeVertices({ positions }: HasseDiagram, view: View): VertexLayout {
   'worklet';
@@ -38,11 +54,10 @@ function placeVertices({ positions }: HasseDiagram, view: View): VertexLayout {
     x: area.left + area.width / 2 + (offset - (minOffset + maxOffset) / 2) * columnSpacing,
     y: area.top + area.height / 2 - (level - topLevel / 2) * levelSpacing,
   }));
-  const radius = Math.min(
-    MAX_VERTEX_RADIUS_PX,
-    VERTEX_RADIUS_SHARE * Math.min(columnSpacing, levelSpacing),
-  );
-  return { points, radius };
+  const gridRadius = VERTEX_RADIUS_SHARE * Math.min(columnSpacing, levelSpacing);
+  // Where adjacent levels are staggered, a vertex has more room than the level spacing.
+  const minRadius = Math.min(LEGIBLE_RADIUS_PX, VERTEX_RADIUS_SHARE * measureLeastDistance(points));
+  return { points, radius: clampValue(gridRadius, minRadius, MAX_VERTEX_RADIUS_PX) };
 }
 
 function getVertexStyle(diagram: HasseDiagram, element: number): Partial<NetworkVertex> {

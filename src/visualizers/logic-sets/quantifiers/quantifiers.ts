@@ -11,6 +11,7 @@ import type { CanvasTap, Visualizer } from '../../model/visualizer';
 import { buildExampleControl, type Example } from '../../parts/exampleControl';
 import { findCell } from '../../parts/gridLayout';
 import { CONNECTIVE_KEYS, listFormulaControls } from '../formulaPair';
+import { listFactTables, toggleFact } from './factEditing';
 import { layOutQuantifiers, listFactCells } from './quantifiersLayout';
 import {
   MAX_DOMAIN_SIZE,
@@ -84,14 +85,10 @@ function listControls(problem: QuantifiersProblem): Control<QuantifiersData>[] {
       interpret: (text) => formatFormula(parseSentence(text)),
     }),
     { kind: 'param', key: 'domainSize', color: 'accent' },
+    ...listFactTables(problem),
     { kind: 'actions', label: 'Find a grid', actions: listGridActions(problem) },
     buildExampleControl(problem.state, EXAMPLES),
   ];
-}
-
-function toggleEntry<Key>(entries: [Key, number][], key: Key, element: number): [Key, number][] {
-  const otherEntries = entries.filter((entry) => entry[0] !== key || entry[1] !== element);
-  return otherEntries.length < entries.length ? otherEntries : [...entries, [key, element]];
 }
 
 function handleTap(problem: QuantifiersProblem, tap: CanvasTap, view: View): QuantifiersState {
@@ -100,13 +97,7 @@ function handleTap(problem: QuantifiersProblem, tap: CanvasTap, view: View): Qua
   const fact = listFactCells(problem).find(
     ({ row, column }) => row === cell?.row && column === cell.column,
   );
-  if (!fact) {
-    return state;
-  }
-  const [first, second] = fact.elements;
-  return fact.elements.length === 1
-    ? setData(state, { members: toggleEntry(state.data.members, fact.predicate, first) })
-    : setData(state, { pairs: toggleEntry(state.data.pairs, first, second) });
+  return fact ? toggleFact(state, fact) : state;
 }
 
 export const quantifiers: Visualizer<QuantifiersData, Evaluation> = {

@@ -76,3 +76,8 @@ export function listFactCells({ state, prepared }: QuantifiersProblem): FactCell
   });
   return cells;
 }
+
+export function formatFact({ predicate, elements }: FactCell): string {
+  'worklet';
+  return `${predicate}(${elements.join(', ')})`;
+}

@@ -6,7 +6,13 @@ import type { View } from '../../model/view';
 import { createCellHandle } from '../../parts/gridHandles';
 import type { Grid, GridCell } from '../../parts/gridLayout';
 import { buildCellText, buildCellTiles, type CellTextStyle } from '../../parts/gridMarks';
-import { getPairCell, layOutQuantifiers, listFactCells, type FactCell } from './quantifiersLayout';
+import {
+  formatFact,
+  getPairCell,
+  layOutQuantifiers,
+  listFactCells,
+  type FactCell,
+} from './quantifiersLayout';
 import type { Evaluation, QuantifiersProblem, Sentence } from './quantifiersModel';
 
 const HEADER_SIZE_PX = 12;
@@ -14,15 +20,29 @@ const ELEMENT_STYLE: CellTextStyle = { color: 'quiet', size: HEADER_SIZE_PX };
 /** By sentence. Both rings stay visible when they mark the same cell. */
 const RING_INSETS_PX = [2, 4.5];
 
+/** Narrower columns get one-character headings. */
+const MIN_FULL_HEADING_WIDTH_PX = 32;
+
+function hasNarrowColumns(grid: Grid): boolean {
+  'worklet';
+  return grid.cellWidth < MIN_FULL_HEADING_WIDTH_PX;
+}
+
 function buildHeaderMarks(grid: Grid, evaluation: Evaluation): Mark[] {
   'worklet';
   const { binaryAtom, unaryNames, domainSize } = evaluation;
+  const isNarrow = hasNarrowColumns(grid);
   const rowVariable = binaryAtom?.terms[0] ?? 'x';
   const marks = unaryNames.map((name, index) =>
-    buildCellText(grid, { row: 0, column: 1 + index }, `${name}(${rowVariable})`, {
-      color: 'blue',
-      size: HEADER_SIZE_PX,
-    }),
+    buildCellText(
+      grid,
+      { row: 0, column: 1 + index },
+      isNarrow ? name : `${name}(${rowVariable})`,
+      {
+        color: 'blue',
+        size: HEADER_SIZE_PX,
+      },
+    ),
   );
   listDomain(domainSize).forEach((element) => {
     marks.push(
@@ -30,11 +50,12 @@ function buildHeaderMarks(grid: Grid, evaluation: Evaluation): Mark[] {
     );
     if (binaryAtom) {
       const cell = getPairCell(evaluation, 0, element);
-      marks.push(buildCellText(grid, cell, `${binaryAtom.terms[1]}=${element}`, ELEMENT_STYLE));
+      const text = isNarrow && element > 1 ? String(element) : `${binaryAtom.terms[1]}=${element}`;
+      marks.push(buildCellText(grid, cell, text, ELEMENT_STYLE));
     }
   });
   if (binaryAtom) {
-    const text = `${binaryAtom.name}(${binaryAtom.terms.join(',')})`;
+    const text = isNarrow ? binaryAtom.name : `${binaryAtom.name}(${binaryAtom.terms.join(',')})`;
     marks.push(
       buildCellText(grid, { row: 0, column: 0 }, text, { color: 'accent', size: HEADER_SIZE_PX }),
     );
@@ -75,9 +96,10 @@ function buildVerdictMarks(
   getCell: (element: number) => GridCell,
 ): Mark[] {
   'worklet';
-  const { color, instances } = sentence;
+  const { name, color, instances } = sentence;
+  const heading = hasNarrowColumns(grid) ? name : getVerdictHeading(sentence);
   return [
-    buildCellText(grid, getCell(0), getVerdictHeading(sentence), { color, size: HEADER_SIZE_PX }),
+    buildCellText(grid, getCell(0), heading, { color, size: HEADER_SIZE_PX }),
     ...instances.map(({ element, isTrue }) =>
       buildCellText(grid, getCell(element), isTrue ? '✓' : '✗', { color }),
     ),
@@ -150,10 +172,6 @@ export function listQuantifierHandles(problem: QuantifiersProblem, view: View): 
   'worklet';
   const { grid } = layOutQuantifiers(problem.prepared, view);
   return listFactCells(problem).map((cell) =>
-    createCellHandle(
-      grid,
-      cell,
-      `${cell.predicate}(${cell.elements.join(', ')}) is ${cell.isTrue}`,
-    ),
+    createCellHandle(grid, cell, `${formatFact(cell)} is ${cell.isTrue}`),
   );
 }

@@ -2,7 +2,7 @@ import type { ColorRole, Mark } from '../../model/marks';
 import type { NetworkEdge } from '../../parts/network';
 import { buildNetworkMarks } from '../../parts/networkMarks';
 import { GIVEN_COLOR, HIGHLIGHT_COLOR, MISSING_COLOR, type PairStyles } from './pairStyles';
-import { mergesOppositeArrows, type RelationLayout } from './relationLayout';
+import { mergesOppositeArrows, type DigraphLayout } from './relationLayout';
 
 const EDGE_WIDTH_PX = 1.75;
 const DENSE_EDGE_WIDTH_PX = 1.25;
@@ -14,29 +14,31 @@ function mergeColors(forward: ColorRole, backward: ColorRole): ColorRole {
   return forward === GIVEN_COLOR || backward === HIGHLIGHT_COLOR ? backward : forward;
 }
 
-function listEdges({ pairColors, missingPair }: PairStyles): {
-  arrows: NetworkEdge[];
-  lines: NetworkEdge[];
-} {
+function listEdges({ pairColors, missingPair }: PairStyles): NetworkEdge[] {
   'worklet';
   const size = pairColors.length;
   const isDense = mergesOppositeArrows(size);
   const width = isDense ? DENSE_EDGE_WIDTH_PX : EDGE_WIDTH_PX;
-  const arrows: NetworkEdge[] = [];
-  const lines: NetworkEdge[] = [];
+  const edges: NetworkEdge[] = [];
   for (let from = 0; from < size; from += 1) {
     for (let to = 0; to < size; to += 1) {
       const color = pairColors[from][to];
       const oppositeColor = isDense && from !== to ? pairColors[to][from] : null;
       if (color && !oppositeColor) {
-        arrows.push({ from, to, color, width });
+        edges.push({ from, to, color, width });
       } else if (color && oppositeColor && from < to) {
-        lines.push({ from, to, color: mergeColors(color, oppositeColor), width });
+        edges.push({
+          from,
+          to,
+          color: mergeColors(color, oppositeColor),
+          width,
+          isUndirected: true,
+        });
       }
     }
   }
   if (missingPair) {
-    arrows.push({
+    edges.push({
       from: missingPair[0],
       to: missingPair[1],
       color: MISSING_COLOR,
@@ -44,12 +46,12 @@ function listEdges({ pairColors, missingPair }: PairStyles): {
       dashed: true,
     });
   }
-  return { arrows, lines };
+  return edges;
 }
 
 export function buildDigraphMarks(
   names: string[],
-  layout: RelationLayout,
+  layout: DigraphLayout,
   styles: PairStyles,
 ): Mark[] {
   'worklet';
@@ -62,14 +64,12 @@ export function buildDigraphMarks(
     color: classColors?.[index],
     isFilled: classColors !== null,
   }));
-  const { arrows, lines } = listEdges(styles);
-  const marks = buildNetworkMarks({ vertices, edges: arrows, vertexRadius, isDirected: true });
-  if (lines.length === 0) {
+  const edges = listEdges(styles);
+  const marks = buildNetworkMarks({ vertices, edges, vertexRadius, isDirected: true });
+  if (!edges.some((edge) => edge.isUndirected)) {
     return marks;
   }
-  const undirectedMarks = buildNetworkMarks({ vertices, edges: lines, vertexRadius });
   return [
-    ...undirectedMarks.filter((mark) => mark.kind === 'curve'),
     ...marks,
     {
       kind: 'text',

@@ -1,13 +1,12 @@
-import { listRelatedPairs, PROPERTIES, type Pair } from '@/math/relations/relationMatrix';
+import { PROPERTIES } from '@/math/relations/relationMatrix';
 
-import { clearStep, setAtPath, setData } from '../../model/state';
+import { setData } from '../../model/state';
 import type { View } from '../../model/view';
 import type { CanvasTap, Visualizer } from '../../model/visualizer';
 import { findCell } from '../../parts/gridLayout';
-import { listRelationControls } from './relationControls';
+import { listRelationControls, togglePair } from './relationControls';
 import { layOutRelation } from './relationLayout';
 import {
-  formatPairs,
   prepareRelation,
   relationSchema,
   type PreparedRelation,
@@ -25,13 +24,6 @@ const DEFAULTS: RelationData = {
   closure: 'none',
   selectedProperty: null,
 };
-
-function togglePair({ state, prepared }: RelationProblem, [from, to]: Pair): RelationState {
-  const given = prepared.stages[0].matrix;
-  const matrix = setAtPath(given, [from, to], !given[from][to]);
-  const pairs = formatPairs(prepared.names, listRelatedPairs(matrix));
-  return setData(clearStep(state), { source: 'pairs', pairs });
-}
 
 function handleTap(problem: RelationProblem, tap: CanvasTap, view: View): RelationState {
   const { state, prepared } = problem;

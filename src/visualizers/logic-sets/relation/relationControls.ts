@@ -1,15 +1,17 @@
 import { formatExpression } from '@/math/expression/formatExpression';
 import { parseElements } from '@/math/relations/parseElements';
 import { parsePairs, parseRule } from '@/math/relations/parseRelation';
+import { listRelatedPairs, type Pair } from '@/math/relations/relationMatrix';
 
-import type { Control, TextControl } from '../../model/controls';
-import { setData } from '../../model/state';
+import type { Control, TableControl, TextControl } from '../../model/controls';
+import { clearStep, setAtPath, setData } from '../../model/state';
 import { buildChoiceControl } from '../../parts/controlBuilders';
 import { buildExampleControl, type Example } from '../../parts/exampleControl';
 import { formatSet } from '../formatElements';
 import { buildSymbolControl } from '../symbolControl';
 import {
   formatNamedPairs,
+  formatPairs,
   MAX_ELEMENT_COUNT,
   type RelationData,
   type RelationProblem,
@@ -67,7 +69,35 @@ function buildDefinitionControl(state: RelationState): TextControl<RelationData>
   });
 }
 
-export function listRelationControls({ state }: RelationProblem): Control<RelationData>[] {
+export function togglePair({ state, prepared }: RelationProblem, [from, to]: Pair): RelationState {
+  const given = prepared.stages[0].matrix;
+  const matrix = setAtPath(given, [from, to], !given[from][to]);
+  const pairs = formatPairs(prepared.names, listRelatedPairs(matrix));
+  return setData(clearStep(state), { source: 'pairs', pairs });
+}
+
+/** The canvas's matrix again, with cells large enough for a thumb. */
+function buildMatrixTable(problem: RelationProblem): TableControl<RelationData> {
+  const { names, stages } = problem.prepared;
+  return {
+    kind: 'table',
+    label: 'Matrix',
+    collapsedNote: `${names.length}×${names.length}`,
+    columnLabels: names,
+    rows: stages[0].matrix.map((row, from) => ({
+      label: names[from],
+      cells: row.map((isRelated, to) => ({
+        kind: 'button',
+        label: `Row ${names[from]}, column ${names[to]}`,
+        text: isRelated ? '1' : '0',
+        apply: () => togglePair(problem, [from, to]),
+      })),
+    })),
+  };
+}
+
+export function listRelationControls(problem: RelationProblem): Control<RelationData>[] {
+  const { state } = problem;
   const elementsControl = buildSymbolControl(state, {
     label: 'Set',
     path: ['data', 'elements'],
@@ -77,6 +107,7 @@ export function listRelationControls({ state }: RelationProblem): Control<Relati
   return [
     buildDefinitionControl(state),
     { ...elementsControl, apply: (text) => setElements(state, text) },
+    buildMatrixTable(problem),
     buildChoiceControl(state, 'source', 'How R is given', { pairs: 'List of pairs', rule: 'Rule' }),
     buildChoiceControl(setData(state, { selectedProperty: null }), 'closure', 'Closure', {
       none: 'No closure',

@@ -1,22 +1,29 @@
 import { clampValue } from '@/math/scalars';
 
 import type { Point } from '../../model/marks';
-import type { Size } from '../../model/view';
+import type { Frame, Size } from '../../model/view';
 import { getGridArea, layOutGrid, type Grid } from '../../parts/gridLayout';
 import { listRingPoints } from '../../parts/network';
 
-export interface RelationLayout {
-  /** Row 0 and column 0 are headers. */
-  matrix: Grid;
-  /** One column per property. */
-  badges: Grid;
+export interface DigraphLayout {
   vertices: Point[];
   vertexRadius: number;
   captionPoint: Point;
 }
 
+interface RelationLayout {
+  /** Row 0 and column 0 are headers. */
+  matrix: Grid;
+  /** One column per property. */
+  badges: Grid;
+  /** Null where the matrix needs the whole width to be read. */
+  digraph: DigraphLayout | null;
+}
+
 const MATRIX_WIDTH_SHARE = 0.48;
 const HEADER_WEIGHT = 0.6;
+const MIN_CELL_WIDTH_PX = 12;
+const MATRIX_INSET_PX = 6;
 const MAX_CELL_PX = 56;
 const BADGE_AREA_HEIGHT_PX = 58;
 /** "Antisymmetric" needs a wider badge. */
@@ -37,50 +44,61 @@ export function mergesOppositeArrows(elementCount: number): boolean {
   return elementCount > MAX_SIZE_WITH_OPPOSITE_ARROWS;
 }
 
-export function layOutRelation(elementCount: number, size: Size): RelationLayout {
+function layOutMatrix(elementCount: number, area: Frame): Grid {
   'worklet';
-  const graphWidth = size.width * (1 - MATRIX_WIDTH_SHARE);
-  const matrixArea = getGridArea(size, {
-    left: 6,
-    right: graphWidth,
-    bottom: BADGE_AREA_HEIGHT_PX + 4,
-  });
   const headerWeights = { 0: Math.max(HEADER_WEIGHT, elementCount / 10) };
-  const matrix = layOutGrid(matrixArea, {
+  return layOutGrid(area, {
     rowCount: elementCount + 1,
     columnCount: elementCount + 1,
     rowWeights: headerWeights,
     columnWeights: headerWeights,
     maxCellWidth: MAX_CELL_PX,
-    maxCellHeight: Math.min(
-      MAX_CELL_PX,
-      (MAX_ASPECT_RATIO * matrixArea.width) / (elementCount + 1),
-    ),
+    maxCellHeight: Math.min(MAX_CELL_PX, (MAX_ASPECT_RATIO * area.width) / (elementCount + 1)),
   });
+}
+
+function layOutDigraph(elementCount: number, area: Frame): DigraphLayout {
+  'worklet';
+  const vertexRadius = clampValue(
+    Math.min(area.width * VERTEX_RADIUS_SHARE, area.width / (2 * elementCount)),
+    MIN_VERTEX_RADIUS_PX,
+    MAX_VERTEX_RADIUS_PX,
+  );
+  const height = area.height - (mergesOppositeArrows(elementCount) ? CAPTION_HEIGHT_PX : 0);
+  const xRadius = area.width / 2 - LOOP_EXTENT * vertexRadius;
+  const yRadius = Math.min(height / 2 - LOOP_EXTENT * vertexRadius, xRadius * MAX_ASPECT_RATIO);
+  const center = { x: area.left + area.width / 2, y: area.top + height / 2 };
+  return {
+    vertices: listRingPoints(elementCount, center, xRadius, yRadius),
+    vertexRadius,
+    captionPoint: { x: center.x, y: area.top + height + CAPTION_HEIGHT_PX / 2 },
+  };
+}
+
+export function layOutRelation(elementCount: number, size: Size): RelationLayout {
+  'worklet';
   const badgeArea = getGridArea(size, { top: size.height - BADGE_AREA_HEIGHT_PX });
   const badges = layOutGrid(badgeArea, {
     rowCount: 1,
     columnCount: 4,
     columnWeights: BADGE_WEIGHTS,
   });
-  const vertexRadius = clampValue(
-    Math.min(graphWidth * VERTEX_RADIUS_SHARE, graphWidth / (2 * elementCount)),
-    MIN_VERTEX_RADIUS_PX,
-    MAX_VERTEX_RADIUS_PX,
-  );
-  const graphHeight =
-    matrixArea.height - (mergesOppositeArrows(elementCount) ? CAPTION_HEIGHT_PX : 0);
-  const xRadius = graphWidth / 2 - LOOP_EXTENT * vertexRadius;
-  const yRadius = Math.min(
-    graphHeight / 2 - LOOP_EXTENT * vertexRadius,
-    xRadius * MAX_ASPECT_RATIO,
-  );
-  const center = { x: size.width - graphWidth / 2, y: matrixArea.top + graphHeight / 2 };
-  return {
-    matrix,
-    badges,
-    vertices: listRingPoints(elementCount, center, xRadius, yRadius),
-    vertexRadius,
-    captionPoint: { x: center.x, y: matrixArea.top + graphHeight + CAPTION_HEIGHT_PX / 2 },
-  };
+  const bottom = BADGE_AREA_HEIGHT_PX + 4;
+  const dividerX = size.width * MATRIX_WIDTH_SHARE;
+  const matrixArea = getGridArea(size, {
+    left: MATRIX_INSET_PX,
+    right: size.width - dividerX,
+    bottom,
+  });
+  const matrix = layOutMatrix(elementCount, matrixArea);
+  if (matrix.cellWidth < MIN_CELL_WIDTH_PX) {
+    const fullArea = getGridArea(size, {
+      left: MATRIX_INSET_PX,
+      right: 2 * MATRIX_INSET_PX,
+      bottom,
+    });
+    return { matrix: layOutMatrix(elementCount, fullArea), badges, digraph: null };
+  }
+  const digraphArea = getGridArea(size, { left: dividerX, right: 0, bottom });
+  return { matrix, badges, digraph: layOutDigraph(elementCount, digraphArea) };
 }

@@ -1,9 +1,9 @@
 import { PROPERTIES } from '@/math/relations/relationMatrix';
 
-import type { ColorRole, Handle, Mark } from '../../model/marks';
+import type { Handle, Mark } from '../../model/marks';
 import type { View } from '../../model/view';
 import { createCellHandle } from '../../parts/gridHandles';
-import { getCellCenter, listBlockCells, type Grid, type GridCell } from '../../parts/gridLayout';
+import { getCellCenter, listBlockCells, type Grid } from '../../parts/gridLayout';
 import {
   buildBlockTile,
   buildCellText,
@@ -11,7 +11,7 @@ import {
   type CellTextStyle,
   type TileStyle,
 } from '../../parts/gridMarks';
-import { TINT_COLORS } from '../tintColors';
+import { groupCellsByColor } from '../tileGroups';
 import { buildDigraphMarks } from './digraphMarks';
 import { getPairStyles, GIVEN_COLOR, MISSING_COLOR, type PairStyles } from './pairStyles';
 import { layOutRelation } from './relationLayout';
@@ -27,11 +27,12 @@ const MAX_SIZE_WITH_DIGITS = 7;
 const BADGE_LINE_OFFSET_PX = 9;
 const BADGE_RADIUS_PX = 16;
 
-function buildMatrixTexts(problem: RelationProblem, grid: Grid, cells: GridCell[]): Mark[] {
+function buildMatrixTexts(problem: RelationProblem, grid: Grid): Mark[] {
   'worklet';
   const { names } = problem.prepared;
   const { matrix } = getCurrentStage(problem);
-  const headerStyle: CellTextStyle = { color: 'ink', size: Math.min(13, grid.cellWidth * 0.75) };
+  const headerSize = Math.min(13, grid.cellWidth * 0.8, grid.cellHeight * 0.85);
+  const headerStyle: CellTextStyle = { color: 'ink', size: headerSize };
   const headers = names.flatMap((name, index) => [
     buildCellText(grid, { row: 0, column: index + 1 }, name, headerStyle),
     buildCellText(grid, { row: index + 1, column: 0 }, name, headerStyle),
@@ -39,7 +40,8 @@ function buildMatrixTexts(problem: RelationProblem, grid: Grid, cells: GridCell[
   if (names.length > MAX_SIZE_WITH_DIGITS) {
     return headers;
   }
-  const size = Math.min(15, grid.cellWidth * 0.55);
+  const size = Math.min(15, grid.cellWidth * 0.65);
+  const cells = listBlockCells({ row: 1, column: 1 }, { row: names.length, column: names.length });
   const digits = cells.map((cell) =>
     matrix[cell.row - 1][cell.column - 1]
       ? buildCellText(grid, cell, '1', { color: 'page', size })
@@ -56,14 +58,12 @@ function buildMatrixMarks(
   'worklet';
   const size = problem.prepared.names.length;
   const { pivot } = getCurrentStage(problem);
-  const cells = listBlockCells({ row: 1, column: 1 }, { row: size, column: size });
-  const listCells = (color: ColorRole | null): GridCell[] =>
-    cells.filter(({ row, column }) => pairColors[row - 1][column - 1] === color);
   const missingCells = missingPair ? [{ row: missingPair[0] + 1, column: missingPair[1] + 1 }] : [];
   const inset = size > MAX_SIZE_WITH_DIGITS ? 0.75 : 1.5;
   const marks: Mark[] = [
-    buildCellTiles(grid, listCells(null), { color: 'fill', inset }),
-    ...TINT_COLORS.map((color) => buildCellTiles(grid, listCells(color), { color, inset })),
+    ...groupCellsByColor(pairColors).map(({ color, cells }) =>
+      buildCellTiles(grid, cells, { color, inset }),
+    ),
     buildCellTiles(grid, missingCells, {
       color: MISSING_COLOR,
       outlineWidth: 2,
@@ -77,7 +77,7 @@ function buildMatrixMarks(
       buildBlockTile(grid, { row: 1, column: pivot + 1 }, { row: size, column: pivot + 1 }, style),
     );
   }
-  return marks.concat(buildMatrixTexts(problem, grid, cells));
+  return marks.concat(buildMatrixTexts(problem, grid));
 }
 
 function buildBadgeMarks(problem: RelationProblem, badges: Grid): Mark[] {
@@ -114,7 +114,7 @@ export function buildRelationMarks(problem: RelationProblem, view: View): Mark[]
   const layout = layOutRelation(problem.prepared.names.length, view);
   const styles = getPairStyles(problem);
   return buildMatrixMarks(problem, layout.matrix, styles).concat(
-    buildDigraphMarks(problem.prepared.names, layout, styles),
+    layout.digraph ? buildDigraphMarks(problem.prepared.names, layout.digraph, styles) : [],
     buildBadgeMarks(problem, layout.badges),
   );
 }

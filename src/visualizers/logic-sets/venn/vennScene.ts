@@ -25,7 +25,8 @@ const CORNER_INSET_PX = 22;
 const MAX_REGION_TEXT_PX = 19;
 /** As shares of the radius. */
 const REGION_TEXT_HEIGHT = 0.4;
-const REGION_TEXT_WIDTH = 0.5;
+const OVERLAP_TEXT_WIDTH = 0.5;
+const OUTER_TEXT_WIDTH = 0.66;
 
 function buildOutlineMarks(layout: VennLayout): Mark[] {
   'worklet';
@@ -58,7 +59,7 @@ function buildRegionText(
 ): TextMark {
   'worklet';
   const size = Math.min(MAX_REGION_TEXT_PX, layout.radius * REGION_TEXT_HEIGHT);
-  const maxWidth = layout.radius * REGION_TEXT_WIDTH;
+  const maxWidth = layout.radius * (region.length > 1 ? OVERLAP_TEXT_WIDTH : OUTER_TEXT_WIDTH);
   return { kind: 'text', ...getRegionAnchor(layout, region), text, color, size, maxWidth };
 }
 
