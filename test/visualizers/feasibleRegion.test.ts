@@ -3,7 +3,7 @@ import { projectPoint } from '@/visualizers/model/view';
 
 import { solveWithHighs } from '../support/linearProgram';
 import { createSeededRandom } from '../support/seededRandom';
-import { openVisualizer, PHONE_CANVAS } from './support/openVisualizer';
+import { openVisualizer, PHONE_CANVAS, SMALL_CANVAS } from './support/openVisualizer';
 
 function openProgram(sense, objective, rows, free = []) {
   const constraints = rows.map(([coefficients, relation, limit]) => ({
@@ -115,4 +115,24 @@ test('500 seeded programs agree with HiGHS', async () => {
       expect(readout.message.title).toBe(expected.status);
     }
   }
+});
+
+test('writing out x ≥ 0 does not make a corner degenerate', () => {
+  const constraints = [
+    { coefficients: [1, 1], relation: '<=', limit: 6 },
+    { coefficients: [1, 0], relation: '>=', limit: 0 },
+  ];
+  const { readout } = openVisualizer('feasible-region', {
+    data: { objective: [1, 5], constraints },
+  });
+  expect(readout.message).toBeUndefined();
+});
+
+test('the default handles are a thumb apart on the smallest canvas', () => {
+  const [{ view, handles }] = openVisualizer('feasible-region', {}, SMALL_CANVAS).pictures;
+  const pixels = handles.map((handle) => projectPoint(view, handle));
+  const distances = pixels.flatMap((pixel, index) =>
+    pixels.slice(0, index).map((other) => Math.hypot(pixel.x - other.x, pixel.y - other.y)),
+  );
+  expect(Math.min(...distances)).toBeGreaterThanOrEqual(44);
 });

@@ -76,3 +76,18 @@ test('a search that ends without a proof gives no number', () => {
 test('the link from linear-programming-11 shows its key', () => {
   expect(openQuestion('linear-programming-11').values['Integer max']).toBe(20);
 });
+
+test('an objective parallel to a long edge without lattice points is solved', () => {
+  const constraints = [{ coefficients: [2, 2], relation: '<=', limit: 2001 }];
+  const { values } = openVisualizer('integer-points', { data: { objective: [1, 1], constraints } });
+  expect(values['Integer max']).toBe(1000);
+});
+
+test('a relaxed optimum with long fractions keeps its decimal places', () => {
+  const constraints = [
+    { coefficients: [1.37, 2.11], relation: '<=', limit: 1000.7 },
+    { coefficients: [3.03, 0.97], relation: '<=', limit: 1200.1 },
+  ];
+  const { values } = openVisualizer('integer-points', { data: { objective: [1, 1], constraints } });
+  expect(values['Relaxed optimum']).toBe('(≈308.34, ≈274.07)');
+});

@@ -95,12 +95,18 @@ function searchLattice(
   centerX: Fraction,
 ): { points: Fraction[][]; isProven: boolean } {
   const proofRadius = computeProofRadius(inequalities);
+  // Every lattice point's value is a multiple of this.
+  const valueStep = gains[0].gcd(gains[1]);
   let points: Fraction[][] = [];
 
+  /** Rounds the value of `point` down to one that a lattice point could have. */
+  function getLatticeValue(point: Fraction[]): Fraction {
+    const value = sumProducts(gains, point);
+    return valueStep.equals(ZERO) ? value : value.div(valueStep).floor().mul(valueStep);
+  }
+
   function compareWithBest(point: Fraction[]): number {
-    return points.length === 0
-      ? 1
-      : sumProducts(gains, point).compare(sumProducts(gains, points[0]));
+    return points.length === 0 ? 1 : getLatticeValue(point).compare(sumProducts(gains, points[0]));
   }
 
   function isUseful(point: Fraction[]): boolean {

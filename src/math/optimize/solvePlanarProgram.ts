@@ -37,6 +37,18 @@ export function liesOnLine(
   );
 }
 
+/** Counts the boundary lines through `point`. A line that is written twice counts once. */
+export function countLinesThrough(program: LinearProgram, point: Vector2): number {
+  const lines = listHalfPlanes(program).filter(
+    ({ a, b, limit }) => (a !== 0 || b !== 0) && liesOnLine(point, [a, b], limit),
+  );
+  const isRepeated = ({ a, b }: HalfPlane, index: number): boolean =>
+    lines
+      .slice(0, index)
+      .some((other) => Math.abs(a * other.b - b * other.a) <= PARALLEL_TOLERANCE);
+  return lines.length - lines.filter(isRepeated).length;
+}
+
 function listCorners(edges: Edge[]): Vector2[] {
   'worklet';
   const corners: Vector2[] = [];

@@ -3,6 +3,7 @@ import { computeInnerProduct } from '@/math/linear/realMatrix';
 import type { Vector2 } from '@/math/optimize/halfPlanes';
 import type { LinearProgram } from '@/math/optimize/linearProgram';
 import {
+  countLinesThrough,
   liesOnLine,
   solvePlanarProgram,
   type PlanarSolution,
@@ -20,7 +21,8 @@ import { PRODUCT_MIX } from './programExamples';
 import { buildOptimumFigure } from './programReadout';
 import { createProgramSchema } from './programSchema';
 import {
-  buildRegionMarks,
+  buildConstraintLabels,
+  buildRegionShapes,
   clipRegionToView,
   fitRegion,
   traceFeasibleSegment,
@@ -63,11 +65,14 @@ function buildMarks({ state }: RegionProblem, view: View): Mark[] {
   'worklet';
   const program = state.data;
   const { corners, optimum } = solvePlanarProgram(program);
-  const marks = buildRegionMarks(program, view);
+  const marks: Mark[] = [{ kind: 'axes' }, ...buildRegionShapes(program, view)];
   if (optimum) {
     marks.push(...buildOptimumMarks(program, optimum, view));
   }
-  marks.push({ kind: 'points', coordinates: corners.flat(), color: 'ink', radius: 3.5 });
+  marks.push(
+    { kind: 'points', coordinates: corners.flat(), color: 'ink', radius: 3.5, repelsLabels: true },
+    ...buildConstraintLabels(program, view),
+  );
   const polygon = clipRegionToView(program, view);
   if (polygon.length > 2 && program.constraints.every(({ relation }) => relation !== '=')) {
     const x = sumValues(polygon.map((vertex) => vertex[0])) / polygon.length;
@@ -84,13 +89,7 @@ function getMessage(
   if (status !== 'unique' || !optimum) {
     return STATUS_MESSAGES[status];
   }
-  const bindingConstraints = program.constraints.filter(({ coefficients, limit }) =>
-    liesOnLine(optimum, coefficients, limit),
-  );
-  const bindingAxes = optimum.filter(
-    (coordinate, axis) => coordinate === 0 && !program.free?.[axis],
-  );
-  const lineCount = bindingConstraints.length + bindingAxes.length;
+  const lineCount = countLinesThrough(program, optimum);
   return lineCount > 2
     ? {
         tone: 'info',

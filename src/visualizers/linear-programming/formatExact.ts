@@ -5,9 +5,12 @@ import { formatEditable, formatFraction } from '@/math/exactFraction';
 import { formatCompact } from '@/math/formatNumber';
 
 const MAX_EXACT_LENGTH = 9;
+const ESTIMATE_DIGITS = 5;
 
 function shortenText(exactText: string, value: Fraction): string {
-  return exactText.length <= MAX_EXACT_LENGTH ? exactText : `≈${formatCompact(toNumber(value))}`;
+  return exactText.length <= MAX_EXACT_LENGTH
+    ? exactText
+    : `≈${formatCompact(toNumber(value), ESTIMATE_DIGITS)}`;
 }
 
 /** Formats `value` as a fraction, or as a marked estimate if that is too long to read. */

@@ -9,7 +9,7 @@ import { PLANE_VARIABLE_NAMES } from './formatProgram';
 import { getObjectiveHandle, OBJECTIVE_HANDLE_ID, turnObjective } from './objectiveDial';
 import { listLimitSliders, listObjectiveSliders } from './programSliders';
 import { buildProgramTable } from './programTable';
-import { listConstraintHandles, moveConstraint } from './regionScene';
+import { listConstraintHandles, moveConstraint } from './constraintHandles';
 
 type PlaneProblem = Problem<LinearProgram, unknown>;
 

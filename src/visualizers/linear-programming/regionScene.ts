@@ -4,29 +4,22 @@ import {
   clipBoundary,
   clipPolygon,
   createHalfPlane,
-  getEdgePoint,
   listHalfPlanes,
   type Vector2,
 } from '@/math/optimize/halfPlanes';
-import type { LinearProgram } from '@/math/optimize/linearProgram';
+import type { Constraint, LinearProgram } from '@/math/optimize/linearProgram';
 import { solvePlanarProgram } from '@/math/optimize/solvePlanarProgram';
-import { interpolateValue } from '@/math/scalars';
 
-import type { Coordinates, Handle, Mark } from '../model/marks';
-import { setAtPath, type State } from '../model/state';
+import type { Coordinates, Handle, LabelSide, Mark } from '../model/marks';
 import type { View, ViewFit } from '../model/view';
-import type { HandleMove } from '../model/visualizer';
 import { fitBounds } from '../parts/fitting';
 import { getSeriesColor } from '../parts/seriesColors';
 import { clipLineToView, listFrameHalfPlanes, traceEdge } from '../parts/shapes';
-import { snapValue } from '../parts/snapping';
+import { listConstraintHandles } from './constraintHandles';
 import { formatConstraint, PLANE_VARIABLE_NAMES } from './formatProgram';
 
-/** Positions for a handle along the visible part of its line, in order of preference. */
-const HANDLE_FRACTIONS = [0.86, 0.2, 0.74, 0.32, 0.62, 0.44];
-const HANDLE_CLEARANCE_PX = 26;
-/** The square at the top right that the objective's dial occupies. */
-const RESERVED_CORNER_PX = 102;
+/** On screen. A label to the left or right of a shallower line would lie on it. */
+const MAX_SHALLOW_SLOPE = 0.4;
 /** An intercept this many times farther out than every corner would shrink the region too much. */
 const MAX_INTERCEPT_RATIO = 2.5;
 /** For pictures in which the region matters more than its lines' intercepts. */
@@ -54,76 +47,6 @@ export function fitRegion(
 export function traceLevelLine(objective: number[], point: Vector2, view: View): Coordinates[] {
   'worklet';
   return traceEdge(clipLineToView(objective, computeInnerProduct(objective, point), view));
-}
-
-export function measurePixels(start: number[], end: number[], view: View): number {
-  'worklet';
-  return Math.hypot((end[0] - start[0]) * view.xScale, (end[1] - start[1]) * view.yScale);
-}
-
-function isUnderDial(point: Vector2, view: View): boolean {
-  'worklet';
-  const rightGap = (view.xMax - point[0]) * view.xScale;
-  const topGap = (view.yMax - point[1]) * view.yScale;
-  return Math.max(rightGap, topGap) <= RESERVED_CORNER_PX;
-}
-
-function isClearForHandle(point: Vector2, occupiedPoints: Vector2[], view: View): boolean {
-  'worklet';
-  const axisGap = Math.min(Math.abs(point[0]) * view.xScale, Math.abs(point[1]) * view.yScale);
-  return (
-    axisGap > HANDLE_CLEARANCE_PX &&
-    occupiedPoints.every((other) => measurePixels(point, other, view) > HANDLE_CLEARANCE_PX)
-  );
-}
-
-/** Each handle's id is the index of its constraint. Handles avoid corners, axes and each other. */
-export function listConstraintHandles(
-  program: LinearProgram,
-  view: View,
-  hasDial = true,
-): Handle[] {
-  'worklet';
-  const occupiedPoints = solvePlanarProgram(program).corners;
-  return program.constraints.flatMap(({ coefficients, limit }, index): Handle[] => {
-    const edge = clipLineToView(coefficients, limit, view);
-    if (!edge) {
-      return [];
-    }
-    const candidates = HANDLE_FRACTIONS.map((fraction) =>
-      getEdgePoint(edge, interpolateValue(edge.tMin, edge.tMax, fraction)),
-    );
-    const clearPoint = candidates.find(
-      (candidate) =>
-        !(hasDial && isUnderDial(candidate, view)) &&
-        isClearForHandle(candidate, occupiedPoints, view),
-    );
-    const point = clearPoint ?? candidates[index];
-    occupiedPoints.push(point);
-    return [
-      {
-        id: String(index),
-        label: `Constraint ${index + 1}`,
-        x: point[0],
-        y: point[1],
-        color: getSeriesColor(index),
-      },
-    ];
-  });
-}
-
-/** Slides a constraint's line, without turning it, until it passes through the dragged point. */
-export function moveConstraint<Data extends LinearProgram>(
-  state: State<Data>,
-  move: HandleMove,
-  view: View,
-): State<Data> {
-  'worklet';
-  const index = Number(move.handleId);
-  const { coefficients } = state.data.constraints[index];
-  const limitPerPixel = Math.hypot(coefficients[0] / view.xScale, coefficients[1] / view.yScale);
-  const limit = snapValue(computeInnerProduct(coefficients, [move.x, move.y]), 1 / limitPerPixel);
-  return setAtPath(state, ['data', 'constraints', index, 'limit'], limit);
 }
 
 export function clipRegionToView(
@@ -176,24 +99,38 @@ export function buildRegionShapes(program: LinearProgram, view: View): Mark[] {
   return marks;
 }
 
+/** Returns the side of the line that `constraint` rules out, where a label covers no region. */
+function getOuterSide({ coefficients, relation }: Constraint, view: View): LabelSide {
+  'worklet';
+  const sign = relation === '>=' ? -1 : 1;
+  const xOffset = (sign * coefficients[0]) / view.xScale;
+  const yOffset = (sign * coefficients[1]) / view.yScale;
+  if (Math.abs(xOffset) < MAX_SHALLOW_SLOPE * Math.abs(yOffset)) {
+    return yOffset > 0 ? 'above' : 'below';
+  }
+  return xOffset > 0 ? 'right' : 'left';
+}
+
 /** Puts each constraint's entry of `texts` beside its handle. */
-export function buildLineLabels(handles: Handle[], texts: string[]): Mark[] {
+export function buildLineLabels(
+  { constraints }: LinearProgram,
+  handles: Handle[],
+  texts: string[],
+  view: View,
+): Mark[] {
   'worklet';
   return handles.map(({ id, x, y }) => {
     const index = Number(id);
-    return { kind: 'label', text: texts[index], x, y, color: getSeriesColor(index), side: 'right' };
+    const side = getOuterSide(constraints[index], view);
+    return { kind: 'label', text: texts[index], x, y, color: getSeriesColor(index), side };
   });
 }
 
-/** Draws the axes, the shaded region and each constraint's labelled line. */
-export function buildRegionMarks(program: LinearProgram, view: View): Mark[] {
+/** Writes each constraint beside its handle. */
+export function buildConstraintLabels(program: LinearProgram, view: View): Mark[] {
   'worklet';
   const texts = program.constraints.map((constraint) =>
     formatConstraint(constraint, PLANE_VARIABLE_NAMES, (value) => formatCompact(value, 4)),
   );
-  return [
-    { kind: 'axes' },
-    ...buildRegionShapes(program, view),
-    ...buildLineLabels(listConstraintHandles(program, view), texts),
-  ];
+  return buildLineLabels(program, listConstraintHandles(program, view), texts, view);
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Constraint, Relation } from '@/math/optimize/linearProgram';
 
 import { createProgramSchema } from '../linear-programming/programSchema';
-import { moveConstraint } from '../linear-programming/regionScene';
+import { moveConstraint } from '../linear-programming/constraintHandles';
 import type { Control } from '../model/controls';
 import type { Handle } from '../model/marks';
 import { setData, type State } from '../model/state';

@@ -6,6 +6,7 @@ import {
   type HalfPlane,
 } from '@/math/optimize/halfPlanes';
 import type { Constraint, LinearProgram } from '@/math/optimize/linearProgram';
+import { measureDistance } from '@/math/planePoint';
 import { formatSubscript } from '@/math/unicodeScripts';
 
 import { formatConstraint, PLANE_VARIABLE_NAMES } from '../linear-programming/formatProgram';
@@ -15,7 +16,9 @@ import type { View } from '../model/view';
 import { getSeriesColor } from '../parts/seriesColors';
 import { clipLineToView, traceEdge } from '../parts/shapes';
 
-const HANDLE_INSET_PX = 26;
+/** Distances of a handle from the end of its wall, in order of preference. */
+const HANDLE_INSETS_PX = [26, 58];
+const HANDLE_CLEARANCE_PX = 26;
 /** With more walls than this, each is labelled by its name alone. */
 const MAX_FULL_LABEL_COUNT = 3;
 
@@ -24,34 +27,47 @@ function clipWallToView({ coefficients, limit }: Constraint, view: View): Edge |
   return clipLineToView(coefficients, limit, view);
 }
 
-/** Picks the end of `edge` nearer the feasible set, which leaves the middle free for the forces. */
-function getHandlePoint(edge: Edge, index: number, halfPlanes: HalfPlane[], view: View): Point {
+/** Prefers the end nearer the feasible set, and leaves the middle free for the forces. */
+function listHandlePoints(edge: Edge, index: number, halfPlanes: HalfPlane[], view: View): Point[] {
   'worklet';
-  const inset = Math.min(HANDLE_INSET_PX / view.xScale, (edge.tMax - edge.tMin) / 2);
-  const ends = [getEdgePoint(edge, edge.tMin + inset), getEdgePoint(edge, edge.tMax - inset)];
+  const halfLength = (edge.tMax - edge.tMin) / 2;
+  const insets = HANDLE_INSETS_PX.map((inset) => Math.min(inset / view.xScale, halfLength));
+  const ends = [
+    getEdgePoint(edge, edge.tMin + insets[0]),
+    getEdgePoint(edge, edge.tMax - insets[0]),
+  ];
   const violations = ends.map((end) =>
     Math.max(...halfPlanes.map(({ a, b, limit }) => a * end[0] + b * end[1] - limit)),
   );
   const isTie = Math.abs(violations[0] - violations[1]) * view.xScale < 1;
   // Parallel walls tie, and take opposite ends so that their labels both fit.
-  const end = ends[isTie ? index % 2 : violations.indexOf(Math.min(...violations))];
-  return { x: end[0], y: end[1] };
+  const prefersStart = isTie ? index % 2 === 0 : violations[0] < violations[1];
+  return insets
+    .flatMap((inset) => {
+      const positions = [edge.tMin + inset, edge.tMax - inset];
+      return prefersStart ? positions : positions.reverse();
+    })
+    .map((position) => getEdgePoint(edge, position))
+    .map((point) => ({ x: point[0], y: point[1] }));
 }
 
 /** Each handle's id is the index of its constraint. */
 export function listWallHandles(program: LinearProgram, view: View): Handle[] {
   'worklet';
   const halfPlanes = listHalfPlanes(program);
-  return program.constraints.flatMap((constraint, index): Handle[] => {
+  const handles: Handle[] = [];
+  const isClear = (point: Point): boolean =>
+    handles.every((handle) => measureDistance(handle, point) * view.xScale > HANDLE_CLEARANCE_PX);
+  program.constraints.forEach((constraint, index) => {
     const edge = clipWallToView(constraint, view);
-    if (!edge) {
-      return [];
+    if (edge) {
+      const points = listHandlePoints(edge, index, halfPlanes, view);
+      const { x, y } = points.find(isClear) ?? points[0];
+      const label = `Constraint ${index + 1}`;
+      handles.push({ id: String(index), label, x, y, color: getSeriesColor(index) });
     }
-    const { x, y } = getHandlePoint(edge, index, halfPlanes, view);
-    return [
-      { id: String(index), label: `Constraint ${index + 1}`, x, y, color: getSeriesColor(index) },
-    ];
   });
+  return handles;
 }
 
 export function listWallLabels(program: LinearProgram, view: View): Mark[] {

@@ -38,12 +38,12 @@ const HEADER_ROW_WEIGHT = 0.48;
 const HEADER_COLUMN_WEIGHT = 0.68;
 const MAX_CELL_HEIGHT_PX = 72;
 const HEADER_SIZE = 12;
-const MIN_ENTRY_SIZE = 12;
+const MIN_ENTRY_SIZE = 13;
 const MAX_ENTRY_SIZE = 19;
 const ENTRY_SIZE_SHARE = 0.4;
 const DISC_RADIUS_SHARE = 0.74;
 /** Lowers an entry from its cell's centre, clear of the original cost in the corner. */
-const ENTRY_OFFSET_SHARE = 0.14;
+const ENTRY_OFFSET_SHARE = 0.16;
 const COVER_STYLE: TileStyle = { color: 'accent', opacity: 0.17 };
 
 function layOutTable(size: number, view: View): Grid {

@@ -7,7 +7,7 @@ import { PAIR_LETTERS, type AssignmentStep } from './prepareAssignment';
 
 const TABLE_GAP_PX = 9;
 const MAX_VERTEX_RADIUS_PX = 14;
-const VERTEX_RADIUS_SHARE = 0.125;
+const VERTEX_RADIUS_SHARE = 0.14;
 const NAME_SIZE_SHARE = 0.86;
 const TITLE_SIZE = 11;
 

@@ -20,8 +20,11 @@ export const CAPTION_HEIGHT_PX = 26;
 const CAPTION_SIZE = 12;
 const CAPTION_MARGIN_PX = 18;
 const CORNER_SIZE_SHARE = 0.27;
-const MIN_CORNER_SIZE = 9;
+const MIN_CORNER_SIZE = 11;
 const MAX_CORNER_SIZE = 13;
+/** The gap between a cost and its cell's edges, as a share of the cell's shorter side. */
+const CORNER_INSET_SHARES = { x: 0.14, y: 0.09 };
+const MAX_CORNER_INSET_PX = 7;
 
 /** Skips the grid's header row and header column. */
 export function toGridCell({ row, column }: Cell): GridCell {
@@ -77,20 +80,19 @@ export function buildCornerCosts(
 ): Mark[] {
   'worklet';
   const selected = getSelectedCell(state);
-  const size = clampValue(
-    Math.min(grid.cellWidth, grid.cellHeight) * CORNER_SIZE_SHARE,
-    MIN_CORNER_SIZE,
-    MAX_CORNER_SIZE,
-  );
+  const side = Math.min(grid.cellWidth, grid.cellHeight);
+  const xInset = Math.min(side * CORNER_INSET_SHARES.x, MAX_CORNER_INSET_PX);
+  const yInset = Math.min(side * CORNER_INSET_SHARES.y, MAX_CORNER_INSET_PX);
+  const size = clampValue(side * CORNER_SIZE_SHARE, MIN_CORNER_SIZE, MAX_CORNER_SIZE);
   return listCells(paddedCosts).map(({ row, column }) => ({
     kind: 'text',
     text: paddedCosts[row][column],
-    x: grid.columnEdges[column + 1] + size * 0.55,
-    y: grid.rowEdges[row + 1] + size * 0.95,
+    x: grid.columnEdges[column + 1] + xInset,
+    y: grid.rowEdges[row + 1] + yInset + size / 2,
     color: row === selected.row && column === selected.column ? 'blue' : 'quiet',
     size,
     align: 'left',
-    maxWidth: grid.cellWidth - size,
+    maxWidth: grid.cellWidth - 2 * xInset,
   }));
 }
 

@@ -2,11 +2,11 @@ import type { LinearProgram } from '@/math/optimize/linearProgram';
 
 import type { Size } from '../../model/view';
 import { getGridArea, layOutGrid, type Grid } from '../../parts/gridLayout';
-import type { PreparedDuality } from './prepareDuality';
+import type { PreparedDuality, ProgramPair } from './prepareDuality';
 import type { Condition, WrittenProgram } from './writeProgram';
 
 /** The objectives, then one row for each constraint and the variable that it pairs with. */
-interface PairsLayout {
+interface PairsLayout extends ProgramPair {
   grid: Grid;
   fontSize: number;
   /** Whether objectives and constraints have room for a note. Variables always do. */
@@ -20,8 +20,8 @@ const ROW_SHARE = 0.072;
 const MAX_SHARE = 0.68;
 const INSETS_PX = { top: 4, right: 7, bottom: 7, left: 7 };
 const MAX_FONT_SIZE = 13;
-const MIN_FONT_SIZE_WITH_NOTES = 9;
-const FONT_HEIGHT_SHARE = 0.68;
+const MIN_FONT_SIZE = 10;
+const FONT_HEIGHT_SHARE = 0.78;
 /** The mean width of a character of a written constraint, per pixel of font size. */
 const CHARACTER_WIDTH_SHARE = 0.5;
 
@@ -56,7 +56,7 @@ function countCharacters(
   return Math.max(...lines.map((line) => line.length));
 }
 
-function fitPairs({ primal, dual }: PreparedDuality, size: Size, hasNotes: boolean): PairsLayout {
+function fitPairs({ primal, dual }: ProgramPair, size: Size, hasNotes: boolean): PairsLayout {
   'worklet';
   const primalLength = countCharacters(primal, hasNotes);
   const dualLength = countCharacters(dual, hasNotes);
@@ -72,11 +72,16 @@ function fitPairs({ primal, dual }: PreparedDuality, size: Size, hasNotes: boole
     grid.cellHeight * FONT_HEIGHT_SHARE,
     characterWidth / CHARACTER_WIDTH_SHARE,
   );
-  return { grid, fontSize, hasNotes };
+  return { primal, dual, grid, fontSize, hasNotes };
 }
 
+/** Keeps the text legible by dropping the notes, and then the middle terms of long sums. */
 export function layOutPairs(prepared: PreparedDuality, size: Size): PairsLayout {
   'worklet';
-  const layout = fitPairs(prepared, size, true);
-  return layout.fontSize >= MIN_FONT_SIZE_WITH_NOTES ? layout : fitPairs(prepared, size, false);
+  const annotated = fitPairs(prepared, size, true);
+  if (annotated.fontSize >= MIN_FONT_SIZE) {
+    return annotated;
+  }
+  const plain = fitPairs(prepared, size, false);
+  return plain.fontSize >= MIN_FONT_SIZE ? plain : fitPairs(prepared.abridged, size, false);
 }

@@ -18,7 +18,7 @@ import {
 import type { DualityProblem, PreparedDuality } from './prepareDuality';
 import type { Condition } from './writeProgram';
 
-const NOTE_SIZE_SHARE = 0.9;
+const NOTE_SIZE_SHARE = 0.95;
 
 function getFrame({ state }: DualityProblem): Frame {
   'worklet';
@@ -28,8 +28,8 @@ function getFrame({ state }: DualityProblem): Frame {
 
 function buildMarks({ prepared }: DualityProblem, view: View): Mark[] {
   'worklet';
-  const { primal, dual, constraintIndex } = prepared;
-  const { grid, fontSize, hasNotes } = layOutPairs(prepared, view);
+  const { constraintIndex } = prepared;
+  const { primal, dual, grid, fontSize, hasNotes } = layOutPairs(prepared, view);
   const marks: Mark[] = [];
   const tightCells: GridCell[] = [];
 

@@ -14,7 +14,7 @@ import { traceValueFunction, type ValuePiece } from '@/math/optimize/simplex/val
 import type { State } from '../../model/state';
 import type { Problem } from '../../model/visualizer';
 import { formatExactPoint, formatShortFraction } from '../formatExact';
-import { writeProgram, type WrittenProgram } from './writeProgram';
+import { abridgeProgram, writeProgram, type WrittenProgram } from './writeProgram';
 
 /** A ValuePiece in plain numbers. */
 export interface CurvePiece {
@@ -33,9 +33,16 @@ interface SolvedProgram extends WrittenProgram {
   pointText: string | null;
 }
 
+export interface ProgramPair {
+  primal: WrittenProgram;
+  dual: WrittenProgram;
+}
+
 export interface PreparedDuality {
   primal: SolvedProgram;
   dual: SolvedProgram;
+  /** For a canvas too narrow for the programs in full. */
+  abridged: ProgramPair;
   /** The constraint whose limit the curve varies. */
   constraintIndex: number;
   pieces: CurvePiece[];
@@ -87,9 +94,12 @@ export function prepareDuality({ data, values }: State<LinearProgram>): Prepared
   const { point, prices } = solution.optimum ?? {};
   const pieces = traceValueFunction(data, constraintIndex);
   const price = prices?.[constraintIndex];
+  const solvedPrimal = summarizeProgram({ ...data, signs }, 'x', solution, point);
+  const solvedDual = summarizeProgram(dual, 'y', solveSimplex(toLinearProgram(dual)), prices);
   return {
-    primal: summarizeProgram({ ...data, signs }, 'x', solution, point),
-    dual: summarizeProgram(dual, 'y', solveSimplex(toLinearProgram(dual)), prices),
+    primal: solvedPrimal,
+    dual: solvedDual,
+    abridged: { primal: abridgeProgram(solvedPrimal), dual: abridgeProgram(solvedDual) },
     constraintIndex,
     pieces: pieces.map((piece) => ({
       start: piece.start && toNumber(piece.start),

@@ -30,6 +30,33 @@ const SIGN_TEXTS: Record<VariableSign, string> = {
   free: 'free',
 };
 
+const MAX_UNABRIDGED_LENGTH = 20;
+const MIN_ABRIDGED_TERM_COUNT = 3;
+
+/** Shortens "2x₁ + x₂ + 3x₃ + x₄ ≥ 11" to "2x₁ + … + x₄ ≥ 11". */
+function abridgeSum(text: string): string {
+  const terms = text.split(/ (?=[+−] )/);
+  return text.length > MAX_UNABRIDGED_LENGTH && terms.length >= MIN_ABRIDGED_TERM_COUNT
+    ? `${terms[0]} + … ${terms[terms.length - 1]}`
+    : text;
+}
+
+/** Omits the middle terms of each long sum. */
+export function abridgeProgram({
+  objective,
+  constraints,
+  variables,
+}: WrittenProgram): WrittenProgram {
+  return {
+    objective: abridgeSum(objective),
+    constraints: constraints.map((constraint) => ({
+      ...constraint,
+      text: abridgeSum(constraint.text),
+    })),
+    variables,
+  };
+}
+
 function createCondition(text: string, amount: Fraction | undefined): Condition {
   return {
     text,

@@ -6,7 +6,13 @@ import type { Mark } from '../../model/marks';
 import type { View, ViewFit } from '../../model/view';
 import { fitBounds } from '../../parts/fitting';
 import { buildDialMarks } from '../objectiveDial';
-import { buildRegionMarks, CLOSE_INTERCEPT_RATIO, fitRegion, traceLevelLine } from '../regionScene';
+import {
+  buildConstraintLabels,
+  buildRegionShapes,
+  CLOSE_INTERCEPT_RATIO,
+  fitRegion,
+  traceLevelLine,
+} from '../regionScene';
 import type { IntegerProblem } from './prepareIntegerPoints';
 
 const MAX_LATTICE_POINTS = 700;
@@ -130,13 +136,13 @@ function buildCandidateMarks({ state, prepared }: IntegerProblem, view: View): M
 export function buildLatticeMarks(problem: IntegerProblem, view: View): Mark[] {
   'worklet';
   const program = problem.state.data;
-  const regionMarks = buildRegionMarks(program, view);
   // Labels are placed in list order, and the candidates' matter more than the constraints'.
   return [
-    ...regionMarks.filter(({ kind }) => kind !== 'label'),
+    { kind: 'axes' },
+    ...buildRegionShapes(program, view),
     ...buildLatticeDots(program, view),
     ...buildCandidateMarks(problem, view),
-    ...regionMarks.filter(({ kind }) => kind === 'label'),
+    ...buildConstraintLabels(program, view),
     ...buildDialMarks(program, view),
   ];
 }

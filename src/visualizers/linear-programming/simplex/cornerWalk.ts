@@ -4,11 +4,10 @@ import { formatIndexedName } from '@/math/unicodeScripts';
 
 import type { Coordinates, Handle, Mark } from '../../model/marks';
 import type { View } from '../../model/view';
+import { listConstraintHandles, measurePixels } from '../constraintHandles';
 import {
   buildLineLabels,
   buildRegionShapes,
-  listConstraintHandles,
-  measurePixels,
   traceFeasibleSegment,
   traceLevelLine,
 } from '../regionScene';
@@ -83,7 +82,7 @@ export function buildCornerWalk(problem: SimplexProblem, view: View): Mark[] {
     { kind: 'axes', x: { label: 'x₁' }, y: { label: 'x₂' } },
     { kind: 'label', text: pointText, x, y, color: 'ink', side: 'aboveRight' },
     ...buildRegionShapes(program, view),
-    ...buildLineLabels(listLineHandles(program, view), labels),
+    ...buildLineLabels(program, listLineHandles(program, view), labels, view),
   ];
   if (phase === 2) {
     const pieces = traceLevelLine(program.objective, [x, y], view);

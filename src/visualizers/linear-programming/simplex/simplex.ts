@@ -89,7 +89,7 @@ function listDetails({ optimum }: PreparedSimplex, pointText: string): ReadoutFi
 function listSentences({ tableaux, optimum }: PreparedSimplex): string[] {
   return tableaux.map(({ kind, sentence }) =>
     kind === 'optimal' && optimum?.otherPointText
-      ? `${sentence} A non-basic variable has reduced cost 0, and letting it in leads to ${optimum.otherPointText}, which ties.`
+      ? `${sentence} A non-basic variable has reduced cost 0, and ${optimum.otherPointText} ties.`
       : sentence,
   );
 }

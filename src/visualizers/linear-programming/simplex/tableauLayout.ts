@@ -17,8 +17,10 @@ const INSET_PX = 5;
 const NAME_COLUMN_WEIGHT = 0.7;
 const VALUE_COLUMN_WEIGHT = 1.15;
 const MIN_COLUMN_WIDTH_PX = 24;
-const MIN_FONT_SIZE = 10;
+const MIN_FONT_SIZE = 11;
 const MAX_FONT_SIZE = 15;
+/** Rows too short for the usual share are set tighter, so that the text keeps this size. */
+const TIGHT_ROW_FONT_SIZE = 12;
 const FONT_HEIGHT_SHARE = 0.66;
 /** The column width that one character needs, per pixel of font size. */
 const CHARACTER_WIDTH_SHARE = 0.62;
@@ -77,7 +79,7 @@ export function layOutTableau(tableau: PreparedTableau, size: Size): TableauLayo
     },
   });
   const fontSize = Math.min(
-    grid.cellHeight * FONT_HEIGHT_SHARE,
+    Math.max(grid.cellHeight * FONT_HEIGHT_SHARE, TIGHT_ROW_FONT_SIZE),
     clampValue(grid.cellWidth / textWidthShare, MIN_FONT_SIZE, MAX_FONT_SIZE),
   );
   return { grid, visibleColumns, fontSize };

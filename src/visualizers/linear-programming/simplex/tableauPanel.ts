@@ -27,7 +27,7 @@ import {
 } from './tableauLayout';
 
 const BAND_OPACITY = 0.18;
-const FOOTNOTE_SIZE = 10;
+const FOOTNOTE_SIZE = 11;
 const MAX_HEADER_WORD_SIZE = 12;
 
 function getFrame({ state }: SimplexProblem): Frame {

@@ -28,22 +28,26 @@ import { ROUTE_LETTERS, type TransportStep } from './transportStep';
 /** Each axis has three margins: names before the costs, then totals and notes after them. */
 const MARGIN_COUNT = 3;
 const MARGIN_WIDTH_PX = 30;
-const MARGIN_HEIGHT_PX = 17;
+const MARGIN_HEIGHT_PX = 15;
 const NAME_MARGIN_SHARE = 1.2;
 const NOTE_MARGIN_SHARE = 0.8;
 /** A badge sits right of and below its cell's centre, clear of the cost in the corner. */
 const BADGE_CENTER_SHARES = { x: 0.58, y: 0.66 };
 const BADGE_WIDTH_SHARE = 0.62;
 const BADGE_HEIGHT_SHARE = 0.42;
+const MIN_BADGE_WIDTH_PX = 26;
 const MAX_BADGE_WIDTH_PX = 46;
 const MIN_BADGE_HEIGHT_PX = 13;
 const MAX_BADGE_HEIGHT_PX = 26;
-const MIN_BADGE_TEXT_SIZE = 10;
+const MIN_BADGE_TEXT_SIZE = 11;
+/** In a short cell, this keeps a badge's centre below the cost. */
+const MIN_BADGE_OFFSET_PX = 19.5;
+const BADGE_INSET_PX = 2;
 const BADGE_TEXT_SHARE = 0.62;
 
 function layOutTable(costs: string[][], view: View): Grid {
   'worklet';
-  const area = getGridArea(view, { top: 7, left: 6, right: 8, bottom: CAPTION_HEIGHT_PX });
+  const area = getGridArea(view, { top: 5, left: 6, right: 8, bottom: CAPTION_HEIGHT_PX });
   const rowCount = costs.length;
   const columnCount = costs[0].length;
   const rowWeight = (MARGIN_HEIGHT_PX * rowCount) / (area.height - MARGIN_COUNT * MARGIN_HEIGHT_PX);
@@ -63,10 +67,10 @@ function layOutTable(costs: string[][], view: View): Grid {
 
 function getBadgeCenter(grid: Grid, { row, column }: Cell): Point {
   'worklet';
-  return {
-    x: grid.columnEdges[column + 1] + grid.cellWidth * BADGE_CENTER_SHARES.x,
-    y: grid.rowEdges[row + 1] + grid.cellHeight * BADGE_CENTER_SHARES.y,
-  };
+  const maxXOffset = grid.cellWidth - MIN_BADGE_WIDTH_PX / 2 - BADGE_INSET_PX;
+  const xOffset = Math.min(grid.cellWidth * BADGE_CENTER_SHARES.x, maxXOffset);
+  const yOffset = Math.max(grid.cellHeight * BADGE_CENTER_SHARES.y, MIN_BADGE_OFFSET_PX);
+  return { x: grid.columnEdges[column + 1] + xOffset, y: grid.rowEdges[row + 1] + yOffset };
 }
 
 function buildBadge(
@@ -77,7 +81,11 @@ function buildBadge(
 ): Mark[] {
   'worklet';
   const { x, y } = getBadgeCenter(grid, entry);
-  const width = Math.min(grid.cellWidth * BADGE_WIDTH_SHARE, MAX_BADGE_WIDTH_PX);
+  const width = clampValue(
+    grid.cellWidth * BADGE_WIDTH_SHARE,
+    MIN_BADGE_WIDTH_PX,
+    MAX_BADGE_WIDTH_PX,
+  );
   const height = clampValue(
     grid.cellHeight * BADGE_HEIGHT_SHARE,
     MIN_BADGE_HEIGHT_PX,
