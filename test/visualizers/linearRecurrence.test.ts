@@ -118,3 +118,8 @@ test('dragging a root off the axis gives a conjugate pair', () => {
 test('a coefficient with too many decimal places is refused', () => {
   expect(() => openRecurrence([1.00001], [1])).toThrow('Use at most 3 decimal places');
 });
+
+test('complex roots on the unit circle give bounded growth', () => {
+  const data = { coefficients: [1, -1], initialValues: [1, 2] };
+  expect(openVisualizer('linear-recurrence', { data }).summary).toContain('O(1).');
+});

@@ -30,7 +30,7 @@ test.each([
   [{ a: 2, b: 4, d: 0.51 }, 'Θ(n^0.51)'],
   [{ a: 7, b: 2, d: 2 }, 'Θ(n^log₂7)'],
   [{ a: 27, b: 3, d: 2 }, 'Θ(n³)'],
-  [{ a: 4, b: 8, d: 2 / 3 }, 'Θ(n^0.6667 log n)'],
+  [{ a: 4, b: 8, d: 2 / 3 }, 'Θ(n^(2/3) log n)'],
   [{ a: 3, b: 4, d: 1, k: 1 }, 'Θ(n log n)'],
   [{ a: 2, b: 2, d: 1, k: 1 }, 'Θ(n log² n)'],
   [{ a: 4, b: 2, d: 1, k: 2 }, 'Θ(n²)'],
@@ -40,4 +40,11 @@ test.each([
 
 test('tapping a level shows its step', () => {
   expect(tapHandle(openVisualizer('recursion-tree'), 'level-2').scene.state.values.step).toBe(2);
+});
+
+test.each([
+  [{ a: 4, b: 8, d: 0 }, 'Growth', 'Θ(n^(2/3))'],
+  [{ a: 1, b: 4 / 3, d: 1 }, 'Recurrence', 'T(n) = T(3n/4) + n'],
+])('%j writes its %s with an exact fraction', (values, label, expected) => {
+  expect(openVisualizer('recursion-tree', { values }).values[label]).toBe(expected);
 });

@@ -28,7 +28,7 @@ export function listDominantTerms({ rationalTerms, irrationalTerms }: ClosedForm
     ...irrationalTerms.map(({ root }) => ({
       modulus: getModulus(root),
       power: 0,
-      text: [getModulus(root), 'ⁿ'],
+      text: Math.abs(getModulus(root) - 1) < MODULUS_TOLERANCE ? '1' : [getModulus(root), 'ⁿ'],
     })),
   ];
   const maxModulus = Math.max(...sizes.map(({ modulus }) => modulus));

@@ -7,7 +7,8 @@ import type { Problem } from '../model/visualizer';
 
 export type RecursionProblem = Problem<NoData, null>;
 
-const EXPONENT_TOLERANCE = 1e-12;
+const FRACTION_TOLERANCE = 1e-12;
+const MAX_DENOMINATOR = 9;
 const DISPLAYED_DIGITS = 4;
 const NAMED_POWERS: Record<number, string> = { 0: '', 0.5: '√n', 1: 'n', 1.5: 'n√n', 2.5: 'n²√n' };
 
@@ -16,15 +17,29 @@ export function readRecurrence({ values: { a, b, d, k } }: State): DivideAndConq
   return { a, b, d, k };
 }
 
+/** Returns `value` in lowest terms, or null if that needs more than MAX_DENOMINATOR. */
+function findSimpleFraction(value: number): { numerator: number; denominator: number } | null {
+  'worklet';
+  for (let denominator = 1; denominator <= MAX_DENOMINATOR; denominator += 1) {
+    const numerator = Math.round(value * denominator);
+    if (Math.abs(value - numerator / denominator) <= FRACTION_TOLERANCE) {
+      return { numerator, denominator };
+    }
+  }
+  return null;
+}
+
 /** Returns "" for n⁰, and null for an exponent that has no short exact form. */
 export function formatExactPower(exponent: number): string | null {
   'worklet';
-  const nearestHalf = Math.round(2 * exponent) / 2;
-  if (Math.abs(exponent - nearestHalf) > EXPONENT_TOLERANCE) {
+  const fraction = findSimpleFraction(exponent);
+  if (!fraction) {
     return null;
   }
-  const wholePower = Number.isInteger(nearestHalf) ? `n${formatSuperscript(nearestHalf)}` : null;
-  return NAMED_POWERS[nearestHalf] ?? wholePower;
+  const { numerator, denominator } = fraction;
+  const power =
+    denominator === 1 ? `n${formatSuperscript(numerator)}` : `n^(${numerator}/${denominator})`;
+  return NAMED_POWERS[numerator / denominator] ?? power;
 }
 
 /** Formats n^exponent·(log n)^logPower, as in "n² log n". */
@@ -37,7 +52,16 @@ export function formatGrowth(exponent: number, logPower: number): string {
   return `${power} log${logPower === 1 ? '' : formatSuperscript(logPower)} n`.trim();
 }
 
+/** Formats n/b, as in "n/2", or "2n/3" for b = 3/2. */
+function formatSubproblemSize(b: number): string {
+  'worklet';
+  const fraction = findSimpleFraction(b);
+  return fraction && fraction.denominator > 1
+    ? `${fraction.denominator}n/${fraction.numerator}`
+    : `n/${formatCompact(b, DISPLAYED_DIGITS)}`;
+}
+
 export function formatRecursion({ a, b, d, k }: DivideAndConquer): string {
   'worklet';
-  return `T(n) = ${a === 1 ? '' : a}T(n/${formatCompact(b, DISPLAYED_DIGITS)}) + ${formatGrowth(d, k)}`;
+  return `T(n) = ${a === 1 ? '' : a}T(${formatSubproblemSize(b)}) + ${formatGrowth(d, k)}`;
 }

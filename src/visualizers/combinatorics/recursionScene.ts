@@ -23,6 +23,8 @@ const TREE_SHARE = 0.5;
 const MAX_BAR_HEIGHT_PX = 14;
 const MIN_BAR_SIZE_PX = 3;
 const BAR_TEXT_LINE_PX = 16;
+/** In a short row, text stays closer to its own bar than to the one above. */
+const MAX_TEXT_LINE_SHARE = 0.68;
 const MAX_BAR_TEXT_SIZE = 12;
 /** A longer "calls × work = total" is cut to its total. */
 const MAX_PRODUCT_LENGTH = 20;
@@ -128,8 +130,9 @@ function buildBarMarks(
   const product = `${formatCompact(callCount)} × ${formatCompact(workPerCall)} = ${formatCompact(work)}`;
   const text = product.length <= MAX_PRODUCT_LENGTH ? product : formatCompact(work);
   // The text and the bar under it are centred together on the row.
-  const barTop = y + (BAR_TEXT_LINE_PX - height) / 2;
-  const textY = barTop - BAR_TEXT_LINE_PX / 2;
+  const lineHeight = Math.min(BAR_TEXT_LINE_PX, MAX_TEXT_LINE_SHARE * rowHeight);
+  const barTop = y + (lineHeight - height) / 2;
+  const textY = barTop - lineHeight / 2;
   const coordinates = [barLeft, barTop, barLeft + width, barTop + height];
   const size = Math.min(MAX_BAR_TEXT_SIZE, 0.6 * rowHeight);
   return [

@@ -25,6 +25,7 @@ const INSET_PX = 8;
 const FOOTER_HEIGHT_PX = 34;
 const PAGE_BUTTON_INSET_PX = 36;
 const MAX_ITEM_WIDTH_PX = 32;
+const MIN_ITEM_TEXT_SIZE = 9.5;
 const ITEM_HEIGHT_SHARE = 0.74;
 const HIGHLIGHT_PADDING_PX = 2.5;
 const UNCOUNTED_OPACITY = 0.16;
@@ -66,7 +67,7 @@ function buildItemMarks({ items, rank }: SelectionCell, center: Point, itemWidth
         x,
         y,
         text: ITEM_NAMES[item],
-        size: 0.6 * itemWidth,
+        size: Math.max(MIN_ITEM_TEXT_SIZE, 0.6 * itemWidth),
         color: isCounted ? 'page' : 'quiet',
       },
     ];
