@@ -1,4 +1,4 @@
-import { evaluateExpression, type Scope } from './evaluateExpression';
+import type { Scope } from './evaluateExpression';
 import type { BinaryOperator, Expression } from './expressionTree';
 import { getRealFunction, raiseToPower } from './realFunctions';
 
@@ -9,18 +9,13 @@ type Columns = Record<string, number[]>;
 type Operand = number[] | number;
 
 /** Overwrites an array operand. Hermes has no JIT to hoist a switch, so each operator has a loop. */
-function combineOperands(operator: BinaryOperator, left: Operand, right: Operand): Operand {
+function combineOperands(operator: BinaryOperator, left: Operand, right: Operand): number[] {
   'worklet';
   const lefts = typeof left === 'number' ? null : left;
   const rights = typeof right === 'number' ? null : right;
   const leftConstant = typeof left === 'number' ? left : NaN;
   const rightConstant = typeof right === 'number' ? right : NaN;
-  const results = lefts ?? rights;
-  if (!results) {
-    const leftNode: Expression = { kind: 'number', value: leftConstant };
-    const rightNode: Expression = { kind: 'number', value: rightConstant };
-    return evaluateExpression({ kind: 'binary', operator, left: leftNode, right: rightNode }, {});
-  }
+  const results = lefts ?? rights ?? [NaN];
   const count = results.length;
   switch (operator) {
     case '+':
@@ -64,21 +59,22 @@ function combineOperands(operator: BinaryOperator, left: Operand, right: Operand
 
 function evaluateOperand(expression: Expression, parameters: Scope, columns: Columns): Operand {
   'worklet';
-  if (expression.kind === 'variable' && columns[expression.name]) {
+  if (expression.kind === 'variable') {
     // On Hermes, concat() copies an array many times faster than slice().
-    return columns[expression.name].concat();
+    return columns[expression.name]?.concat() ?? parameters[expression.name];
   }
-  if (expression.kind === 'variable' || expression.kind === 'number') {
-    return evaluateExpression(expression, parameters);
+  if (expression.kind === 'number') {
+    return expression.value;
   }
   if (expression.kind === 'binary') {
     const left = evaluateOperand(expression.left, parameters, columns);
     const right = evaluateOperand(expression.right, parameters, columns);
-    return combineOperands(expression.operator, left, right);
+    const results = combineOperands(expression.operator, left, right);
+    return typeof left === 'number' && typeof right === 'number' ? results[0] : results;
   }
   const operand = evaluateOperand(expression.operand, parameters, columns);
   if (expression.kind === 'negate') {
-    return combineOperands('*', operand, -1);
+    return typeof operand === 'number' ? -operand : combineOperands('*', operand, -1);
   }
   const applyFunction = getRealFunction(expression.name);
   if (typeof operand === 'number') {

@@ -140,7 +140,8 @@ function isSharpExtremum(slopes: number[], index: number): boolean {
 function listSlopes({ xs, ys }: Samples): number[] {
   'worklet';
   const count = xs.length - 1;
-  const slopes = new Array<number>(count);
+  const slopes = ys.concat();
+  slopes.length = count;
   for (let index = 0; index < count; index += 1) {
     const y = ys[index];
     const rise = ys[index + 1] - y;

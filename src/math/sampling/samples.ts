@@ -19,13 +19,15 @@ export function mergeSamples(base: Samples, extra: Samples): Samples {
   'worklet';
   const { xs: baseXs, ys: baseYs } = base;
   const { xs: extraXs, ys: extraYs } = extra;
-  const count = baseXs.length + extraXs.length;
-  const xs = new Array<number>(count);
-  const ys = new Array<number>(count);
+  // On Hermes, overwriting an element is several times faster than appending one.
+  const xs = baseXs.concat(extraXs);
+  const ys = baseYs.concat(extraYs);
+  const count = xs.length;
+  const extraCount = extraXs.length;
   let baseIndex = 0;
   let extraIndex = 0;
   for (let index = 0; index < count; index += 1) {
-    if (extraIndex < extraXs.length && extraXs[extraIndex] <= baseXs[baseIndex]) {
+    if (extraIndex < extraCount && extraXs[extraIndex] <= baseXs[baseIndex]) {
       xs[index] = extraXs[extraIndex];
       ys[index] = extraYs[extraIndex];
       extraIndex += 1;
