@@ -7,7 +7,8 @@ function listBrokenRules(rules) {
   return Object.keys(rules).filter((description) => !rules[description]);
 }
 
-function findReferenceFaults({ topicIds, relatedVisualizerId, visualizerState, figure }) {
+function findReferenceFaults(question) {
+  const { topicIds, relatedVisualizerId, visualizerState, isVisualizerExample, figure } = question;
   const vertexIds = (figure?.vertices ?? []).map((vertex) => vertex.id);
   const edgeEndIds = (figure?.edges ?? []).flatMap((edge) => [edge.from, edge.to]);
   return listBrokenRules({
@@ -15,6 +16,7 @@ function findReferenceFaults({ topicIds, relatedVisualizerId, visualizerState, f
     'relatedVisualizerId must exist':
       !relatedVisualizerId || catalog.visualizerById.has(relatedVisualizerId),
     'visualizerState needs relatedVisualizerId': !visualizerState || Boolean(relatedVisualizerId),
+    'isVisualizerExample needs visualizerState': !isVisualizerExample || Boolean(visualizerState),
     'figure edges must join figure vertices': edgeEndIds.every((id) => vertexIds.includes(id)),
   });
 }

@@ -22,13 +22,16 @@ function RelatedVisualizer({ question }: { question: Question }): ReactNode {
     return null;
   }
   const state = question.visualizerState;
+  const stateCaption = question.isVisualizerExample
+    ? 'Opens with an example that fits this question'
+    : 'Opens with this question’s numbers';
   return (
     <View className="px-4">
       <VisualizerRow
         visualizerId={visualizer.id}
         state={state}
         title="See it in the visualizer"
-        subtitle={state ? 'Opens with this question’s numbers' : visualizer.title}
+        subtitle={state ? stateCaption : visualizer.title}
       />
     </View>
   );

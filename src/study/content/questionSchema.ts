@@ -37,6 +37,8 @@ const commonFields = {
   solutionSteps: z.array(stepSchema).min(2),
   relatedVisualizerId: z.string().optional(),
   visualizerState: stateOverrideSchema.optional(),
+  /** Set when `visualizerState` supplies data that the stem leaves open. */
+  isVisualizerExample: z.literal(true).optional(),
 };
 
 const choiceQuestionSchema = z.strictObject({
