@@ -50,6 +50,15 @@ test('a search result goes through setup into a session', async ({ page }) => {
   await expect(getVisibleText(page, 'Question 1 of 3')).toBeVisible();
 });
 
+test('typing in the middle of a search keeps the caret there', async ({ page }) => {
+  await page.goto('/exams');
+  const searchField = page.getByRole('searchbox');
+  await searchField.fill('value');
+  await searchField.press('Home');
+  await page.keyboard.type('eigen');
+  await expect(searchField).toHaveValue('eigenvalue');
+});
+
 test('an exam question shows its status after a reload', async ({ page }) => {
   await answerStandaloneQuestion(page, '/question/gate-2017-ma-q24', 'B');
   await page.goto('/exams');

@@ -1,5 +1,5 @@
-import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { memo, useCallback, useMemo, type ReactNode } from 'react';
+import { VirtualizedList, type ListRenderItem } from 'react-native';
 
 import { PracticeSetFooter } from '@/components/practice/PracticeSetFooter';
 import { QuestionRow } from '@/components/question/QuestionRow';
@@ -20,7 +20,12 @@ import { getQuestionStatus, type QuestionStatus } from '@/study/questionStatus';
 import { ExamFilters } from './ExamFilters';
 
 /** In screen heights. A small window keeps the work for a keystroke small. */
-const LIST_WINDOW_SIZE = 5;
+const LIST_WINDOW_SIZE = 3;
+
+const getQuestion = (questions: Question[], index: number): Question => questions[index];
+const getQuestionCount = (questions: Question[]): number => questions.length;
+/** Rows hold no state, so keying by index lets a new result reuse the mounted rows. */
+const getRowKey = (_question: Question, index: number): string => String(index);
 
 interface ExamQuestionRowProps {
   question: Question;
@@ -50,19 +55,25 @@ interface ExamQuestionListProps {
 export function ExamQuestionList({ filter, onChangeFilter }: ExamQuestionListProps): ReactNode {
   const records = useFocusedRecords();
   const index = useMemo(() => createExamIndex(catalog), []);
-  // The search field shows a keystroke first; the rows follow in an interruptible render.
-  const deferredFilter = useDeferredValue(filter);
   const questions = useMemo(
-    () => filterExamQuestions(index, records.history, deferredFilter),
-    [index, records, deferredFilter],
+    () => filterExamQuestions(index, records.history, filter),
+    [index, records, filter],
+  );
+  const renderRow = useCallback<ListRenderItem<Question>>(
+    ({ item }) => (
+      <ExamQuestionRow question={item} status={getQuestionStatus(records.history, item.id)} />
+    ),
+    [records],
   );
   return (
     <>
-      <FlatList
+      {/* FlatList wraps renderItem anew on each render, which would re-render every cell. */}
+      <VirtualizedList
         data={questions}
-        renderItem={({ item }) => (
-          <ExamQuestionRow question={item} status={getQuestionStatus(records.history, item.id)} />
-        )}
+        getItem={getQuestion}
+        getItemCount={getQuestionCount}
+        keyExtractor={getRowKey}
+        renderItem={renderRow}
         ListHeaderComponent={<ExamFilters {...filter} onChange={onChangeFilter} />}
         ListEmptyComponent={
           <EmptyState

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { startTransition, useOptimistic, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -14,6 +14,16 @@ interface SearchFieldProps {
 
 export function SearchField({ query, onChange }: SearchFieldProps): ReactNode {
   const palette = usePalette();
+  const [text, setText] = useOptimistic(query);
+
+  // The field shows a keystroke at once; the rows follow in an interruptible render.
+  function changeText(newText: string): void {
+    startTransition(() => {
+      setText(newText);
+      onChange(newText);
+    });
+  }
+
   return (
     <View className="mx-4 flex-row items-center gap-2 rounded-control bg-fill pl-4">
       <Icon name="search-outline" color="quiet" size={20} />
@@ -22,15 +32,20 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactNode {
         aria-label={LABEL}
         placeholder={LABEL}
         cursorColor={palette.accent}
-        value={query}
-        onChangeText={onChange}
+        value={text}
+        onChangeText={changeText}
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
         className="min-h-12 min-w-0 flex-1 font-regular text-[15px] text-ink outline-none placeholder:text-quiet"
       />
-      {query !== '' && (
-        <IconButton icon="close" color="quiet" label="Clear search" onPress={() => onChange('')} />
+      {text !== '' && (
+        <IconButton
+          icon="close"
+          color="quiet"
+          label="Clear search"
+          onPress={() => changeText('')}
+        />
       )}
     </View>
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -20,7 +20,7 @@ export const STATUS_STYLES: Record<
   flagged: { label: 'Flagged', icon: 'flag', color: 'yellow' },
 };
 
-export function StatusMark({ status }: { status: RowStatus }): ReactNode {
+export const StatusMark = memo(function StatusMark({ status }: { status: RowStatus }): ReactNode {
   const { label, icon, color } = STATUS_STYLES[status];
   return (
     <View className="min-w-14 items-center">
@@ -30,4 +30,4 @@ export function StatusMark({ status }: { status: RowStatus }): ReactNode {
       </AppText>
     </View>
   );
-}
+});
