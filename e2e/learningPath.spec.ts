@@ -60,3 +60,11 @@ test('see an idea, practise it, answer a real exam question, and find the answer
     await expect(page.getByLabel('To review: 1')).toBeVisible();
   });
 });
+
+test('a preloaded topic screen shows the notes of the topic that is opened', async ({ page }) => {
+  await page.goto('/subject/calculus');
+  const notes = getFormulaPage(page, 'Notes').locator('.markup');
+  await expect(notes).toBeAttached();
+  await pressRow(page, /^Limits/);
+  await expect(notes.getByRole('heading').first()).toBeInViewport();
+});

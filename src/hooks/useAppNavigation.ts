@@ -15,7 +15,8 @@ export type TabParams = {
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   TopicList: { subjectId: string };
-  TopicDetail: { topicId: string };
+  /** Has no parameters while it is preloaded. */
+  TopicDetail: { topicId: string } | undefined;
   /** `state` is a JSON-encoded `StateOverride`. */
   Visualizer: { visualizerId: string; state?: string };
   /** `questionIds` is a comma-separated set to draw from, instead of topics. */

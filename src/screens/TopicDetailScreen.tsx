@@ -16,14 +16,15 @@ import { useRecordLastOpened } from '@/hooks/useRecordLastOpened';
 import { catalog } from '@/services/catalog';
 import type { Topic } from '@/study/content/packSchema';
 
-function TopicDetail({ topic }: { topic: Topic }): ReactNode {
+/** Without a `topic`, this is the empty screen that the topic list preloads. */
+function TopicDetail({ topic }: { topic?: Topic }): ReactNode {
   const navigation = useAppNavigation();
-  useRecordLastOpened('topic', topic.id);
-  const notesHtml = useMemo(() => renderMarkup(topic.notes.join('\n\n')), [topic]);
-  const visualizers = catalog.visualizersByTopicId.get(topic.id) ?? [];
+  useRecordLastOpened('topic', topic?.id);
+  const notesHtml = useMemo(() => renderMarkup(topic?.notes.join('\n\n') ?? ''), [topic]);
+  const visualizers = catalog.visualizersByTopicId.get(topic?.id ?? '') ?? [];
   return (
     <Screen>
-      <ScreenHeader title={topic.title} />
+      <ScreenHeader title={topic?.title ?? ''} />
       <ScreenBody>
         {visualizers.length > 0 && (
           <Section title="Visualizers">
@@ -42,7 +43,7 @@ function TopicDetail({ topic }: { topic: Topic }): ReactNode {
         <Button
           grows
           label="Practice this topic"
-          onPress={() => navigation.navigate('PracticeSetup', { topicId: topic.id })}
+          onPress={() => navigation.navigate('PracticeSetup', { topicId: topic?.id })}
         />
       </Footer>
     </Screen>
@@ -50,6 +51,9 @@ function TopicDetail({ topic }: { topic: Topic }): ReactNode {
 }
 
 export function TopicDetailScreen({ route }: RootScreenProps<'TopicDetail'>): ReactNode {
+  if (route.params === undefined) {
+    return <TopicDetail />;
+  }
   const topic = catalog.topicById.get(route.params.topicId);
   return topic ? <TopicDetail topic={topic} /> : <MissingContent noun="topic" />;
 }

@@ -9,10 +9,12 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenBody } from '@/components/ui/ScreenBody';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import type { RootScreenProps } from '@/hooks/useAppNavigation';
+import { usePreloadTopicDetail } from '@/hooks/usePreloadTopicDetail';
 import { useProgress } from '@/hooks/useProgress';
 import { catalog } from '@/services/catalog';
 
 export function TopicListScreen({ route }: RootScreenProps<'TopicList'>): ReactNode {
+  usePreloadTopicDetail();
   const { tallyByTopicId, tallyBySubjectId } = useProgress();
   const subject = catalog.subjectById.get(route.params.subjectId);
   if (!subject) {
