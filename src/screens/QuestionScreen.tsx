@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { PaperGuard } from '@/components/exams/PaperGuard';
 import { FlagButton } from '@/components/question/FlagButton';
 import { GradedQuestion } from '@/components/question/GradedQuestion';
 import { IconButton } from '@/components/ui/IconButton';
@@ -58,5 +59,9 @@ export function QuestionScreen({ route }: RootScreenProps<'Question'>): ReactNod
   if (!question) {
     return <MissingContent noun="question" />;
   }
-  return <StandaloneQuestion key={question.id} question={question} />;
+  return (
+    <PaperGuard questionId={question.id}>
+      <StandaloneQuestion key={question.id} question={question} />
+    </PaperGuard>
+  );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { PaperGuard } from '@/components/exams/PaperGuard';
 import { NextQuestionFooter } from '@/components/practice/NextQuestionFooter';
 import { FlagButton } from '@/components/question/FlagButton';
 import { SolutionBody } from '@/components/question/SolutionBody';
@@ -21,17 +22,19 @@ export function SolutionScreen({ route }: RootScreenProps<'Solution'>): ReactNod
     return <MissingContent noun="question" />;
   }
   return (
-    <Screen>
-      <ScreenHeader title="Solution">
-        <FlagButton questionId={questionId} />
-      </ScreenHeader>
-      <SolutionBody
-        question={question}
-        response={attempt?.response ?? ''}
-        offersQuestion={sessionId === undefined}
-      />
-      <StorageNotice />
-      {sessionId !== undefined && <NextQuestionFooter sessionId={sessionId} />}
-    </Screen>
+    <PaperGuard questionId={questionId}>
+      <Screen>
+        <ScreenHeader title="Solution">
+          <FlagButton questionId={questionId} />
+        </ScreenHeader>
+        <SolutionBody
+          question={question}
+          response={attempt?.response ?? ''}
+          offersQuestion={sessionId === undefined}
+        />
+        <StorageNotice />
+        {sessionId !== undefined && <NextQuestionFooter sessionId={sessionId} />}
+      </Screen>
+    </PaperGuard>
   );
 }

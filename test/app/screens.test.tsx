@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createSampleValues } from '../../dev/sampleHistory';
-import { launchApp, pressText } from '../support/launchApp';
+import { advanceTime, launchApp, pressText } from '../support/launchApp';
 import { MemoryStorage } from '../support/MemoryStorage';
-import { sendPageEvent } from '../support/nativePlatform';
+import { getWebView, sendPageEvent } from '../support/nativePlatform';
 
 const TWO_QUESTION_SETUP = 'setup?questionIds=linear-programming-06,linear-programming-09';
 
@@ -79,6 +79,65 @@ test('a paper runs through to its review', async () => {
   await pressText('Hand in');
   await pressText('Hand in');
   expect(screen.getByLabelText('Marks: 1 / 18')).toBeOnTheScreen();
+});
+
+describe('while a paper is being sat', () => {
+  let storage;
+
+  async function relaunchAt(path) {
+    screen.unmount();
+    await launchApp(path, { storage });
+  }
+
+  beforeEach(async () => {
+    storage = new MemoryStorage();
+    await launchApp('paper/gate-2025-cs1', { storage });
+    await pressText('Start paper');
+  });
+
+  test.each(['question', 'solution'])('its %s screen leads back to the paper', async (route) => {
+    await relaunchAt(`${route}/gate-2025-cs1-q64`);
+    await pressText('Continue the paper');
+    expect(screen.getByText('Hand in')).toBeOnTheScreen();
+  });
+
+  test("another paper's solution opens", async () => {
+    await relaunchAt('solution/gate-2017-ma-q24');
+    expect(screen.getByText('Steps')).toBeOnTheScreen();
+  });
+
+  test('handing it in opens its solutions', async () => {
+    await pressText('Hand in');
+    await pressText('Hand in');
+    await relaunchAt('solution/gate-2025-cs1-q64');
+    expect(screen.getByText('Steps')).toBeOnTheScreen();
+  });
+});
+
+test('a topic opens in the formula page that its list preloaded', async () => {
+  await launchApp('subject/calculus');
+  await advanceTime(500);
+  const preloadedWebView = getWebView().instance;
+  sendPageEvent({ type: 'ready' });
+  await pressText('Limits');
+  expect(preloadedWebView.postMessage).toHaveBeenLastCalledWith(expect.stringContaining('limit'));
+});
+
+test('a preloaded topic screen gives Home no Continue card', async () => {
+  await launchApp('subject/calculus');
+  await advanceTime(500);
+  fireEvent.press(screen.getByLabelText('Back'));
+  await advanceTime(500);
+  expect(screen.getByText('Subjects')).toBeOnTheScreen();
+  expect(screen.queryByText('Continue')).toBeNull();
+});
+
+test('"Clear filters" empties the search field', async () => {
+  await launchApp('exams');
+  fireEvent.changeText(screen.getByLabelText('Search questions'), 'zzz');
+  await advanceTime(500);
+  await pressText('Clear filters');
+  expect(screen.getByLabelText('Search questions')).toHaveDisplayValue('');
 });
 
 test.each([

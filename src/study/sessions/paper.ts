@@ -2,6 +2,7 @@ import type { Paper } from '../content/packSchema';
 import type { Question } from '../content/questionSchema';
 import { gradeInput } from '../grading';
 import type { Attempt, Draft, Session, SessionMode } from '../records/recordSchemas';
+import type { StudyHistory } from '../records/StudyHistory';
 import {
   completeSession,
   createAttempt,
@@ -28,6 +29,13 @@ export function planPaper(paper: Paper, mode: SessionMode): SessionPlan {
     mode,
     timeLimitSec: sumMarks(paper.questions) * SECONDS_PER_MARK,
   };
+}
+
+/** Returns the active session if it is a paper that contains `questionId`. */
+export function findActiveSitting(history: StudyHistory, questionId: string): Session | undefined {
+  const session = history.getActiveSession();
+  const isSitting = session?.paperId !== undefined && session.questionIds.includes(questionId);
+  return isSitting ? session : undefined;
 }
 
 export function getDraft(session: Session, questionId: string): Draft {
