@@ -75,3 +75,27 @@ test('a typed h that does not divide the interval moves the end point', () => {
 test('a typed h that needs too many steps is refused', () => {
   expect(() => typeStepSize('0.001')).toThrow('steps');
 });
+
+test('there is no exact value beyond a point where the equation is undefined', () => {
+  const { values } = openSolver('euler', 'y/x', { x0: 1, xEnd: -1, stepCount: 3 });
+  expect(values['Exact y']).toBeNaN();
+});
+
+test.each([
+  ['backward', 'y(1-y)', 0.1, 2, (1 + Math.sqrt(1.8)) / 4],
+  ['trapezoidal', 'y(1-y)', 0.1, 4, 0.7],
+  ['backward', '-sqrt(y)', 1, 3, (11 - 3 * Math.sqrt(13)) / 2],
+])('a long %s step on y′ = %s takes the root that tends to y₀', (method, expr, y0, h, expected) => {
+  const { readout } = openSolver(method, expr, { y0, xEnd: h, stepCount: 1 });
+  expect(readout.figures[0].value).toBeCloseTo(expected, 10);
+});
+
+test('a node that misses a pole only by rounding fails its step', () => {
+  const { steps } = openSolver('euler', '1/(x-0.3)', { xEnd: 0.4, stepCount: 4 }).readout;
+  expect(steps[3]).toContain('failed in step 4');
+});
+
+test('an unstable method has no observed order', () => {
+  const { rows } = openSolver('euler', '-1000y', { xEnd: 1 }).readout.tables[0];
+  expect(rows.at(-1)).toEqual(['Order', '–', '–', '–']);
+});

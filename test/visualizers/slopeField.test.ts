@@ -25,6 +25,9 @@ test.each([
   ['2/x', 1, 2, 2, 2 + Math.log(4)],
   ['|x-1|', 0, 0, 3, 2.5],
   ['sqrt(x)', 0, 0, 4, 16 / 3],
+  ['x+sqrt(y)', 0, 0, 2, 4],
+  ['-sqrt(y)', 0, 0, 2, 0],
+  ['1+y^(2/3)', 0, -1, 6 - 1.5 * Math.PI, 1],
 ])('y′ = %s from (%d, %d) matches its closed form at x = %d', (expr, x0, y0, x, expected) => {
   expect(openField(expr, x0, y0, x).values['y(x)']).toBeCloseTo(expected, 8);
 });
@@ -35,6 +38,11 @@ test.each([
   ['-x/y', 0, 2, 3, '2'],
   ['1/x', 1, 0, -1, '0'],
   ['sqrt(1-x)', 0, 0, 2, '1'],
+  ['y/x', 1, 1, -1, '0'],
+  ['2y/x', 1, 1, -1, '0'],
+  ['x/y', 1, 1, -1, '0'],
+  ['-y tan(x)', 0, 1, 3, '1.571'],
+  ['2xy/(x^2+y^2)', 1, 1, -1.3, '0'],
 ])('y′ = %s from (%d, %d) ends before x = %d', (expr, x0, y0, x, expectedEnd) => {
   const { values, readout } = openField(expr, x0, y0, x);
   expect(values['y(x)']).toBeNaN();
@@ -86,4 +94,40 @@ test('a carrying capacity far above the initial value is listed', () => {
 
 test('a draining tank levels off when it is empty', () => {
   expect(openField('-sqrt(y)', 0, 1, 3).summary).toContain('Levels off. Near x = 2 ');
+});
+
+test.each([false, true])('the curve of y′ = y/x stops at x = 0 (isDragging: %s)', (isDragging) => {
+  const { visualizer, scene, pictures } = openField('y/x', 1, 1, -1);
+  const marks = visualizer.panels[0].buildMarks(scene, { ...pictures[0].view, isDragging });
+  const [backwardPiece] = getSolutionPieces({ pictures: [{ marks }] });
+  expect(backwardPiece.at(-2)).toBeCloseTo(0, 2);
+});
+
+test.each([
+  ['sqrt(y)', 0, 0],
+  ['x sqrt(y)', 0, 0],
+  ['1+3(y-x)^(2/3)', -1, -2],
+])('y′ = %s from (%d, %d) is reported as not unique', (expr, x0, y0) => {
+  expect(openField(expr, x0, y0, 1).summary).toContain('y(x): –. Not unique.');
+});
+
+test.each([
+  ['3y^(2/3)', -1, '1'],
+  ['sqrt(|y|)', -1, '2'],
+  ['sqrt(1-y^2)', 0, '1.571'],
+])('y′ = %s is not followed past a constant solution', (expr, y0, expectedEnd) => {
+  expect(openField(expr, 0, y0, 4).summary).toContain(`Levels off. Near x = ${expectedEnd} `);
+});
+
+test('a very steep start is not reported as the end of the solution', () => {
+  expect(openField('-y^3', 0, 1e6, 1).readout.message.title).toBe('No reliable value');
+});
+
+test('two equilibria within one search interval are both listed', () => {
+  const { equilibria } = openField('y(0.02-y)', 0, 0.5, 1).scene.prepared;
+  expect(equilibria.map(({ y }) => y)).toEqual([0.02, 0]);
+});
+
+test('a gap in the domain is not an equilibrium', () => {
+  expect(openField('y^2/y', 0, 1, 1).scene.prepared.equilibria).toEqual([]);
 });

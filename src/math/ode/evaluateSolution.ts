@@ -1,17 +1,16 @@
-import {
-  solveAdaptively,
-  type AdaptiveSolution,
-  type InitialValueProblem,
-} from './solveAdaptively';
+import type { InitialValueProblem } from './initialValueProblem';
+import { solveAdaptively, type AdaptiveSolution } from './solveAdaptively';
+import { classifyCollapse, hasBranches, isBranchPoint } from './uniqueness';
 
 export interface SolutionValue {
-  /** "levelsOff" means that y met the edge of the domain of f with slope 0, as for y′ = −√y. */
+  /** "levelsOff" means that y reached a constant solution, as for y′ = −√y. */
   status:
     | 'accurate'
     | 'estimate'
     | 'undefinedStart'
     | 'singular'
     | 'levelsOff'
+    | 'notUnique'
     | 'overflow'
     | 'unreliable';
   /** NaN unless `status` is "accurate" or "estimate". */
@@ -29,7 +28,6 @@ const EXPENSIVE_POINT_COUNT = 800;
 /** A run is about 100 times as accurate as its difference from the previous run. */
 const ACCURATE_DIFFERENCE = 1e-8;
 const ESTIMATE_RELATIVE_DIFFERENCE = 1e-4;
-const LEVEL_SLOPE = 1e-5;
 
 export function solveToTolerance(
   problem: InitialValueProblem,
@@ -65,10 +63,6 @@ function compareRuns(coarse: AdaptiveSolution, fine: AdaptiveSolution): Solution
   return { status: 'unreliable', y: NaN, lastX };
 }
 
-function staysLevel({ f }: InitialValueProblem, { x, y }: AdaptiveSolution, xEnd: number): boolean {
-  return [x, (x + xEnd) / 2, xEnd].every((probeX) => Math.abs(f(probeX, y)) < LEVEL_SLOPE);
-}
-
 /** Finds y(`x`), tightening the tolerance until two runs agree. */
 export function evaluateSolution(problem: InitialValueProblem, x: number): SolutionValue {
   const { f, x0, y0 } = problem;
@@ -77,14 +71,21 @@ export function evaluateSolution(problem: InitialValueProblem, x: number): Solut
   }
   let best: SolutionValue = { status: 'unreliable', y: NaN, lastX: x0 };
   let coarse = solveToTolerance(problem, x, TOLERANCES[0]);
+  if (hasBranches(problem, coarse)) {
+    return { status: 'notUnique', y: NaN, lastX: x0 };
+  }
+  // Rounding can hold y just short of a branch point until the attempts run out.
+  if (coarse.outcome === 'attemptLimit' && isBranchPoint(problem, coarse.x, coarse.y)) {
+    return { status: classifyCollapse(problem, coarse, x), y: NaN, lastX: coarse.x };
+  }
   for (const tolerance of TOLERANCES.slice(1)) {
     if (coarse.outcome === 'attemptLimit') {
       break;
     }
     const fine = solveToTolerance(problem, x, tolerance);
     const value = compareRuns(coarse, fine);
-    if (value.status === 'singular' && staysLevel(problem, fine, x)) {
-      return { ...value, status: 'levelsOff' };
+    if (value.status === 'singular') {
+      return { ...value, status: classifyCollapse(problem, fine, x) };
     }
     if (value.status === 'estimate') {
       best = value;

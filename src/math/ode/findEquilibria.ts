@@ -10,19 +10,20 @@ export interface Equilibrium {
 const INTERVAL_COUNT = 400;
 const RESOLUTION = 1e-6;
 /** A turning point is a zero if |f| there is below this share of |f| beside it. */
-const TOUCH_SHARE = 1e-6;
+const TOUCH_SHARE = 1e-3;
 const PROBE_OFFSET = 1e-4;
 const RADIUS_FACTOR = 10;
 const MAX_RADIUS = 1e6;
 /** The search stops widening at this count, as a periodic f has infinitely many zeros. */
 const SUFFICIENT_COUNT = 4;
 
-function findSignChanges(f: RealFunction, radius: number): number[] {
+function findSignChanges(f: RealFunction, radius: number, extraYs: number[] = []): number[] {
   const spacing = (2 * radius) / INTERVAL_COUNT;
   // The irrational offset keeps round zeros off the ends of the intervals.
-  const ys = listIndices(INTERVAL_COUNT + 2).map(
+  const evenYs = listIndices(INTERVAL_COUNT + 2).map(
     (index) => -radius + (index - Math.SQRT1_2) * spacing,
   );
+  const ys = [...evenYs, ...extraYs].sort((first, second) => first - second);
   const values = ys.map((y) => f(y));
   return listIndices(ys.length - 1)
     .filter((index) => values[index] * values[index + 1] < 0)
@@ -45,13 +46,14 @@ function findEquilibriaWithin(
   derivative: RealFunction,
   radius: number,
 ): Equilibrium[] {
-  const touchingZeros = findSignChanges(derivative, radius).filter(
-    (y) => Math.abs(f(y)) < TOUCH_SHARE * Math.abs(f(y + PROBE_OFFSET)),
-  );
-  return [...findSignChanges(f, radius), ...touchingZeros].map((y) => ({
-    y: roundToStep(y, RESOLUTION),
-    behavior: classifyEquilibrium(f, y),
-  }));
+  const turningYs = findSignChanges(derivative, radius);
+  const getShare = (y: number): number => f(y) / f(y + PROBE_OFFSET);
+  const touchingZeros = turningYs.filter((y) => Math.abs(getShare(y)) < TOUCH_SHARE);
+  // A turning point separates two zeros that lie in one interval.
+  const separatingYs = turningYs.filter((y) => getShare(y) >= TOUCH_SHARE);
+  return [...findSignChanges(f, radius, separatingYs), ...touchingZeros]
+    .map((y) => ({ y: roundToStep(y, RESOLUTION), behavior: classifyEquilibrium(f, y) }))
+    .filter(({ y }) => Number.isFinite(f(y)));
 }
 
 /**

@@ -1,5 +1,6 @@
 import { stepByEuler, stepByHeun, stepByRk4, type SlopeFunction } from './explicitSteps';
-import type { InitialValueProblem } from './solveAdaptively';
+import { stepImplicitly } from './implicitStep';
+import type { InitialValueProblem } from './initialValueProblem';
 
 export const METHOD_NAMES = ['euler', 'heun', 'rk4', 'backward', 'trapezoidal'] as const;
 
@@ -12,41 +13,26 @@ export interface Stage {
   slope: number;
 }
 
-const MAX_NEWTON_ITERATIONS = 30;
-const NEWTON_TOLERANCE = 1e-10;
-const DIFFERENCE_STEP = 1e-7;
+/** Bounds the rounding error of a node, as a share of |x0| + |h|. */
+const NODE_TOLERANCE = 1e-12;
 
-/**
- * Solves Y = y + h·((1 − w)·f(x, y) + w·f(x + h, Y)), where w is `endWeight`, by Newton's method
- * from Y = y. Returns NaN if that does not converge.
- */
-function stepImplicitly(
-  f: SlopeFunction,
-  x: number,
-  y: number,
-  h: number,
-  endWeight: number,
-): number {
+/** Makes f undefined at a node that misses a pole only by rounding, as 3 × 0.1 misses 0.3. */
+function excludePoles({ f, singularEvents, x0 }: InitialValueProblem, h: number): SlopeFunction {
   'worklet';
-  const explicitPart = endWeight === 1 ? y : y + h * (1 - endWeight) * f(x, y);
-  let nextY = y;
-  for (let iteration = 0; iteration < MAX_NEWTON_ITERATIONS; iteration += 1) {
-    const scale = Math.max(1, Math.abs(nextY));
-    const offset = DIFFERENCE_STEP * scale;
-    const slope = f(x + h, nextY);
-    const slopeDerivative = (f(x + h, nextY + offset) - slope) / offset;
-    const residual = nextY - explicitPart - h * endWeight * slope;
-    const residualDerivative = 1 - h * endWeight * slopeDerivative;
-    if (!(Math.abs(residualDerivative) > DIFFERENCE_STEP)) {
-      return NaN;
-    }
-    const correction = residual / residualDerivative;
-    nextY -= correction;
-    if (Math.abs(correction) <= NEWTON_TOLERANCE * scale) {
-      return nextY;
-    }
+  if (singularEvents.length === 0) {
+    return f;
   }
-  return NaN;
+  const offset = NODE_TOLERANCE * (Math.abs(x0) + Math.abs(h));
+  return (x, y) => {
+    for (let index = 0; index < singularEvents.length; index += 1) {
+      const event = singularEvents[index];
+      const ratio = event(x + offset, y) / event(x, y);
+      if (ratio > 2 || ratio < 0) {
+        return NaN;
+      }
+    }
+    return f(x, y);
+  };
 }
 
 function takeStep(method: MethodName, f: SlopeFunction, x: number, y: number, h: number): number {
@@ -73,11 +59,13 @@ export function isImplicit(method: MethodName): boolean {
 /** Lists y₀, y₁, … for `stepCount` steps. The list ends before the first non-finite value. */
 export function solveWithFixedStep(
   method: MethodName,
-  { f, x0, y0 }: InitialValueProblem,
+  problem: InitialValueProblem,
   h: number,
   stepCount: number,
 ): number[] {
   'worklet';
+  const { x0, y0 } = problem;
+  const f = excludePoles(problem, h);
   const ys = [y0];
   for (let index = 0; index < stepCount; index += 1) {
     const nextY = takeStep(method, f, x0 + index * h, ys[index], h);
@@ -90,12 +78,10 @@ export function solveWithFixedStep(
 }
 
 /** Lists the slopes that the step from (x0, y0) averages. */
-export function listStages(
-  method: MethodName,
-  { f, x0, y0 }: InitialValueProblem,
-  h: number,
-): Stage[] {
+export function listStages(method: MethodName, problem: InitialValueProblem, h: number): Stage[] {
   'worklet';
+  const { x0, y0 } = problem;
+  const f = excludePoles(problem, h);
   if (isImplicit(method)) {
     const endY = takeStep(method, f, x0, y0, h);
     const end = { x: x0 + h, y: endY, slope: f(x0 + h, endY) };

@@ -1,11 +1,6 @@
 import { clampValue } from '../scalars';
-import { stepByRk4, type SlopeFunction } from './explicitSteps';
-
-export interface InitialValueProblem {
-  f: SlopeFunction;
-  x0: number;
-  y0: number;
-}
+import { stepByRk4 } from './explicitSteps';
+import { mayContainEvent, type InitialValueProblem } from './initialValueProblem';
 
 interface StepControl {
   /** One step's error is at most `absoluteTolerance` + `relativeTolerance`·|y|. */
@@ -17,7 +12,7 @@ interface StepControl {
 }
 
 export interface AdaptiveSolution {
-  /** "singular" means that the step size collapsed, as f is infinite or undefined just ahead. */
+  /** "singular" means that the step size collapsed, at a blow-up, a domain edge or an event. */
   outcome: 'reached' | 'singular' | 'overflow' | 'attemptLimit';
   /** The last point reached. */
   x: number;
@@ -44,12 +39,13 @@ function getStepFactor(error: number, tolerance: number): number {
 
 /** Integrates from x0 to `xEnd`, in either direction, by RK4 with step doubling. */
 export function solveAdaptively(
-  { f, x0, y0 }: InitialValueProblem,
+  { f, singularEvents, branchEvents, x0, y0 }: InitialValueProblem,
   xEnd: number,
   control: StepControl,
 ): AdaptiveSolution {
   'worklet';
   const direction = Math.sign(xEnd - x0);
+  const events = singularEvents.concat(branchEvents);
   const coordinates = [x0, y0];
   let x = x0;
   let y = y0;
@@ -59,7 +55,10 @@ export function solveAdaptively(
     const h = nextX - x;
     const middleY = stepByRk4(f, x, y, h / 2);
     const nextY = stepByRk4(f, x + h / 2, middleY, h / 2);
-    const error = (nextY - stepByRk4(f, x, y, h)) / RICHARDSON_DIVISOR;
+    // Rejecting such steps makes the step size collapse at the event.
+    const error = mayContainEvent(events, [x, y, x + h / 2, middleY, nextX, nextY])
+      ? Infinity
+      : (nextY - stepByRk4(f, x, y, h)) / RICHARDSON_DIVISOR;
     const tolerance = control.absoluteTolerance + control.relativeTolerance * Math.abs(y);
     if (Math.abs(error) <= tolerance) {
       y = nextY + error;

@@ -5,9 +5,16 @@ import { roundToStep } from '@/math/scalars';
 import type { ReadoutMessage, ReadoutValue } from '../model/readout';
 
 const END_POINT_RESOLUTION = 1e-5;
+/** With these, y may exist but is not known, so it must not read "undefined". */
+const UNKNOWN_STATUSES: SolutionValue['status'][] = [
+  'levelsOff',
+  'notUnique',
+  'overflow',
+  'unreliable',
+];
 
 export function formatSolutionValue({ status, y }: SolutionValue): ReadoutValue {
-  if (status === 'levelsOff' || status === 'overflow' || status === 'unreliable') {
+  if (UNKNOWN_STATUSES.includes(status)) {
     return '–';
   }
   return status === 'estimate' ? ['≈ ', y] : y;
@@ -29,6 +36,12 @@ export function getSolutionMessage({ status, lastX }: SolutionValue): ReadoutMes
         tone: 'info',
         title: 'Levels off',
         detail: `Near x = ${endText} its slope reaches 0, and y can stay constant.`,
+      };
+    case 'notUnique':
+      return {
+        tone: 'warning',
+        title: 'Not unique',
+        detail: `Solutions branch at x = ${endText}.`,
       };
     case 'overflow':
       return { tone: 'warning', title: 'Too large', detail: 'The computed values pass 10¹⁰⁰.' };

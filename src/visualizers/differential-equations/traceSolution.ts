@@ -1,7 +1,11 @@
-import { bindFunctionOfXY } from '@/math/expression/evaluateExpression';
-import type { Expression } from '@/math/expression/expressionTree';
 import { solveToTolerance } from '@/math/ode/evaluateSolution';
-import { solveAdaptively, type InitialValueProblem } from '@/math/ode/solveAdaptively';
+import {
+  bindEquation,
+  mayContainEvent,
+  type InitialValueProblem,
+  type SlopeEquation,
+} from '@/math/ode/initialValueProblem';
+import { solveAdaptively } from '@/math/ode/solveAdaptively';
 
 import type { Coordinates } from '../model/marks';
 import type { View } from '../model/view';
@@ -9,11 +13,12 @@ import type { Problem } from '../model/visualizer';
 
 const TOLERANCE_PX = 1e-4;
 const RELATIVE_TOLERANCE = 1e-6;
-const MIN_STEP_PX = 0.01;
+const MIN_STEP_PX = 1e-5;
 const MAX_STEP_PX = 14;
 const MAX_ATTEMPT_COUNT = 400;
 const COARSE_STEP_PX = 9;
-const MAX_COARSE_STEP_COUNT = 120;
+const MIN_COARSE_STEP_PX = 0.1;
+const MAX_COARSE_ATTEMPT_COUNT = 160;
 const FIT_TOLERANCE = 1e-6;
 /** A solution that ends early is fitted over this share of its length, which cuts off a blow-up. */
 const FITTED_SHARE = 0.8;
@@ -21,34 +26,51 @@ const FITTED_SHARE = 0.8;
 export function bindInitialValueProblem({
   state,
   prepared,
-}: Problem<unknown, { expression: Expression }>): InitialValueProblem {
+}: Problem<unknown, SlopeEquation>): InitialValueProblem {
   'worklet';
-  return { f: bindFunctionOfXY(prepared.expression, {}), x0: state.values.x0, y0: state.values.y0 };
+  return bindEquation(prepared, state.values.x0, state.values.y0);
 }
 
 /** Takes midpoint steps of equal length on screen, which is cheap enough for every frame. */
-function traceCoarsely({ f, x0, y0 }: InitialValueProblem, xEnd: number, view: View): Coordinates {
+function traceCoarsely(problem: InitialValueProblem, xEnd: number, view: View): Coordinates {
   'worklet';
-  const signedStep = (Math.sign(xEnd - x0) * COARSE_STEP_PX) / view.xScale;
+  const { f, x0, y0 } = problem;
+  const events = problem.singularEvents.concat(problem.branchEvents);
+  const direction = Math.sign(xEnd - x0);
   const aspectRatio = view.yScale / view.xScale;
   const yCenter = (view.yMin + view.yMax) / 2;
   const maxDistance = Math.abs(y0 - yCenter) + (view.yMax - view.yMin);
   const coordinates = [x0, y0];
   let x = x0;
   let y = y0;
-  for (let count = 0; count < MAX_COARSE_STEP_COUNT && (xEnd - x) * signedStep > 0; count += 1) {
+  let stepPx = COARSE_STEP_PX;
+
+  function getNextX(slope: number): number {
+    const run = stepPx / view.xScale / Math.hypot(1, slope * aspectRatio);
+    return run >= direction * (xEnd - x) ? xEnd : x + direction * run;
+  }
+
+  for (let attempt = 0; attempt < MAX_COARSE_ATTEMPT_COUNT && x !== xEnd; attempt += 1) {
     const slope = f(x, y);
-    const halfRun = signedStep / Math.hypot(1, slope * aspectRatio) / 2;
-    const middleSlope = f(x + halfRun, y + slope * halfRun);
+    const middleX = (x + getNextX(slope)) / 2;
+    const middleY = y + slope * (middleX - x);
+    const middleSlope = f(middleX, middleY);
+    const nextX = getNextX(middleSlope);
+    const nextY = y + middleSlope * (nextX - x);
     // A turn of more than a right angle means that the step crossed a vertical tangent.
-    const turnsBack = slope * middleSlope * aspectRatio ** 2 < -1;
-    if (turnsBack || !Number.isFinite(slope + middleSlope) || Math.abs(y - yCenter) > maxDistance) {
+    const turnsBack = slope * middleSlope * aspectRatio * aspectRatio < -1;
+    const step = [x, y, middleX, middleY, nextX, nextY];
+    if (turnsBack || !Number.isFinite(middleY + nextY) || mayContainEvent(events, step)) {
+      stepPx /= 4;
+    } else {
+      x = nextX;
+      y = nextY;
+      coordinates.push(x, y);
+      stepPx = Math.min(2 * stepPx, COARSE_STEP_PX);
+    }
+    if (stepPx < MIN_COARSE_STEP_PX || Math.abs(y - yCenter) > maxDistance) {
       break;
     }
-    const run = signedStep / Math.hypot(1, middleSlope * aspectRatio);
-    x += run;
-    y += middleSlope * run;
-    coordinates.push(x, y);
   }
   return coordinates;
 }

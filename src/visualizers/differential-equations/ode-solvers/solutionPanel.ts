@@ -1,10 +1,11 @@
 import { listStages, solveWithFixedStep, type MethodName } from '@/math/ode/fixedStepMethods';
+import type { InitialValueProblem } from '@/math/ode/initialValueProblem';
 import { listNodes } from '@/math/quadrature/compositeRules';
 import { clampValue } from '@/math/scalars';
 import { formatSubscript } from '@/math/unicodeScripts';
 
 import type { Handle, Mark } from '../../model/marks';
-import { getStepIndex } from '../../model/state';
+import { getStepIndex, type State } from '../../model/state';
 import type { View, ViewFit } from '../../model/view';
 import type { Panel } from '../../model/visualizer';
 import { fitBounds, fitInterval } from '../../parts/fitting';
@@ -43,11 +44,13 @@ function fitView(problem: SolverProblem): ViewFit {
   return addTextMargins(fitBounds([x0, xEnd], [...exactYs, ...methodYs]), UPPER_FRAME);
 }
 
-/** Draws the slopes that the step from (`x`, `y`) samples. */
-function buildStageMarks(problem: SolverProblem, x: number, y: number, view: View): Mark[] {
+/** Draws the slopes that the step from the initial point of `equation` samples. */
+function buildStageMarks(
+  state: State<SolverData>,
+  equation: InitialValueProblem,
+  view: View,
+): Mark[] {
   'worklet';
-  const { state } = problem;
-  const equation = { ...bindInitialValueProblem(problem), x0: x, y0: y };
   const stages = listStages(state.data.method, equation, getStepSize(state));
   return stages.flatMap((stage, index): Mark[] => {
     const dx = SLOPE_HALF_LENGTH_PX / Math.hypot(view.xScale, stage.slope * view.yScale);
@@ -65,12 +68,16 @@ function buildStageMarks(problem: SolverProblem, x: number, y: number, view: Vie
   });
 }
 
-function buildMethodMarks(problem: SolverProblem, method: MethodName, view: View): Mark[] {
+function buildMethodMarks(
+  state: State<SolverData>,
+  equation: InitialValueProblem,
+  method: MethodName,
+  view: View,
+): Mark[] {
   'worklet';
-  const { state } = problem;
   const { x0, stepCount } = state.values;
   const h = getStepSize(state);
-  const ys = solveWithFixedStep(method, bindInitialValueProblem(problem), h, stepCount);
+  const ys = solveWithFixedStep(method, equation, h, stepCount);
   const stepIndex = getStepIndex(state, stepCount);
   const drawnCount = Math.min(stepIndex + 1, ys.length - 1);
   const xs = listNodes(x0, x0 + drawnCount * h, drawnCount);
@@ -86,7 +93,8 @@ function buildMethodMarks(problem: SolverProblem, method: MethodName, view: View
     marks.push({ kind: 'points', coordinates: pieces.flat(), color, opacity, radius });
   }
   if (isSelected && isStepping && stepIndex < ys.length) {
-    marks.push(...buildStageMarks(problem, xs[stepIndex], ys[stepIndex], view));
+    const stepEquation = { ...equation, x0: xs[stepIndex], y0: ys[stepIndex] };
+    marks.push(...buildStageMarks(state, stepEquation, view));
   }
   return marks;
 }
@@ -97,7 +105,8 @@ function buildMarks(problem: SolverProblem, view: View): Mark[] {
   const { x0, xEnd, stepCount } = state.values;
   const h = getStepSize(state);
   const stepStart = x0 + getStepIndex(state, stepCount) * h;
-  const exactCurve = traceSolution(bindInitialValueProblem(problem), xEnd, view);
+  const equation = bindInitialValueProblem(problem);
+  const exactCurve = traceSolution(equation, xEnd, view);
   const methods = listShownMethods(state.data);
   return [
     { kind: 'axes' },
@@ -114,7 +123,7 @@ function buildMarks(problem: SolverProblem, view: View): Mark[] {
       width: 5,
       opacity: 0.45,
     },
-    ...methods.flatMap((method) => buildMethodMarks(problem, method, view)),
+    ...methods.flatMap((method) => buildMethodMarks(state, equation, method, view)),
     {
       kind: 'legend',
       entries: [

@@ -1,9 +1,12 @@
-import { bindFunctionOfXY } from '@/math/expression/evaluateExpression';
-import type { Expression } from '@/math/expression/expressionTree';
 import { parseExpression } from '@/math/expression/parseExpression';
 import { evaluateSolution, solveToTolerance } from '@/math/ode/evaluateSolution';
 import { isImplicit, solveWithFixedStep, type MethodName } from '@/math/ode/fixedStepMethods';
-import type { InitialValueProblem } from '@/math/ode/solveAdaptively';
+import {
+  bindEquation,
+  createSlopeEquation,
+  type InitialValueProblem,
+  type SlopeEquation,
+} from '@/math/ode/initialValueProblem';
 
 import type { ColorRole } from '../../model/marks';
 import type { State } from '../../model/state';
@@ -19,8 +22,7 @@ export interface ErrorCurve {
   errors: number[];
 }
 
-export interface PreparedSolvers {
-  expression: Expression;
+export interface PreparedSolvers extends SlopeEquation {
   errorCurves: ErrorCurve[];
   /** Smaller errors cannot be told from the error of the reference solution. */
   errorFloor: number;
@@ -84,8 +86,8 @@ function findReference(
 
 export function prepareProblem({ expr, values, data }: State<SolverData>): PreparedSolvers {
   const { x0, y0, xEnd } = values;
-  const expression = parseExpression(expr, VARIABLES);
-  const equation = { f: bindFunctionOfXY(expression, {}), x0, y0 };
+  const slopeEquation = createSlopeEquation(parseExpression(expr, VARIABLES));
+  const equation = bindEquation(slopeEquation, x0, y0);
   const reference = findReference(equation, xEnd);
   const errorCurves = listShownMethods(data).map((method) => ({
     method,
@@ -94,5 +96,5 @@ export function prepareProblem({ expr, values, data }: State<SolverData>): Prepa
       return Math.abs((ys[stepCount] ?? NaN) - reference.y);
     }),
   }));
-  return { expression, errorCurves, errorFloor: reference.errorFloor };
+  return { ...slopeEquation, errorCurves, errorFloor: reference.errorFloor };
 }

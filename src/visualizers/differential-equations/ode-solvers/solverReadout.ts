@@ -28,6 +28,8 @@ import {
 const HALVING_STEP_COUNTS = [2, 4, 8, 16, 32, 64];
 /** An order is measured only from errors this many times the error floor. */
 const ORDER_ERROR_MARGIN = 10;
+/** A steeper fall, like a rise, comes from an unstable step size and not from the order. */
+const MAX_ORDER = 6.5;
 
 function describeSlopes(method: MethodName, stages: Stage[]): ReadoutValue {
   const [k1, k2, k3, k4] = stages.map(({ slope }) => slope);
@@ -47,14 +49,15 @@ function describeSlopes(method: MethodName, stages: Stage[]): ReadoutValue {
 
 function listSteps(problem: SolverProblem, ys: number[]): ReadoutValue[] {
   const { state } = problem;
-  const { f, x0 } = bindInitialValueProblem(problem);
+  const equation = bindInitialValueProblem(problem);
   const h = getStepSize(state);
   return listIndices(state.values.stepCount).map((index) => {
     const name = `y${formatSubscript(index + 1)}`;
     if (index + 1 >= ys.length) {
       return `The method failed in step ${ys.length}, so there is no ${name}.`;
     }
-    const stages = listStages(state.data.method, { f, x0: x0 + index * h, y0: ys[index] }, h);
+    const stepEquation = { ...equation, x0: equation.x0 + index * h, y0: ys[index] };
+    const stages = listStages(state.data.method, stepEquation, h);
     return composeSentence`${describeSlopes(state.data.method, stages)}: ${name} = ${ys[index + 1]}.`;
   });
 }
@@ -70,7 +73,8 @@ function formatObservedOrder(curve: ErrorCurve, errorFloor: number): string {
   )
     .filter((errors) => Math.min(...errors) > ORDER_ERROR_MARGIN * errorFloor)
     .map(([coarseError, fineError]) => Math.log2(coarseError / fineError));
-  return orders.length === 0 ? '–' : formatFixed(orders[orders.length - 1], 1);
+  const order = orders[orders.length - 1] ?? NaN;
+  return order > 0 && order < MAX_ORDER ? formatFixed(order, 1) : '–';
 }
 
 function buildErrorTable({ state, prepared }: SolverProblem): ReadoutTable {

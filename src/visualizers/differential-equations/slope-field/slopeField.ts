@@ -5,7 +5,7 @@ import { parseExpression } from '@/math/expression/parseExpression';
 import { formatCompact } from '@/math/formatNumber';
 import { evaluateSolution } from '@/math/ode/evaluateSolution';
 import { findEquilibria } from '@/math/ode/findEquilibria';
-import type { InitialValueProblem } from '@/math/ode/solveAdaptively';
+import { createSlopeEquation, type InitialValueProblem } from '@/math/ode/initialValueProblem';
 import { getRoundStep, interpolateValue } from '@/math/scalars';
 
 import type { Control } from '../../model/controls';
@@ -45,13 +45,14 @@ const EQUILIBRIUM_MESSAGE: ReadoutMessage = {
 
 function prepareProblem({ expr, values }: State): PreparedField {
   const expression = parseExpression(expr, VARIABLES);
+  const equation = createSlopeEquation(expression);
   if (dependsOn(expression, 'x')) {
-    return { expression, equilibria: [] };
+    return { ...equation, equilibria: [] };
   }
   const f = bindFunction(expression, {}, 'y');
   const derivative = bindFunction(differentiateExpression(expression, 'y'), {}, 'y');
   const radius = getRoundStep(Math.max(MIN_SEARCH_RADIUS, 2 * Math.abs(values.y0)));
-  return { expression, equilibria: findEquilibria(f, derivative, radius) };
+  return { ...equation, equilibria: findEquilibria(f, derivative, radius) };
 }
 
 function listControls({ state }: FieldProblem): Control<NoData>[] {
@@ -89,7 +90,7 @@ function getReadout(problem: FieldProblem): Readout {
       { label: 'x', value: x, color: 'blue' },
       { label: 'y(x)', value: formatSolutionValue(solution), color: 'blue' },
     ],
-    message: isEquilibrium ? EQUILIBRIUM_MESSAGE : getSolutionMessage(solution),
+    message: getSolutionMessage(solution) ?? (isEquilibrium ? EQUILIBRIUM_MESSAGE : undefined),
     details: [
       { label: 'Slope at x', value: formatSolutionValue({ ...solution, y: endSlope }) },
       ...equilibria.map(({ y, behavior }) => ({

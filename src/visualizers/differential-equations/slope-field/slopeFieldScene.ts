@@ -2,6 +2,7 @@ import { evaluateBatch } from '@/math/expression/evaluateBatch';
 import type { Expression } from '@/math/expression/expressionTree';
 import { formatCompact, formatPoint } from '@/math/formatNumber';
 import type { Equilibrium } from '@/math/ode/findEquilibria';
+import type { SlopeEquation } from '@/math/ode/initialValueProblem';
 import { clampValue } from '@/math/scalars';
 
 import type { Coordinates, Handle, Mark } from '../../model/marks';
@@ -14,8 +15,7 @@ import { getReachableY } from '../../parts/graphHandles';
 import { interpolatePolyline, limitPolyline } from '../../parts/polylines';
 import { bindInitialValueProblem, listFittedYs, traceSolution } from '../traceSolution';
 
-export interface PreparedField {
-  expression: Expression;
+export interface PreparedField extends SlopeEquation {
   /** Empty unless the equation is autonomous. */
   equilibria: Equilibrium[];
 }
