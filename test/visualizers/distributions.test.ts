@@ -3,6 +3,7 @@ import { jStat } from 'jstat';
 import { listIndices, sumValues } from '@/math/scalars';
 
 import { dragHandle } from './support/canvasInput';
+import { findMark } from './support/findMark';
 import { openVisualizer } from './support/openVisualizer';
 
 function openFamily(family, values, data = {}) {
@@ -135,4 +136,17 @@ test.each([
 test('a binomial probability of 21/32 rounds up to 0.6563', () => {
   const { summary } = openFamily('binomial', { n: 10, p: 0.5, x1: 4, x2: 6 });
   expect(summary).toContain('Probability: 0.6563.');
+});
+
+test('two equal peaks between grid points give no unique mode', () => {
+  const data = { family: 'formula', support: { start: 0, end: 7 } };
+  const { values } = openVisualizer('distributions', { expr: 'sin(x)^2', data });
+  expect(values.Mode).toBe('not unique');
+});
+
+test('a thinned staircase follows the CDF to within a pixel', () => {
+  const state = { values: { p: 0.001 }, data: { family: 'geometric', display: 'cdf' } };
+  const [picture] = openVisualizer('distributions', state).pictures;
+  const [x, level] = findMark(picture, 'curve', 'teal').pieces[0].slice(-4);
+  expect(level).toBeCloseTo(1 - 0.999 ** x, 3);
 });

@@ -105,3 +105,7 @@ test.each([
 ])('%s lists the %s coefficient %d', (id, kind, n, expected) => {
   expect(getCoefficients(openQuestion(id), n)[kind]).toBeCloseTo(expected, 9);
 });
+
+test('a logarithmic pole inside a piece is reported', () => {
+  expect(openSeries('ln(x^2)', -1, 1, { x: 0.5 }).readout.message.title).toBe('Singular point');
+});

@@ -53,3 +53,13 @@ test('a time too early for the truncated series gets no value', () => {
 test('an initial temperature that is undefined on part of the rod is refused', () => {
   expect(() => openRod('sqrt(x-1)', {})).toThrow('all along the rod');
 });
+
+test('a single mode has a value at a very early time', () => {
+  const { values } = openRod('100sin(pi x/80)', { length: 80, k: 1, x: 40, t: 1 });
+  expect(values['u(x, t)']).toBeCloseTo(100 * exp(-((PI / 80) ** 2)), 8);
+});
+
+test('the formula mentions modes that are too high to compute', () => {
+  const { values } = openRod('sin(x)+sin(60x)', { length: PI, x: 1, t: 1 });
+  expect(values['Solution, rounded']).toContain('+ modes above 48');
+});

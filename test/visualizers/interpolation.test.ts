@@ -97,3 +97,9 @@ test('a tap on an empty spot adds a point', () => {
   const { data } = visualizer.panels[0].handleTap(scene, tap, pictures[0].view);
   expect(data.nodes.at(-1)).toEqual({ x: 1.5, y: 1 });
 });
+
+test('rounding in irrational nodes does not raise the degree', () => {
+  const ys = [0, 1, 2, 3];
+  const xs = ys.map((y) => y * Math.PI);
+  expect(openNodes(xs, ys).values.Degree).toBe('1');
+});

@@ -98,3 +98,8 @@ test.each([
 ])('%s is refused', (source, expectedMessage) => {
   expect(() => parseTransform(source)).toThrow(expectedMessage);
 });
+
+test('rounding in an irrational coefficient does not split a double pole', () => {
+  const { values } = openVisualizer('laplace', { data: parseTransform('1/(s^2+2sqrt(2)s+2)') });
+  expect(values['f(t), rounded']).toMatch(/^t\sexp\(−1.414t\)$/);
+});

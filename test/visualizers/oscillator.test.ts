@@ -91,3 +91,9 @@ test('dragging the root onto the real axis gives critical damping', () => {
   const state = visualizer.panels[1].moveHandle(scene, move, pictures[1].view);
   expect(openVisualizer('oscillator', state).readout.message.title).toBe('Critically damped');
 });
+
+test('terms that round alike are not printed as a formula that reads as 0', () => {
+  const state = { values: { a: 1, b: 0, c: 2, omega: 1.414 }, data: { forcing: 'cosine' } };
+  const { values } = openVisualizer('oscillator', state);
+  expect(values['Solution, rounded']).toBe('terms too close to round');
+});

@@ -80,3 +80,8 @@ test('the drawn parabolas coincide with a quadratic integrand', () => {
     expect(edge[index + 1]).toBeCloseTo(edge[index] ** 2, 12);
   }
 });
+
+test('the integral includes a narrow peak far from the origin', () => {
+  const { values } = openFormula('exp(-(x-5000)^2)', 0, 10000, 4);
+  expect(values.Integral).toBeCloseTo(Math.sqrt(Math.PI), 8);
+});

@@ -85,3 +85,8 @@ test('a point dragged on the log scale stores its y', () => {
   });
   expect(dragged.scene.state.data.points[1]).toEqual({ x: 1, y: 7.39 });
 });
+
+test('a factor that would overflow is written as an exponential', () => {
+  const { values } = openFit([2001, 2002, 2003], [4, 2, 1], 'exponential');
+  expect(values['Best a']).toEqual(['exp(', expect.closeTo(2003 * Math.LN2, 8), ')']);
+});

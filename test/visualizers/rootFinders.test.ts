@@ -63,3 +63,23 @@ test('bisection names an end that is already a root', () => {
   const { summary } = openVisualizer('bisection', { expr: 'x^2-4', values: { a: 2, b: 5 } });
   expect(summary).toContain('Its end 2.0000 is already a root.');
 });
+
+test('a jump with unequal sides is not called a pole', () => {
+  const { readout } = openVisualizer('bisection', { expr: '|x|/x+0.9', values: { a: -1, b: 2 } });
+  expect(readout.message.title).toBe('Closed in on a jump');
+});
+
+test('rounding does not hide a root at the end of an interval', () => {
+  const { summary } = openVisualizer('bisection', { expr: 'x²−0.01', values: { a: 0.1, b: 1 } });
+  expect(summary).toContain('already a root');
+});
+
+test('the secant method reports the first guess if f is undefined there', () => {
+  const { values } = openVisualizer('secant', { expr: 'ln(x)', values: { x0: -1, x1: 2 } });
+  expect(values['Last iterate']).toBe(-1);
+});
+
+test('a secant that is level up to rounding takes no step', () => {
+  const state = { expr: 'sin(x)−2', values: { x0: 1, x1: Math.PI - 1 } };
+  expect(openVisualizer('secant', state).values.Iterations).toBe('0');
+});

@@ -50,3 +50,11 @@ test('a divergent velocity integral gives no value', () => {
 test('a shape that misses a fixed end is named', () => {
   expect(openString('x', '0', 'fixed', {}).readout.message.title).toBe('Jump at an end');
 });
+
+test.each([
+  [3, 2],
+  [15, 0],
+])('sin(2πx) up to t = %d is shaded in %d layers, as the grid allows', (t, expectedCount) => {
+  const { scene } = openVisualizer('wave-equation', { expr: 'sin(2πx)', values: { t } });
+  expect(scene.prepared.crestLayers).toHaveLength(expectedCount);
+});

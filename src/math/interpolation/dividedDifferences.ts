@@ -1,6 +1,9 @@
 import type Fraction from 'fraction.js';
 
+import { toNumber } from '../bigQuotient';
 import { toFraction } from '../exactFraction';
+import { addDenoised } from '../expression/denoisedArithmetic';
+import { ZERO } from '../optimize/exactValues';
 import { trimLeadingZeros, type ExactPolynomial } from '../polynomial/exactPolynomial';
 import type { InterpolationNode } from './interpolants';
 
@@ -16,7 +19,9 @@ function buildDifferenceTable(xs: Fraction[], ys: Fraction[]): Fraction[][] {
     const previous = differences[order - 1];
     const column = previous.slice(1).map((difference, index) => {
       const span = xs[index + order].sub(xs[index]);
-      return difference.sub(previous[index]).div(span);
+      // A node such as π/3 is rounded, which must not raise the degree.
+      const isRoundingError = addDenoised(toNumber(difference), -toNumber(previous[index])) === 0;
+      return isRoundingError ? ZERO : difference.sub(previous[index]).div(span);
     });
     differences.push(column);
   }

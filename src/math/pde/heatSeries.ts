@@ -147,15 +147,14 @@ function keepModesAt(rod: Rod, modes: HeatMode[], x: number): HeatMode[] {
   );
 }
 
-/** Finds u(x, t) for t > 0. `maxInitialMagnitude` bounds |u(x, 0)|, and so the omitted modes. */
+/** Finds u(x, t) for t > 0. `remainder` bounds the sum of the omitted modes at t = 0. */
 export function evaluateTemperature(
   rod: Rod,
   modes: HeatMode[],
   { x, t }: { x: number; t: number },
-  maxInitialMagnitude: number,
+  remainder: number,
 ): BoundedValue {
-  const maxCoefficient =
-    2 * (maxInitialMagnitude + Math.abs(rod.leftValue) + Math.abs(rod.rightValue));
+  const maxCoefficient = 2 * remainder;
   const firstRate = getRate(rod, MAX_MODE_NUMBER + 1);
   const rateGap = getRate(rod, MAX_MODE_NUMBER + 2) - firstRate;
   const tailBound = (maxCoefficient * Math.exp(firstRate * t)) / Math.abs(Math.expm1(rateGap * t));

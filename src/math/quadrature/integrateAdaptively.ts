@@ -10,6 +10,8 @@ interface IntegrationOptions {
   initialPanelCount?: number;
   /** Each split costs 34 evaluations, and a jump or a pole needs about 35 splits. */
   maxSplitCount?: number;
+  /** Points at which panels must end, so that a narrow peak there is sampled. */
+  breakpoints?: number[];
 }
 
 const DEFAULT_PANEL_COUNT = 16;
@@ -91,6 +93,7 @@ export function integrateAdaptively(
   const budget: RefinementBudget = {
     initialPanelCount: options.initialPanelCount ?? DEFAULT_PANEL_COUNT,
     remainingSplitCount: options.maxSplitCount ?? DEFAULT_SPLIT_COUNT,
+    breakpoints: options.breakpoints ?? [],
   };
   const integral = classifyIntegral(integrateInterval(f, Math.min(a, b), Math.max(a, b), budget));
   return a < b ? integral : { ...integral, value: -integral.value };

@@ -7,6 +7,7 @@ import { integratePanel, type PanelIntegral } from './kronrodPanel';
 export interface RefinementBudget {
   initialPanelCount: number;
   remainingSplitCount: number;
+  breakpoints: number[];
 }
 
 type Refinement =
@@ -21,7 +22,8 @@ const SINGULAR_WIDTH_SHARE = 1e-5;
 const BREAKPOINT_SHIFT = Math.SQRT2 / 10;
 const DECADE_BREAKPOINTS = [-1e4, -1e3, -100, -10, -1, 0, 1, 10, 100, 1e3, 1e4];
 
-function listBreakpoints(start: number, end: number, panelCount: number): number[] {
+function listBreakpoints(start: number, end: number, budget: RefinementBudget): number[] {
+  const panelCount = budget.initialPanelCount;
   const uniformXs = listIndices(panelCount - 1).map((index) =>
     interpolateValue(start, end, (index + 1 + BREAKPOINT_SHIFT) / panelCount),
   );
@@ -30,7 +32,9 @@ function listBreakpoints(start: number, end: number, panelCount: number): number
   const decadeXs = DECADE_BREAKPOINTS.filter(
     (x) => x > start && x < end && Math.abs(x) < panelWidth,
   );
-  return [start, ...uniformXs, ...decadeXs, end].sort((first, second) => first - second);
+  const givenXs = budget.breakpoints.filter((x) => x > start && x < end);
+  const xs = new Set([start, ...uniformXs, ...decadeXs, ...givenXs, end]);
+  return [...xs].sort((first, second) => first - second);
 }
 
 function isAccurate(panels: PanelIntegral[]): boolean {
@@ -64,7 +68,7 @@ export function refinePanels(
   end: number,
   budget: RefinementBudget,
 ): Refinement {
-  const xs = listBreakpoints(start, end, budget.initialPanelCount);
+  const xs = listBreakpoints(start, end, budget);
   const panels = xs.slice(1).map((x, index) => integratePanel(f, xs[index], x));
   const minWidth = MIN_RELATIVE_WIDTH * Math.max(Math.abs(start), Math.abs(end));
   for (;;) {

@@ -1,3 +1,4 @@
+import { addDenoised } from '../expression/denoisedArithmetic';
 import type { RealFunction } from '../expression/evaluateExpression';
 import {
   classifyStop,
@@ -86,8 +87,11 @@ export function searchByNewton(f: RealFunction, derivative: RealFunction, x0: nu
 
 export function searchBySecant(f: RealFunction, x0: number, x1: number): RootSearch {
   'worklet';
+  if (!Number.isFinite(f(x0)) && f(x1) !== 0) {
+    return { iterations: [], outcome: 'leftDomain', x: x0 };
+  }
   return followSlopes(f, [x0, x1], (inputs) => {
-    const rise = f(inputs[1]) - f(inputs[0]);
+    const rise = addDenoised(f(inputs[1]), -f(inputs[0]));
     return rise === 0 ? 'flatSecant' : rise / (inputs[1] - inputs[0]);
   });
 }

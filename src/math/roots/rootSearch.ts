@@ -33,11 +33,17 @@ export interface RootSearch {
   x: number;
 }
 
-/** Returns the smaller finite |f| at `distance` on either side of `x`, or NaN if there is none. */
-function measureNearbyMagnitude(f: RealFunction, x: number, distance: number): number {
+/** Lists the finite values of |f| at `distance` on either side of `x`. */
+function listNearbyMagnitudes(f: RealFunction, x: number, distance: number): number[] {
   'worklet';
   const offset = distance * Math.max(1, Math.abs(x));
-  const magnitudes = [Math.abs(f(x - offset)), Math.abs(f(x + offset))].filter(Number.isFinite);
+  return [Math.abs(f(x - offset)), Math.abs(f(x + offset))].filter(Number.isFinite);
+}
+
+/** Returns the smaller of the nearby magnitudes, or NaN if there is none. */
+function measureNearbyMagnitude(f: RealFunction, x: number, distance: number): number {
+  'worklet';
+  const magnitudes = listNearbyMagnitudes(f, x, distance);
   return magnitudes.length === 0 ? NaN : Math.min(...magnitudes);
 }
 
@@ -57,7 +63,9 @@ export function classifyStop(f: RealFunction, x: number): RootOutcome {
   if (magnitude < nearbyMagnitude / 2) {
     return 'root';
   }
-  return magnitude > 2 * nearbyMagnitude ? 'pole' : 'stalled';
+  // The higher side of a jump exceeds only the other side; a pole exceeds both.
+  const sideMagnitudes = listNearbyMagnitudes(f, x, PROBE_DISTANCE);
+  return magnitude > 2 * Math.max(nearbyMagnitude, ...sideMagnitudes) ? 'pole' : 'stalled';
 }
 
 /** Whether a method must stop at an iterate with value `y`, reached by a step of `stepSize`. */

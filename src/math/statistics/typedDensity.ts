@@ -3,10 +3,11 @@ import type { Expression } from '../expression/expressionTree';
 import { InputError } from '../InputError';
 import { integrateAdaptively } from '../quadrature/integrateAdaptively';
 import { clampValue, interpolateValue, listIndices } from '../scalars';
+import { findMode, type DensityMode } from './densityMode';
 import type { ContinuousDistribution, Interval } from './distribution';
 
 /** The density `constant` × `expression` on `support`, as plain data. */
-export interface TypedDensity {
+export interface TypedDensity extends DensityMode {
   expression: Expression;
   support: Interval;
   constant: number;
@@ -14,9 +15,6 @@ export interface TypedDensity {
   variance: number;
   /** An estimate: it is ill-conditioned where the density is 0. */
   median: number;
-  /** An estimate from a grid search. */
-  mode: number;
-  hasUniqueMode: boolean;
   /** The CDF at evenly spaced points of `support`, accurate enough only for drawing. */
   cdfSamples: number[];
 }
@@ -73,15 +71,6 @@ function findUnitMedian(getDensity: RealFunction): number {
   return upper;
 }
 
-function refineMode(f: RealFunction, gridPoints: number[], peakIndex: number): number {
-  const xs = listGridPoints({
-    start: gridPoints[Math.max(0, peakIndex - 1)],
-    end: gridPoints[Math.min(SEGMENT_COUNT, peakIndex + 1)],
-  });
-  const heights = xs.map((x) => f(x));
-  return xs[heights.indexOf(Math.max(...heights.filter(Number.isFinite)))];
-}
-
 function accumulateTrapezoids(heights: number[]): number[] {
   const areas = [0];
   for (let index = 1; index < heights.length; index += 1) {
@@ -108,7 +97,6 @@ export function analyzeDensity(expression: Expression, support: Interval): Typed
   const getUnitDensity: RealFunction = (t) => getUnitHeight(t) / unitArea;
   const unitMean = integrateOrThrow((t) => t * getUnitDensity(t), 0, 1);
   const unitVariance = integrateOrThrow((t) => (t - unitMean) ** 2 * getUnitDensity(t), 0, 1);
-  const isAtPeak = heights.map((height) => height >= peak * (1 - ROUNDING_TOLERANCE));
   return {
     expression,
     support,
@@ -116,8 +104,7 @@ export function analyzeDensity(expression: Expression, support: Interval): Typed
     mean: interpolateValue(start, end, unitMean),
     variance: unitVariance * (end - start) ** 2,
     median: interpolateValue(start, end, findUnitMedian(getUnitDensity)),
-    mode: refineMode(f, gridPoints, heights.indexOf(peak)),
-    hasUniqueMode: isAtPeak.lastIndexOf(true) - isAtPeak.indexOf(true) <= 1,
+    ...findMode(f, gridPoints, heights),
     cdfSamples: accumulateTrapezoids(heights.map((height) => height / peak)),
   };
 }

@@ -6,6 +6,7 @@ import { createNegation, type Expression } from '../expression/expressionTree';
 import { findSignChanges } from '../nonlinear/signChanges';
 import { listNodes } from '../quadrature/compositeRules';
 import { integrateAdaptively } from '../quadrature/integrateAdaptively';
+import { listSingularFactors, listSubexpressions } from '../roots/singularFactors';
 import { sumValues } from '../scalars';
 
 /** A function of x on the interval (start, end). */
@@ -49,18 +50,12 @@ export function substituteVariable(expression: Expression, replacement: Expressi
   }
 }
 
-/** Lists the denominators and the operands of abs, whose zeros can be jumps or corners. */
+/** Lists the expressions whose zeros can be poles, jumps or corners. */
 function listBreakpointSources(expression: Expression): Expression[] {
-  if (expression.kind === 'number' || expression.kind === 'variable') {
-    return [];
-  }
-  if (expression.kind === 'binary') {
-    const nested = [expression.left, expression.right].flatMap(listBreakpointSources);
-    return expression.operator === '/' ? [expression.right, ...nested] : nested;
-  }
-  const nested = listBreakpointSources(expression.operand);
-  const isAbs = expression.kind === 'call' && expression.name === 'abs';
-  return isAbs ? [expression.operand, ...nested] : nested;
+  const absOperands = listSubexpressions(expression).flatMap((node) =>
+    node.kind === 'call' && node.name === 'abs' ? [node.operand] : [],
+  );
+  return [...listSingularFactors(expression), ...absOperands];
 }
 
 /** Splits a piece at the jumps and corners inside its formula, as in abs(x)/x. */

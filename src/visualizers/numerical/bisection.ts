@@ -1,3 +1,4 @@
+import { evaluateDenoised } from '@/math/expression/denoisedArithmetic';
 import { bindFunction, type RealFunction } from '@/math/expression/evaluateExpression';
 import type { Expression } from '@/math/expression/expressionTree';
 import { parseExpression } from '@/math/expression/parseExpression';
@@ -118,7 +119,9 @@ function getReadout(problem: BisectionProblem): Readout {
     return readout;
   }
   const { message } = readout;
-  const endRoot = [a, b].find((end) => f(end) === 0 && classifyStop(f, end) === 'root');
+  const endRoot = [a, b].find(
+    (end) => evaluateDenoised(problem.prepared, end) === 0 && classifyStop(f, end) === 'root',
+  );
   return {
     ...readout,
     message:

@@ -4,6 +4,7 @@ import { parseExpression } from '@/math/expression/parseExpression';
 import { formatCompact } from '@/math/formatNumber';
 import type { Integral } from '@/math/quadrature/integralResult';
 import { integrateAdaptively } from '@/math/quadrature/integrateAdaptively';
+import { listPeakCenters } from '@/math/quadrature/peakCenters';
 
 import type { ReadoutMessage, ReadoutValue } from '../model/readout';
 import type { State } from '../model/state';
@@ -18,7 +19,9 @@ export interface ReferenceIntegral {
 /** Integrates `expr` from `values.a` to `values.b`. */
 export function prepareReferenceIntegral({ expr, values }: State<unknown>): ReferenceIntegral {
   const expression = parseExpression(expr, ['x']);
-  const integral = integrateAdaptively(bindFunction(expression, {}), values.a, values.b);
+  const integral = integrateAdaptively(bindFunction(expression, {}), values.a, values.b, {
+    breakpoints: listPeakCenters(expression, values.a, values.b),
+  });
   return { expression, integral };
 }
 

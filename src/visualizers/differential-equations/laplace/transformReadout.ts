@@ -10,7 +10,8 @@ import {
 import { expandPartialFractions } from '@/math/laplace/partialFractions';
 
 import type { Readout, ReadoutMessage, ReadoutTable } from '../../model/readout';
-import { formatBoundedValue, formatComplex, formatModes } from '../../parts/formatSolution';
+import { formatBoundedValue, formatComplex } from '../../parts/formatSolution';
+import { formatRoundedModes } from '../formatRoundedModes';
 import {
   getAbscissa,
   listModes,
@@ -75,7 +76,7 @@ export function getReadout({ state: { data, values } }: TransformProblem): Reado
     message:
       classifyAccuracy(value) === 'unreliable' ? UNRELIABLE_MESSAGE : BEHAVIOR_MESSAGES[behavior],
     details: [
-      { label: 'f(t), rounded', value: formatModes(modes), color: 'yellow' },
+      { label: 'f(t), rounded', value: formatRoundedModes(modes), color: 'yellow' },
       { label: 'Converges for', value: ['Re s > ', getAbscissa(modes)], color: 'accent' },
       {
         label: '∫f dt from 0 to ∞',

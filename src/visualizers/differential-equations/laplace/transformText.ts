@@ -1,5 +1,5 @@
 import { toNumber } from '@/math/bigQuotient';
-import type { Complex } from '@/math/complex/complexNumber';
+import { getModulus, subtractComplex, type Complex } from '@/math/complex/complexNumber';
 import { parseExpression } from '@/math/expression/parseExpression';
 import { InputError } from '@/math/InputError';
 import { mergePoles } from '@/math/laplace/partialFractions';
@@ -7,6 +7,7 @@ import { toRationalFunction } from '@/math/laplace/rationalFunction';
 import type { ExactPolynomial } from '@/math/polynomial/exactPolynomial';
 import { findPolynomialRoots } from '@/math/polynomial/polynomialRoots';
 import { listIndices } from '@/math/scalars';
+import { computeMean } from '@/math/statistics/leastSquares';
 import { formatPower } from '@/math/unicodeScripts';
 
 import { formatTerms } from '../../parts/formatSum';
@@ -18,17 +19,33 @@ import {
   type Transform,
 } from './transformProblem';
 
+/** Rounding an irrational coefficient splits a double root by less than this share of its size. */
+const SPLIT_TOLERANCE = 3e-7;
+
+/** Lists the roots with their repeats, so that s² + 2√2·s + 2 has −√2 twice. */
+function listRoots(polynomial: ExactPolynomial): Complex[] {
+  const roots = findPolynomialRoots(polynomial).flatMap((root) =>
+    listIndices(root.multiplicity).map(() => root),
+  );
+  return roots.map((root) => {
+    const tolerance = SPLIT_TOLERANCE * getModulus(root);
+    const cluster = roots.filter((other) => getModulus(subtractComplex(other, root)) <= tolerance);
+    return {
+      re: computeMean(cluster.map(({ re }) => re)),
+      im: computeMean(cluster.map(({ im }) => im)),
+    };
+  });
+}
+
 /** Writes the quotient over a monic denominator that is given by its poles. */
 export function factorDenominator(
   numerator: ExactPolynomial,
   denominator: ExactPolynomial,
 ): Transform {
-  const upperRoots = findPolynomialRoots(denominator).filter(({ im }) => im >= 0);
+  const upperRoots = listRoots(denominator).filter(({ im }) => im >= 0);
   return {
     numerator: numerator.map((coefficient) => toNumber(coefficient.div(denominator[0]))),
-    poles: upperRoots.flatMap(({ re, im, multiplicity }) =>
-      listIndices(multiplicity).map(() => (im === 0 ? { re } : { re, im })),
-    ),
+    poles: upperRoots.map(({ re, im }) => (im === 0 ? { re } : { re, im })),
   };
 }
 

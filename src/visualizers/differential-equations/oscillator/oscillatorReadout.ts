@@ -10,8 +10,9 @@ import {
 } from '@/math/ode/secondOrder';
 
 import type { Readout, ReadoutFigure, ReadoutMessage, ReadoutValue } from '../../model/readout';
-import { formatBoundedValue, formatCall, formatModes } from '../../parts/formatSolution';
+import { formatBoundedValue, formatCall } from '../../parts/formatSolution';
 import { formatTerms } from '../../parts/formatSum';
+import { formatRoundedModes } from '../formatRoundedModes';
 import {
   getEquation,
   listModes,
@@ -109,7 +110,7 @@ function listFormulas(state: OscillatorState): ReadoutFigure[] {
     return [complementary];
   }
   return [
-    { label: 'Solution, rounded', value: formatModes(listModes(state)), color: 'teal' },
+    { label: 'Solution, rounded', value: formatRoundedModes(listModes(state)), color: 'teal' },
     complementary,
   ];
 }

@@ -35,7 +35,6 @@ import {
 const TICK_MARGIN_SHARE = 0.17;
 const HANDLE_MARGIN_SHARE = 0.42;
 const RISE_INSET_PX = 14;
-const DRAGGING_STEP_COUNT = 75;
 
 function fitView(problem: DistributionProblem): ViewFit {
   const { state } = problem;
@@ -75,17 +74,19 @@ function traceCdf(distribution: Distribution, view: View): Coordinates[] {
   if (distribution.kind === 'continuous') {
     return traceSmoothGraph(distribution.getCdf, view.xMin, view.xMax, view);
   }
-  const outcomes = listOutcomes(
-    distribution,
-    view.isDragging ? DRAGGING_STEP_COUNT : MAX_BAR_COUNT,
-  );
-  const staircase = [Math.min(view.xMin, outcomes[0]), 0];
-  let level = 0;
-  outcomes.forEach((x) => {
-    staircase.push(x, level);
-    level = distribution.getCdf(x);
-    staircase.push(x, level);
-  });
+  const outcomes = listOutcomes(distribution, MAX_BAR_COUNT);
+  const probabilities = outcomes.map((x) => distribution.getDensity(x));
+  let level = distribution.getCdf(outcomes[0]);
+  const staircase = [Math.min(view.xMin, outcomes[0]), 0, outcomes[0], 0, outcomes[0], level];
+  for (let index = 1; index < outcomes.length; index += 1) {
+    const x = outcomes[index];
+    // Summing is far cheaper than the CDF. Thinned-out integers take the mean of their neighbours.
+    const skippedCount = distribution.outcomes ? 0 : x - outcomes[index - 1] - 1;
+    const meanProbability = (probabilities[index - 1] + probabilities[index]) / 2;
+    const nextLevel = level + skippedCount * meanProbability + probabilities[index];
+    staircase.push(x, level, x, nextLevel);
+    level = nextLevel;
+  }
   staircase.push(Math.max(view.xMax, outcomes[outcomes.length - 1]), level);
   return [staircase];
 }

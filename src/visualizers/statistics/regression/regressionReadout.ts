@@ -7,7 +7,13 @@ import {
   type Line,
 } from '@/math/statistics/leastSquares';
 
-import type { Readout, ReadoutFigure, ReadoutMessage, ReadoutTable } from '../../model/readout';
+import type {
+  Readout,
+  ReadoutFigure,
+  ReadoutMessage,
+  ReadoutTable,
+  ReadoutValue,
+} from '../../model/readout';
 import {
   findBestLine,
   getActiveLine,
@@ -20,12 +26,20 @@ import {
   type RegressionState,
 } from './regressionProblem';
 
+const MIN_READABLE_FACTOR = 1e-4;
+
+/** With x far from 0, as for years, exp(`intercept`) would overflow or round to 0. */
+function formatFactor(intercept: number): ReadoutValue {
+  const factor = Math.exp(intercept);
+  return factor === Infinity || factor < MIN_READABLE_FACTOR ? ['exp(', intercept, ')'] : factor;
+}
+
 function listCoefficientFigures(data: RegressionData, { intercept, slope }: Line): ReadoutFigure[] {
   const slopeFigure: ReadoutFigure = { label: 'Best b', value: slope, color: 'teal' };
   if (!hasIntercept(data)) {
     return [slopeFigure];
   }
-  const value = data.model === 'exponential' ? Math.exp(intercept) : intercept;
+  const value = data.model === 'exponential' ? formatFactor(intercept) : intercept;
   return [{ label: 'Best a', value, color: 'teal' }, slopeFigure];
 }
 
