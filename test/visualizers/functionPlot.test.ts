@@ -13,6 +13,7 @@ test.each([
   ['|sin(x)|', Math.PI, 'Not differentiable'],
   ['ln(x)', -1, 'Outside the domain'],
   ['tan(x)', Math.PI / 2, 'Outside the domain'],
+  ['ln(sin(x))', Math.PI, 'Outside the domain'],
 ])('%s has no slope at %d', (expr, x0, expectedTitle) => {
   const { values, readout } = openVisualizer('function-plot', { expr, values: { x0 } });
   expect(values['f′(x₀)']).toBeNaN();
@@ -40,4 +41,9 @@ test.each([
 ])('%s has slope %d at 0, although its derivative formula underflows', (expr, expected) => {
   const { values } = openVisualizer('function-plot', { expr, values: { x0: 0 } });
   expect(values['f′(x₀)']).toBeCloseTo(expected, 9);
+});
+
+test('a divisor that overflows gives the value 0', () => {
+  const { values } = openVisualizer('function-plot', { expr: '1/(1+exp(1000x))' });
+  expect(values['f(x₀)']).toBe(0);
 });

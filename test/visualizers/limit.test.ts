@@ -118,6 +118,12 @@ test.each([
   },
 );
 
+test('rounding noise beyond a stretch of exact cancellation does not bound δ', () => {
+  const f = (x) => (Math.sin(Math.tan(x)) - Math.tan(Math.sin(x))) / x ** 7;
+  const [, delta] = openLimit('(sin(tan(x))-tan(sin(x)))/x^7', 0, 0.1).values['Largest δ'];
+  expect(f(delta)).toBeCloseTo(-1 / 30 - 0.1, 8);
+});
+
 test('any δ serves a constant function', () => {
   expect(openLimit('3', 1).values['Largest δ']).toBe('any > 0');
 });

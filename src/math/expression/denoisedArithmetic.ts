@@ -1,3 +1,4 @@
+import type { Scope } from './evaluateExpression';
 import type { BinaryOperator, Expression, FunctionName } from './expressionTree';
 import { getRealFunction, raiseToPower } from './realFunctions';
 
@@ -47,26 +48,37 @@ export function applyDenoisedOperator(
   }
 }
 
+function evaluateNode(node: Expression, x: number, parameters: Scope): number {
+  switch (node.kind) {
+    case 'number':
+      return node.value;
+    case 'variable':
+      return parameters[node.name] ?? x;
+    case 'negate':
+      return -evaluateNode(node.operand, x, parameters);
+    case 'call': {
+      const operand = evaluateNode(node.operand, x, parameters);
+      const value = applyDenoisedFunction(node.name, operand);
+      // ln(0) is undefined. Any other infinity is an overflow, whose reciprocal is still 0.
+      return operand === 0 && !Number.isFinite(value) ? NaN : value;
+    }
+    case 'binary': {
+      const left = evaluateNode(node.left, x, parameters);
+      const right = evaluateNode(node.right, x, parameters);
+      return applyDenoisedOperator(node.operator, left, right);
+    }
+  }
+}
+
 /**
  * Evaluates a function of x, or returns NaN where it is undefined. Rounding cannot hide a zero
  * divisor, so (x − π)/sin(x) is undefined at π.
  */
-export function evaluateDenoised(expression: Expression, x: number): number {
-  switch (expression.kind) {
-    case 'number':
-      return expression.value;
-    case 'variable':
-      return x;
-    case 'negate':
-      return -evaluateDenoised(expression.operand, x);
-  }
-  const value =
-    expression.kind === 'call'
-      ? applyDenoisedFunction(expression.name, evaluateDenoised(expression.operand, x))
-      : applyDenoisedOperator(
-          expression.operator,
-          evaluateDenoised(expression.left, x),
-          evaluateDenoised(expression.right, x),
-        );
+export function evaluateDenoised(
+  expression: Expression,
+  x: number,
+  parameters: Scope = {},
+): number {
+  const value = evaluateNode(expression, x, parameters);
   return Number.isFinite(value) ? value : NaN;
 }

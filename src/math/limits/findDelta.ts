@@ -20,6 +20,21 @@ const MAX_NOISE_DISTANCE = 1e-2;
 /** The noise has ended once the graph stays in the band while the distance grows by this factor. */
 const SETTLED_DISTANCE_RATIO = 4;
 const BISECTION_STEPS = 36;
+/** Relative changes of distance that are too small to move a graph, but not its rounding error. */
+const NOISE_PROBE_OFFSETS = [1e-8, 2e-8, 3e-8, 5e-8, 7e-8, 11e-8];
+
+function isRoundingNoise(branch: Branch, band: Band, distance: number): boolean {
+  'worklet';
+  if (distance > MAX_NOISE_DISTANCE) {
+    return false;
+  }
+  const f = bindFunction(branch.expression, {});
+  const y = f(getApproachX(branch, distance));
+  return NOISE_PROBE_OFFSETS.some((offset) => {
+    const probeY = f(getApproachX(branch, distance * (1 + offset)));
+    return Math.abs(probeY - y) > Math.abs(y - band.limit) / 10;
+  });
+}
 
 function bisectExit(branch: Branch, band: Band, inside: number, outside: number): number {
   'worklet';
@@ -45,7 +60,8 @@ function findExitDistance(branch: Branch, band: Band, distances: number[]): numb
   for (let index = 1; index < distances.length; index += 1) {
     // False for NaN: the definition of a limit ignores points outside the domain.
     if (Math.abs(ys[index] - band.limit) >= band.epsilon) {
-      if (distances[index - 1] >= SETTLED_DISTANCE_RATIO * noiseDistance) {
+      const hasSettled = distances[index - 1] >= SETTLED_DISTANCE_RATIO * noiseDistance;
+      if (hasSettled && !isRoundingNoise(branch, band, distances[index])) {
         return bisectExit(branch, band, distances[index - 1], distances[index]);
       }
       if (distances[index] > MAX_NOISE_DISTANCE) {

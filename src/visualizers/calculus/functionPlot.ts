@@ -1,5 +1,6 @@
+import { evaluateDenoised } from '@/math/expression/denoisedArithmetic';
 import { differentiateExpression } from '@/math/expression/differentiateExpression';
-import { bindFunction } from '@/math/expression/evaluateExpression';
+import { bindFunction, type RealFunction } from '@/math/expression/evaluateExpression';
 import { dependsOn, type Expression } from '@/math/expression/expressionTree';
 import { formatExpression } from '@/math/expression/formatExpression';
 import { parseExpression } from '@/math/expression/parseExpression';
@@ -28,12 +29,6 @@ interface Prepared {
 
 type PlotProblem = Problem<NoData, Prepared>;
 
-interface Measurements {
-  value: number;
-  slope: number;
-  secantValue: number;
-}
-
 const VARIABLES = ['x', 'a', 'b'];
 const HALF_WIDTH = 4;
 const TABLE_STEPS = [1, 0.1, 0.01, 0.001];
@@ -44,16 +39,9 @@ function prepareProblem({ expr }: State): Prepared {
   return { expression, derivative, plottedDerivative: restrictToDomain(derivative, expression) };
 }
 
-function measurePoints({ state, prepared }: PlotProblem): Measurements {
+function measureSlope({ state, prepared }: PlotProblem, f: RealFunction): number {
   'worklet';
-  const { x0, h } = state.values;
-  const f = bindFunction(prepared.expression, state.values);
-  const derivative = bindFunction(prepared.derivative, state.values);
-  return {
-    value: evaluateValueAt(f, x0),
-    slope: evaluateSlopeAt(f, derivative, x0),
-    secantValue: evaluateValueAt(f, x0 + h),
-  };
+  return evaluateSlopeAt(f, bindFunction(prepared.derivative, state.values), state.values.x0);
 }
 
 function listControls({ state, prepared }: PlotProblem): Control<NoData>[] {
@@ -81,7 +69,10 @@ function buildMarks(problem: PlotProblem, view: View): Mark[] {
   const { values } = problem.state;
   const { x0, h } = values;
   const { expression, plottedDerivative } = problem.prepared;
-  const { value, slope, secantValue } = measurePoints(problem);
+  const f = bindFunction(expression, values);
+  const value = evaluateValueAt(f, x0);
+  const secantValue = evaluateValueAt(f, x0 + h);
+  const slope = measureSlope(problem, f);
   const point = { x: x0, y: value };
   const riseAndRun = [x0, value, x0 + h, value, x0 + h, secantValue];
   return [
@@ -117,14 +108,15 @@ function buildMarks(problem: PlotProblem, view: View): Mark[] {
 function listHandles(problem: PlotProblem, view: View): Handle[] {
   'worklet';
   const { x0, h } = problem.state.values;
-  const { value, secantValue } = measurePoints(problem);
+  const f = bindFunction(problem.prepared.expression, problem.state.values);
+  const getHandleY = (x: number): number => getReachableY(evaluateValueAt(f, x), view);
   return [
-    { id: 'x0', label: 'Tangent point', x: x0, y: getReachableY(value, view), color: 'yellow' },
+    { id: 'x0', label: 'Tangent point', x: x0, y: getHandleY(x0), color: 'yellow' },
     {
       id: 'h',
       label: 'Secant point',
       x: x0 + h,
-      y: getReachableY(secantValue, view),
+      y: getHandleY(x0 + h),
       color: 'coral',
     },
   ];
@@ -136,7 +128,7 @@ function moveHandle({ state }: PlotProblem, move: HandleMove, view: View): State
   return setValues(state, { [move.handleId]: snapValue(move.x - origin, view.xScale) });
 }
 
-function getMessage({ value, slope }: Measurements): ReadoutMessage | undefined {
+function getMessage(value: number, slope: number): ReadoutMessage | undefined {
   if (Number.isNaN(value)) {
     return { tone: 'warning', title: 'Outside the domain', detail: 'f is undefined at x₀.' };
   }
@@ -151,18 +143,19 @@ function getMessage({ value, slope }: Measurements): ReadoutMessage | undefined 
 }
 
 function getReadout(problem: PlotProblem): Readout {
-  const { x0, h } = problem.state.values;
-  const f = bindFunction(problem.prepared.expression, problem.state.values);
-  const measurements = measurePoints(problem);
-  const getSecantSlope = (step: number): number =>
-    (evaluateValueAt(f, x0 + step) - measurements.value) / step;
+  const { values } = problem.state;
+  const { x0, h } = values;
+  const f: RealFunction = (x) => evaluateDenoised(problem.prepared.expression, x, values);
+  const value = f(x0);
+  const slope = measureSlope(problem, f);
+  const getSecantSlope = (step: number): number => (f(x0 + step) - value) / step;
   return {
     figures: [
-      { label: 'f(x₀)', value: measurements.value, color: 'teal' },
-      { label: 'f′(x₀)', value: measurements.slope, color: 'yellow' },
+      { label: 'f(x₀)', value, color: 'teal' },
+      { label: 'f′(x₀)', value: slope, color: 'yellow' },
       { label: 'Secant slope', value: getSecantSlope(h), color: 'coral' },
     ],
-    message: getMessage(measurements),
+    message: getMessage(value, slope),
     details: [
       { label: 'f′(x)', value: formatExpression(problem.prepared.derivative), color: 'blue' },
     ],
