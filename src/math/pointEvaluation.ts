@@ -3,6 +3,7 @@ import type { RealFunction } from './expression/evaluateExpression';
 const POLE_MAGNITUDE = 1e14;
 /** Tried in turn, as a formula can underflow at a small offset: the derivative of √(x⁴) does. */
 const SIDE_OFFSETS = [1e-100, 1e-30, 1e-7];
+const LEVEL_OFFSET = 1e-4;
 
 /** Returns NaN where `f` is undefined, including a pole that rounding misses, as in tan(π/2). */
 export function evaluateValueAt(f: RealFunction, x: number): number {
@@ -27,7 +28,9 @@ export function evaluateSlopeAt(f: RealFunction, derivative: RealFunction, x: nu
     (candidate) => Number.isFinite(derivative(x - candidate) + derivative(x + candidate)),
   );
   if (offset === undefined) {
-    return NaN;
+    // The formula can overflow where the graph is level, as far out on a steep logistic curve.
+    const levelOffset = LEVEL_OFFSET * Math.max(1, Math.abs(x));
+    return f(x - levelOffset) === f(x) && f(x + levelOffset) === f(x) ? 0 : NaN;
   }
   const leftSlope = derivative(x - offset);
   const rightSlope = derivative(x + offset);

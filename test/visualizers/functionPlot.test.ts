@@ -43,7 +43,7 @@ test.each([
   expect(values['f′(x₀)']).toBeCloseTo(expected, 9);
 });
 
-test('a divisor that overflows gives the value 0', () => {
+test('a divisor that overflows gives the value 0 and the slope 0', () => {
   const { values } = openVisualizer('function-plot', { expr: '1/(1+exp(1000x))' });
-  expect(values['f(x₀)']).toBe(0);
+  expect(values).toMatchObject({ 'f(x₀)': 0, 'f′(x₀)': 0 });
 });
