@@ -3,6 +3,7 @@ import { projectPoint } from '@/visualizers/model/view';
 
 import { solveWithHighs } from '../support/linearProgram';
 import { createSeededRandom } from '../support/seededRandom';
+import { dragHandle, findHandleTarget, measureDragError } from './support/canvasInput';
 import { openVisualizer, PHONE_CANVAS, SMALL_CANVAS } from './support/openVisualizer';
 
 function openProgram(sense, objective, rows, free = []) {
@@ -135,4 +136,24 @@ test('the default handles are a thumb apart on the smallest canvas', () => {
     pixels.slice(0, index).map((other) => Math.hypot(pixel.x - other.x, pixel.y - other.y)),
   );
   expect(Math.min(...distances)).toBeGreaterThanOrEqual(44);
+});
+
+test('a dragged handle stays under the pointer', () => {
+  expect(measureDragError(openVisualizer('feasible-region'), '2', 40, -10)).toBeLessThan(4);
+});
+
+test('dragging one line leaves the other handles in place', () => {
+  const opened = openVisualizer('feasible-region');
+  const target = findHandleTarget(opened, '2');
+  const { pixel } = findHandleTarget(opened, '1');
+  const scene = dragTarget(opened.visualizer.panels, opened.scene, target, pixel);
+  expect(findHandleTarget({ ...opened, scene }, '1').pixel).toEqual(pixel);
+});
+
+test('an edit after a drag lays the handles out again', () => {
+  const opened = openVisualizer('feasible-region');
+  const { data } = dragHandle(opened, '2', { x: 3, y: 3 }).scene.state;
+  const { constraints } = opened.scene.state.data;
+  const edited = openVisualizer('feasible-region', { data: { ...data, constraints } });
+  expect(edited.pictures[0].handles).toEqual(opened.pictures[0].handles);
 });

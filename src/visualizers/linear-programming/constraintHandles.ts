@@ -1,109 +1,72 @@
 import { computeInnerProduct } from '@/math/linear/realMatrix';
-import { getEdgePoint, type Edge, type Vector2 } from '@/math/optimize/halfPlanes';
-import type { LinearProgram } from '@/math/optimize/linearProgram';
+import type { Vector2 } from '@/math/optimize/halfPlanes';
+import type { Constraint, LinearProgram } from '@/math/optimize/linearProgram';
 import { solvePlanarProgram } from '@/math/optimize/solvePlanarProgram';
-import { interpolateValue } from '@/math/scalars';
+import { clampValue, roundToStep } from '@/math/scalars';
 
-import type { Handle } from '../model/marks';
+import type { Handle, Point } from '../model/marks';
 import { setAtPath, type State } from '../model/state';
 import type { View } from '../model/view';
 import type { HandleMove } from '../model/visualizer';
 import { getSeriesColor } from '../parts/seriesColors';
 import { clipLineToView } from '../parts/shapes';
 import { snapValue } from '../parts/snapping';
+import {
+  chooseHandleFraction,
+  getPointAtFraction,
+  type Surroundings,
+} from './chooseHandleFraction';
+import type { DraggableProgram } from './programSchema';
 
-/** What a handle keeps away from. */
-interface Surroundings {
-  corners: Vector2[];
-  handlePoints: Vector2[];
-  hasDial: boolean;
+interface HandlePosition {
+  constraintIndex: number;
+  /** From 0 to 1 along the visible part of the line. */
+  fraction: number;
+  point: Vector2;
 }
 
-/** Positions for a handle along the visible part of its line, in order of preference. */
-const HANDLE_FRACTIONS = [0.86, 0.2, 0.74, 0.32, 0.26, 0.62, 0.44, 0.1];
-const AXIS_CLEARANCE_PX = 22;
-const CORNER_CLEARANCE_PX = 30;
-/** Leaves room for both handles' labels. */
-const HANDLE_CLEARANCE_PX = 60;
-const FRAME_CLEARANCE_PX = 20;
-/** The square at the top right that the objective's dial occupies. */
-const RESERVED_CORNER_PX = 102;
+const MIDDLE_FRACTION = 0.5;
+const FRACTION_STEP = 0.001;
 
-export function measurePixels(start: number[], end: number[], view: View): number {
-  'worklet';
-  return Math.hypot((end[0] - start[0]) * view.xScale, (end[1] - start[1]) * view.yScale);
-}
-
-function isUnderDial(point: Vector2, view: View): boolean {
-  'worklet';
-  const rightGap = (view.xMax - point[0]) * view.xScale;
-  const topGap = (view.yMax - point[1]) * view.yScale;
-  return Math.max(rightGap, topGap) <= RESERVED_CORNER_PX;
-}
-
-function measureNearest(point: Vector2, others: Vector2[], view: View): number {
-  'worklet';
-  return Math.min(...others.map((other) => measurePixels(point, other, view)));
-}
-
-/** Returns the least share of any clearance that `point` has. It is 1 if all are met. */
-function scorePosition(point: Vector2, surroundings: Surroundings, view: View): number {
-  'worklet';
-  const { corners, handlePoints, hasDial } = surroundings;
-  if (hasDial && isUnderDial(point, view)) {
-    return 0;
-  }
-  const x = point[0];
-  const y = point[1];
-  const axisGap = Math.min(Math.abs(x) * view.xScale, Math.abs(y) * view.yScale);
-  const frameGap = Math.min(
-    Math.min(x - view.xMin, view.xMax - x) * view.xScale,
-    Math.min(y - view.yMin, view.yMax - y) * view.yScale,
-  );
-  return Math.min(
-    1,
-    axisGap / AXIS_CLEARANCE_PX,
-    frameGap / FRAME_CLEARANCE_PX,
-    measureNearest(point, corners, view) / CORNER_CLEARANCE_PX,
-    measureNearest(point, handlePoints, view) / HANDLE_CLEARANCE_PX,
-  );
-}
-
-function chooseHandlePoint(edge: Edge, surroundings: Surroundings, view: View): Vector2 {
-  'worklet';
-  let best = { point: edge.origin, score: -Infinity };
-  for (let index = 0; index < HANDLE_FRACTIONS.length && best.score < 1; index += 1) {
-    const point = getEdgePoint(
-      edge,
-      interpolateValue(edge.tMin, edge.tMax, HANDLE_FRACTIONS[index]),
-    );
-    const score = scorePosition(point, surroundings, view);
-    if (score > best.score) {
-      best = { point, score };
-    }
-  }
-  return best.point;
-}
-
-/** Each handle's id is the index of its constraint. Handles avoid corners, axes and each other. */
-export function listConstraintHandles(
-  program: LinearProgram,
+/** Omits the lines that are out of view. */
+function listHandlePositions(
+  program: DraggableProgram,
   view: View,
-  hasDial = true,
-): Handle[] {
+  hasDial: boolean,
+): HandlePosition[] {
   'worklet';
+  const { constraints, lastDrag } = program;
+  const heldFractions =
+    lastDrag && lastDrag.constraintsJson === JSON.stringify(constraints) ? lastDrag.fractions : [];
   const { corners } = solvePlanarProgram(program);
   const surroundings: Surroundings = { corners, handlePoints: [], hasDial };
-  return program.constraints.flatMap(({ coefficients, limit }, index): Handle[] => {
+  return constraints.flatMap(({ coefficients, limit }, constraintIndex) => {
     const edge = clipLineToView(coefficients, limit, view);
     if (!edge) {
       return [];
     }
-    const point = chooseHandlePoint(edge, surroundings, view);
+    const fraction =
+      heldFractions[constraintIndex] ?? chooseHandleFraction(edge, surroundings, view);
+    const point = getPointAtFraction(edge, fraction);
     surroundings.handlePoints.push(point);
-    const label = `Constraint ${index + 1}`;
-    return [{ id: String(index), label, x: point[0], y: point[1], color: getSeriesColor(index) }];
+    return [{ constraintIndex, fraction, point }];
   });
+}
+
+/** Each handle's id is the index of its constraint. */
+export function listConstraintHandles(
+  program: DraggableProgram,
+  view: View,
+  hasDial = true,
+): Handle[] {
+  'worklet';
+  return listHandlePositions(program, view, hasDial).map(({ constraintIndex, point }) => ({
+    id: String(constraintIndex),
+    label: `Constraint ${constraintIndex + 1}`,
+    x: point[0],
+    y: point[1],
+    color: getSeriesColor(constraintIndex),
+  }));
 }
 
 /** Slides a constraint's line, without turning it, until it passes through the dragged point. */
@@ -118,4 +81,40 @@ export function moveConstraint<Data extends LinearProgram>(
   const limitPerPixel = Math.hypot(coefficients[0] / view.xScale, coefficients[1] / view.yScale);
   const limit = snapValue(computeInnerProduct(coefficients, [move.x, move.y]), 1 / limitPerPixel);
   return setAtPath(state, ['data', 'constraints', index, 'limit'], limit);
+}
+
+function findNearestFraction(
+  { coefficients, limit }: Constraint,
+  { x, y }: Point,
+  view: View,
+): number {
+  'worklet';
+  const edge = clipLineToView(coefficients, limit, view);
+  if (!edge || edge.tMin === edge.tMax) {
+    return MIDDLE_FRACTION;
+  }
+  const t = computeInnerProduct(edge.direction, [x - edge.origin[0], y - edge.origin[1]]);
+  return roundToStep(clampValue((t - edge.tMin) / (edge.tMax - edge.tMin), 0, 1), FRACTION_STEP);
+}
+
+/** Moves a constraint. Its handle follows the finger, and the other handles hold still. */
+export function dragConstraintHandle<Data extends DraggableProgram>(
+  state: State<Data>,
+  move: HandleMove,
+  view: View,
+  hasDial = true,
+): State<Data> {
+  'worklet';
+  const moved = moveConstraint(state, move, view);
+  const { constraints } = moved.data;
+  const fractions = constraints.map(() => MIDDLE_FRACTION);
+  for (const { constraintIndex, fraction } of listHandlePositions(state.data, view, hasDial)) {
+    fractions[constraintIndex] = fraction;
+  }
+  const index = Number(move.handleId);
+  fractions[index] = findNearestFraction(constraints[index], move, view);
+  return setAtPath(moved, ['data', 'lastDrag'], {
+    constraintsJson: JSON.stringify(constraints),
+    fractions,
+  });
 }

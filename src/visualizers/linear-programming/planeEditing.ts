@@ -9,7 +9,7 @@ import { PLANE_VARIABLE_NAMES } from './formatProgram';
 import { getObjectiveHandle, OBJECTIVE_HANDLE_ID, turnObjective } from './objectiveDial';
 import { listLimitSliders, listObjectiveSliders } from './programSliders';
 import { buildProgramTable } from './programTable';
-import { listConstraintHandles, moveConstraint } from './constraintHandles';
+import { dragConstraintHandle, listConstraintHandles } from './constraintHandles';
 
 type PlaneProblem = Problem<LinearProgram, unknown>;
 
@@ -34,5 +34,5 @@ export function movePlaneHandle(
   'worklet';
   return move.handleId === OBJECTIVE_HANDLE_ID
     ? turnObjective(state, move, view)
-    : moveConstraint(state, move, view);
+    : dragConstraintHandle(state, move, view);
 }

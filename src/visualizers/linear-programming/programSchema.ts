@@ -11,12 +11,23 @@ const constraintSchema = z.strictObject({
   limit: z.number(),
 });
 
+/** Where a drag left each line's handle. It applies until the constraints are edited otherwise. */
+const lastDragSchema = z.strictObject({
+  constraintsJson: z.string(),
+  fractions: z.array(z.number().min(0).max(1)),
+});
+
+export interface DraggableProgram extends LinearProgram {
+  lastDrag?: z.infer<typeof lastDragSchema>;
+}
+
 type ProgramSchema = z.ZodObject<
   {
     sense: z.ZodType<LinearProgram['sense']>;
     objective: z.ZodType<number[]>;
     constraints: z.ZodType<Constraint[]>;
     free: z.ZodOptional<z.ZodType<boolean[]>>;
+    lastDrag: z.ZodOptional<typeof lastDragSchema>;
   },
   z.core.$strict
 >;
@@ -34,6 +45,7 @@ export function createProgramSchema(maxVariables: number): ProgramSchema {
         .min(1, 'Keep at least one constraint')
         .max(MAX_CONSTRAINTS, `Use at most ${MAX_CONSTRAINTS} constraints`),
       free: z.array(z.boolean()).optional(),
+      lastDrag: lastDragSchema.optional(),
     })
     .refine(
       ({ objective, constraints }) =>

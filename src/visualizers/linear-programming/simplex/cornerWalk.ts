@@ -4,7 +4,8 @@ import { formatIndexedName } from '@/math/unicodeScripts';
 
 import type { Coordinates, Handle, Mark } from '../../model/marks';
 import type { View } from '../../model/view';
-import { listConstraintHandles, measurePixels } from '../constraintHandles';
+import { measurePixels } from '../chooseHandleFraction';
+import { listConstraintHandles } from '../constraintHandles';
 import {
   buildLineLabels,
   buildRegionShapes,

@@ -2,7 +2,7 @@ import type { Handle, Mark } from '../../model/marks';
 import { setValues, type State } from '../../model/state';
 import type { Frame, View, ViewFit } from '../../model/view';
 import type { CanvasTap, HandleMove, Panel } from '../../model/visualizer';
-import { moveConstraint } from '../constraintHandles';
+import { dragConstraintHandle } from '../constraintHandles';
 import { CLOSE_INTERCEPT_RATIO, fitRegion } from '../regionScene';
 import { buildCornerWalk, listLineHandles } from './cornerWalk';
 import type { PreparedSimplex, SimplexData, SimplexProblem } from './prepareSimplex';
@@ -45,7 +45,8 @@ function listHandles(problem: SimplexProblem, view: View): Handle[] {
 
 function moveHandle({ state }: SimplexProblem, move: HandleMove, view: View): State<SimplexData> {
   'worklet';
-  return moveConstraint(state, move, view);
+  const hasDial = false;
+  return dragConstraintHandle(state, move, view, hasDial);
 }
 
 function handleTap(problem: SimplexProblem, { handleId }: CanvasTap): State<SimplexData> {
