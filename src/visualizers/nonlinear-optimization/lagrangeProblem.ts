@@ -19,8 +19,9 @@ export interface PreparedConstraint {
   g: Surface;
   /** Points spread over the constraint. Empty if none was found. */
   levelPoints: PlanePoint[];
-  /** Nearest to the origin first. */
+  /** The nearest to the origin, then the highest and the lowest if they lie farther out. */
   candidates: Candidate[];
+  labelledCandidates: Candidate[];
   hasUnlistedCandidates: boolean;
 }
 
@@ -29,17 +30,16 @@ export type LagrangeProblem = Problem<LagrangeData, PreparedConstraint>;
 export const VARIABLES = ['x', 'y'];
 
 const MAX_NEAREST_COUNT = 16;
+const MAX_LABEL_COUNT = 4;
 const TIE_RATIO = 1e-10;
 
-/** Keeps the first few of `candidates`, and the highest and the lowest wherever they are. */
-function selectCandidates(candidates: Candidate[]): Candidate[] {
+/** Lists the first candidate with the lowest f, and the first with the highest. */
+function listExtremeCandidates(candidates: Candidate[]): Candidate[] {
   const values = candidates.map(({ value }) => value);
-  const extremeIndices = [Math.min(...values), Math.max(...values)].map((extreme) =>
-    values.findIndex((value) => Math.abs(value - extreme) <= TIE_RATIO * Math.abs(extreme)),
+  const extremes = [Math.min(...values), Math.max(...values)].map((extreme) =>
+    candidates.find(({ value }) => Math.abs(value - extreme) <= TIE_RATIO * Math.abs(extreme)),
   );
-  return candidates.filter(
-    (_, index) => index < MAX_NEAREST_COUNT || extremeIndices.includes(index),
-  );
+  return candidates.filter((candidate) => extremes.includes(candidate));
 }
 
 export function prepareConstraint({ expr, data, values }: State<LagrangeData>): PreparedConstraint {
@@ -50,12 +50,14 @@ export function prepareConstraint({ expr, data, values }: State<LagrangeData>): 
   }
   const levelPoints = listLevelPoints(bindSurface(g), values.c);
   const allCandidates = findCandidates(f, g, values.c, levelPoints);
-  const candidates = selectCandidates(allCandidates);
+  const extremes = listExtremeCandidates(allCandidates);
+  const candidates = [...new Set([...allCandidates.slice(0, MAX_NEAREST_COUNT), ...extremes])];
   return {
     f,
     g,
     levelPoints,
     candidates,
+    labelledCandidates: candidates.length <= MAX_LABEL_COUNT ? candidates : extremes,
     hasUnlistedCandidates: candidates.length < allCandidates.length,
   };
 }

@@ -22,7 +22,6 @@ const MAX_REACH_RATIO = 1.5;
 const MAX_FITTED_CANDIDATE_COUNT = 8;
 const OBJECTIVE_ARROW_SHARE = 0.21;
 const CONSTRAINT_ARROW_SHARE = 0.14;
-const MAX_LABEL_COUNT = 4;
 /** A label nearer the sliding point than this would cover its arrows. */
 const LABEL_CLEARANCE_PX = 16;
 const LABEL_PRECISION = 1e-10;
@@ -71,8 +70,8 @@ export function buildLagrangeMarks(problem: LagrangeProblem, view: View): Mark[]
   const candidates = problem.prepared.candidates.filter(({ kind }) => kind !== 'constant');
   const point = getSlidingPoint(problem);
   const level = point ? evaluateExpression(f.value, point) : NaN;
-  const labelledCandidates = candidates
-    .slice(0, MAX_LABEL_COUNT)
+  const labelledCandidates = problem.prepared.labelledCandidates
+    .filter(({ kind }) => kind !== 'constant')
     .filter(
       (candidate) => !point || measureDistance(candidate, point) * view.xScale > LABEL_CLEARANCE_PX,
     );
