@@ -104,7 +104,7 @@ export function buildFieldArrows(
   };
   return {
     kind: 'arrows',
-    coordinates: traceFieldArrows(points, vectors, view, { maxLengthPx: FIELD_ARROW_LENGTH_PX }),
+    coordinates: traceFieldArrows(points, vectors, view),
     color: 'quiet',
     width: 1,
     opacity: 0.7,

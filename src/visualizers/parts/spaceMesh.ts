@@ -64,9 +64,16 @@ function traceStrip(
   end: number,
 ): Coordinates {
   'worklet';
-  const outline = pixels.slice(2 * start, 2 * end + 2);
-  for (let vertex = end + verticesPerRow; vertex >= start + verticesPerRow; vertex -= 1) {
-    outline.push(pixels[2 * vertex], pixels[2 * vertex + 1]);
+  const columnCount = end - start + 1;
+  const outline = createZeros(4 * columnCount);
+  for (let column = 0; column < columnCount; column += 1) {
+    const upper = 2 * (start + column);
+    const lower = upper + 2 * verticesPerRow;
+    const returnOffset = outline.length - 2 * (column + 1);
+    outline[2 * column] = pixels[upper];
+    outline[2 * column + 1] = pixels[upper + 1];
+    outline[returnOffset] = pixels[lower];
+    outline[returnOffset + 1] = pixels[lower + 1];
   }
   return outline;
 }
@@ -94,42 +101,4 @@ export function listMeshStrips(
     start = end;
   }
   return strips;
-}
-
-/** `step` is the index offset to the next vertex on a line, and `across` to the next line. */
-function traceParallelLines(
-  { pixels, sides }: ProjectedMesh,
-  side: MeshSide,
-  step: number,
-  across: number,
-): Coordinates[] {
-  'worklet';
-  const vertexCount = sides.length;
-  // 1 for each vertex whose edge to the next vertex is still to be traced.
-  const pendingEdges = createZeros(vertexCount);
-  const lines: Coordinates[] = [];
-  for (let cell = 0; cell < vertexCount; cell += 1) {
-    if (sides[cell] === side) {
-      pendingEdges[cell] = 1;
-      pendingEdges[cell + across] = 1;
-    }
-  }
-  for (let start = 0; start < vertexCount; start += 1) {
-    if (pendingEdges[start] === 1) {
-      const line = [pixels[2 * start], pixels[2 * start + 1]];
-      for (let vertex = start; pendingEdges[vertex] === 1; vertex += step) {
-        pendingEdges[vertex] = 0;
-        line.push(pixels[2 * (vertex + step)], pixels[2 * (vertex + step) + 1]);
-      }
-      lines.push(line);
-    }
-  }
-  return lines;
-}
-
-/** Traces each edge of the cells that show `side` once, joined into polylines. */
-export function traceMeshLines(mesh: ProjectedMesh, side: MeshSide): Coordinates[] {
-  'worklet';
-  const rowLines = traceParallelLines(mesh, side, 1, mesh.verticesPerRow);
-  return rowLines.concat(traceParallelLines(mesh, side, mesh.verticesPerRow, 1));
 }

@@ -5,9 +5,9 @@ import {
   FRONT_SIDE,
   listMeshStrips,
   projectMesh,
-  traceMeshLines,
   type MeshSide,
 } from '../../parts/spaceMesh';
+import { traceMeshLines } from '../../parts/spaceMeshLines';
 import { buildTintMarks } from '../meshTints';
 import { buildSignedArrows, type SignColors } from '../signedMarks';
 import type { ArrowSite, FluxProblem } from './fluxModel';

@@ -17,9 +17,9 @@ import {
   FRONT_SIDE,
   listMeshStrips,
   projectMesh,
-  traceMeshLines,
   type MeshSide,
 } from '../../parts/spaceMesh';
+import { traceMeshLines } from '../../parts/spaceMeshLines';
 import { buildTurntableMarks } from '../../parts/spaceTurntable';
 import { getPointScope } from '../fieldInput';
 import { buildTintMarks, type TintedMesh } from '../meshTints';
