@@ -17,7 +17,19 @@ function evaluateSource(source) {
 
 function createRandomSource(random, depth) {
   if (depth === 0) {
-    return random.pickItem(['x', 'y', '2', '0', '(-3)', '(x/3)', '(-y)', '(1/x)', 'pi', 'sin(x)']);
+    return random.pickItem([
+      'x',
+      'y',
+      '2',
+      '0',
+      '(-3)',
+      '(x/3)',
+      '(-y)',
+      '(1/x)',
+      '(2/(3y/x))',
+      'pi',
+      'sin(x)',
+    ]);
   }
   const operator = random.pickItem(['+', '-', '*']);
   return `(${createRandomSource(random, depth - 1)}${operator}${createRandomSource(random, depth - 1)})`;
@@ -29,6 +41,9 @@ test.each([
   ['3*(-2x/3)*exp(y)', '−2·x·exp(y)'],
   ['x/2+x/3', '5·x/6'],
   ['2*pi*x+pi*x', '3·π·x'],
+  ['-(-2y/(2sqrt(x)))', 'y/√(x)'],
+  ['xy/(x+y)-yx/(x+y)', '0'],
+  ['x^(1/3-1)', 'x^(−2/3)'],
 ])('%s becomes %s', (source, expected) => {
   expect(formatCollected(source)).toBe(expected);
 });

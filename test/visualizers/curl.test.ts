@@ -49,3 +49,8 @@ test('a circle through a vortex has no circulation, although F·dr is bounded', 
   const { values } = openPlaneField(VORTEX, { x0: 1, y0: 0, radius: 1 });
   expect(values.Circulation).toBe('undefined');
 });
+
+test('rounding error beside a pole is not a spin', () => {
+  const spiral = ['(x-y)/(x^2+y^2)', '(x+y)/(x^2+y^2)'];
+  expect(openPlaneField(spiral, { x0: 0.0001, y0: 0.0003 }).readout.message.title).toBe('No spin');
+});

@@ -59,3 +59,8 @@ test.each([
 test('the centre follows the pointer', () => {
   expect(measureDragError(openVisualizer('divergence'), 'center', -60, 45)).toBeLessThan(2);
 });
+
+test('rounding error beside a pole is not a sink', () => {
+  const { readout } = openField(INVERSE_SQUARE, { x0: 0.001, y0: 0.002, z0: 0.001 });
+  expect(readout.message.title).toBe('Balanced');
+});

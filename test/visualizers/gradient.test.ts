@@ -49,3 +49,16 @@ test('x·|y| has a zero gradient at the origin, where its derivative formula is 
 test('a zero direction has no rate', () => {
   expect(openVisualizer('gradient', { values: { ux: 0, uy: 0 } }).values['Rate along u']).toBeNaN();
 });
+
+test('a rate can exist along u without a gradient', () => {
+  const { values } = openVisualizer('gradient', {
+    expr: 'abs(x)+y',
+    values: { x0: 0, ux: 0, uy: 1 },
+  });
+  expect(values['Rate along u']).toBe(1);
+});
+
+test('a tiny gradient is not called zero', () => {
+  const { readout } = openVisualizer('gradient', { expr: 'exp(-x^2-y^2)', values: { x0: 5 } });
+  expect(readout.message.title).toBe('grad f');
+});

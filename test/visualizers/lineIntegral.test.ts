@@ -16,6 +16,13 @@ function openPolygon(field, points, data = {}) {
   return openVisualizer('line-integral', { data: { field, vertices, ...data } });
 }
 
+function openFormula(curve, tStart, tEnd) {
+  return openVisualizer('line-integral', {
+    values: { tStart, tEnd },
+    data: { field: ['0', 'x'], pathKind: 'formula', curve },
+  });
+}
+
 describe.each(['∮ F·dr', '∬ curl F dA'])('%s', (label) => {
   test.each([1, 2, 3])(
     'matches an independent quadrature on a random pentagon (seed %d)',
@@ -89,4 +96,23 @@ test.each(['vertex-1', 'bend-2'])('the handle %s follows the pointer', (handleId
 
 test('a seventh vertex is refused', () => {
   expect(() => openPolygon(['0', 'x'], [...SQUARE, ...SQUARE.slice(1)])).toThrow('up to 6 corners');
+});
+
+test.each([
+  ['2 turns', ['cos(2t)', 'sin(2t)']],
+  ['7 clockwise turns', ['cos(7t)', '-sin(7t)']],
+  ['Overlaps itself', ['(1+2cos(t))cos(t)', '(1+2cos(t))sin(t)']],
+])('a typed loop is named "%s"', (expectedTitle, curve) => {
+  expect(openFormula(curve, 0, 2 * Math.PI).readout.message.title).toBe(expectedTitle);
+});
+
+test.each([
+  ['vertical tangents', 'sqrt(1-t^2)', -Math.PI / 2],
+  ['a corner', 'abs(t-0.5)', 0.75],
+])('the double integral has a value inside a path with %s', (_description, y, expected) => {
+  expect(openFormula(['t', y], -1, 1).values['∬ curl F dA']).toBeCloseTo(expected, 8);
+});
+
+test('the double integral is withheld if a pole is on the path', () => {
+  expect(openPolygon(VORTEX, SQUARE).values['∬ curl F dA']).toBe('–');
 });

@@ -58,3 +58,18 @@ test('the point follows the pointer', () => {
 test('the point follows the pointer in a window far from the origin', () => {
   expect(measureDragError(openSurface('xy', 40, -70), 'point', 20, 10)).toBeLessThan(3);
 });
+
+test.each([
+  ['sqrt(1-x^2-y^2)', 0.6, 0.8, 0],
+  ['ln(x+y-0.3)', 0.1, 0.2, NaN],
+])('rounding does not decide the domain of %s at (%d, %d)', (expr, x0, y0, expected) => {
+  expect(openSurface(expr, x0, y0).values.f).toBe(expected);
+});
+
+test('a second derivative has a value where its formula is 0/0', () => {
+  expect(openSurface('abs(x)^3+x^2+y^2', 0, 0).values['Hessian determinant D']).toBeCloseTo(4, 8);
+});
+
+test('the D test does not depend on the scale of an axis', () => {
+  expect(openSurface('1e6x^2+1e-8y^2', 0, 0).readout.message.title).toBe('Local minimum');
+});

@@ -3,14 +3,16 @@ import {
   createBinary,
   createNegation,
   createNumber,
+  hasValue,
   type Expression,
 } from '../expression/expressionTree';
 import { buildProduct, buildSum, ONE, ZERO } from '../expression/simplifyingBuilders';
 
-/** A coefficient times a product of factors. */
+/** A coefficient times a product of factors, over a product of divisors. */
 interface Term {
   coefficient: number;
   factors: Expression[];
+  divisors: Expression[];
 }
 
 const MAX_DENOMINATOR = 12;
@@ -20,26 +22,31 @@ function scaleTerms(terms: Term[], factor: number): Term[] {
   return terms.map((term) => ({ ...term, coefficient: term.coefficient * factor }));
 }
 
+function getProductKey(factors: Expression[]): string {
+  return factors
+    .map((factor) => JSON.stringify(factor))
+    .sort()
+    .join();
+}
+
 function mergeLikeTerms(terms: Term[]): Term[] {
   const termsByKey = new Map<string, Term>();
-  for (const { coefficient, factors } of terms) {
-    const key = factors
-      .map((factor) => JSON.stringify(factor))
-      .sort()
-      .join();
+  for (const { coefficient, factors, divisors } of terms) {
+    const key = `${getProductKey(factors)}/${getProductKey(divisors)}`;
     const sum = coefficient + (termsByKey.get(key)?.coefficient ?? 0);
     const isCancelled = Math.abs(sum) < CANCELLATION_TOLERANCE * Math.abs(coefficient);
-    termsByKey.set(key, { coefficient: isCancelled ? 0 : sum, factors });
+    termsByKey.set(key, { coefficient: isCancelled ? 0 : sum, factors, divisors });
   }
   return [...termsByKey.values()].filter(({ coefficient }) => coefficient !== 0);
 }
 
-function buildTerm({ coefficient, factors }: Term): Expression {
+function buildTerm({ coefficient, factors, divisors }: Term): Expression {
   const magnitude = Math.abs(coefficient);
   const exactDenominator = Number.isFinite(magnitude) ? Number(toFraction(magnitude).d) : 1;
   const denominator = exactDenominator <= MAX_DENOMINATOR ? exactDenominator : 1;
   const product = [createNumber(magnitude * denominator), ...factors].reduce(buildProduct, ONE);
-  const term = denominator === 1 ? product : createBinary('/', product, createNumber(denominator));
+  const divisor = [createNumber(denominator), ...divisors].reduce(buildProduct, ONE);
+  const term = hasValue(divisor, 1) ? product : createBinary('/', product, divisor);
   return coefficient < 0 ? createNegation(term) : term;
 }
 
@@ -49,7 +56,21 @@ function buildTermSum(terms: Term[]): Expression {
 
 /** A sum becomes one bracketed factor, so that products are never expanded. */
 function toSingleTerm(terms: Term[]): Term {
-  return terms.length === 1 ? terms[0] : { coefficient: 1, factors: [buildTermSum(terms)] };
+  return terms.length === 1
+    ? terms[0]
+    : { coefficient: 1, factors: [buildTermSum(terms)], divisors: [] };
+}
+
+function multiplyTerms(first: Term, second: Term): Term {
+  return {
+    coefficient: first.coefficient * second.coefficient,
+    factors: [...first.factors, ...second.factors],
+    divisors: [...first.divisors, ...second.divisors],
+  };
+}
+
+function invertTerm({ coefficient, factors, divisors }: Term): Term {
+  return { coefficient: 1 / coefficient, factors: divisors, divisors: factors };
 }
 
 function isPlainNumber(
@@ -68,19 +89,17 @@ function listTerms(expression: Expression): Term[] {
       const rightTerms = scaleTerms(listTerms(right), operator === '+' ? 1 : -1);
       return mergeLikeTerms([...listTerms(left), ...rightTerms]);
     }
-    if (operator === '*') {
-      const first = toSingleTerm(listTerms(left));
-      const second = toSingleTerm(listTerms(right));
-      const factors = [...first.factors, ...second.factors];
-      return [{ coefficient: first.coefficient * second.coefficient, factors }];
+    if (operator === '^') {
+      const power = createBinary('^', left, buildTermSum(listTerms(right)));
+      return [{ coefficient: 1, factors: [power], divisors: [] }];
     }
-    if (operator === '/' && isPlainNumber(right)) {
-      return scaleTerms(listTerms(left), 1 / right.value);
-    }
+    const first = toSingleTerm(listTerms(left));
+    const second = toSingleTerm(listTerms(right));
+    return [multiplyTerms(first, operator === '*' ? second : invertTerm(second))];
   }
   return isPlainNumber(expression)
-    ? [{ coefficient: expression.value, factors: [] }]
-    : [{ coefficient: 1, factors: [expression] }];
+    ? [{ coefficient: expression.value, factors: [], divisors: [] }]
+    : [{ coefficient: 1, factors: [expression], divisors: [] }];
 }
 
 /** Tidies a derivative for display by folding numbers and merging like terms: 2·x/2 − (−1) is x + 1. */

@@ -3,7 +3,7 @@ import type { Expression } from '../expression/expressionTree';
 import { computeInnerProduct, computeNorm } from '../linear/realMatrix';
 import { evaluateSlopeAt, evaluateValueAt } from '../pointEvaluation';
 import type { Vector3 } from '../vector3';
-import { AXIS_NAMES, type VectorField } from './vectorField';
+import { AXIS_NAMES } from './vectorField';
 
 /** A derivative of smaller magnitude is treated as the rounding error of terms that cancel. */
 export const ZERO_TOLERANCE = 1e-9;
@@ -85,23 +85,4 @@ export function isDifferentiable(
     const error = (probeValue - value) / PROBE_STEP - computeInnerProduct(gradient, direction);
     return Math.abs(error) <= LINEARITY_TOLERANCE * Math.max(1, computeNorm(gradient));
   });
-}
-
-export function evaluateJacobian(field: VectorField, scope: Scope): Vector3[] {
-  'worklet';
-  const isDefined = field.components.every(
-    (component) => !Number.isNaN(evaluateAtPoint(component, scope)),
-  );
-  return field.components.map((component, index) =>
-    isDefined ? evaluateGradient(component, field.jacobian[index], scope) : [NaN, NaN, NaN],
-  );
-}
-
-export function computeCurl(jacobian: Vector3[]): Vector3 {
-  'worklet';
-  return [
-    jacobian[2][1] - jacobian[1][2],
-    jacobian[0][2] - jacobian[2][0],
-    jacobian[1][0] - jacobian[0][1],
-  ];
 }

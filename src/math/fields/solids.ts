@@ -1,6 +1,7 @@
 import { FULL_TURN } from '../angles';
 import { clampValue, interpolateValue } from '../scalars';
 import type { Vector3 } from '../vector3';
+import { EDGE_HEIGHT_TOLERANCE, liftBoundary, type Graph } from './graphEdge';
 import type { Curve, Patch } from './parametrization';
 import { createDisc, type PlaneRegion } from './planeRegions';
 
@@ -14,15 +15,6 @@ export interface Solid {
   interior: Patch;
   /** The boundary of `top`, anticlockwise when seen from above. */
   edge: Curve[];
-}
-
-type FunctionOfXY = (x: number, y: number) => number;
-
-/** The graph z = g(x, y) and its two slopes. */
-interface Graph {
-  getHeight: FunctionOfXY;
-  getXSlope: FunctionOfXY;
-  getYSlope: FunctionOfXY;
 }
 
 function createBase({ interior }: PlaneRegion, z: number): Patch {
@@ -78,30 +70,21 @@ export function createBall(center: Vector3, radius: number, minZ: number): Solid
   return { top, sides: [], base: [createBase(disc, baseZ)], interior, edge: disc.boundary };
 }
 
-function createSide(curve: Curve, graph: Graph, baseZ: number, isPeriodic: boolean): Patch {
+function createSide(edge: Curve, baseZ: number, isPeriodic: boolean): Patch {
   'worklet';
   return {
     dimension: 2,
     isPeriodic,
     getElement: (u, v) => {
-      const { point, measure } = curve(v);
-      const topZ = graph.getHeight(point[0], point[1]);
+      const { point, measure } = edge(v);
+      // Where the top meets the base, as in a cone, the height is only rounding error.
+      const tolerance = EDGE_HEIGHT_TOLERANCE * Math.hypot(measure[0], measure[1]);
+      const topZ = Math.abs(point[2] - baseZ) < tolerance ? baseZ : point[2];
       return {
         point: [point[0], point[1], interpolateValue(topZ, baseZ, u)],
         measure: [(topZ - baseZ) * measure[1], (baseZ - topZ) * measure[0], 0],
       };
     },
-  };
-}
-
-function liftCurve(curve: Curve, graph: Graph): Curve {
-  'worklet';
-  return (t) => {
-    const { point, measure } = curve(t);
-    const x = point[0];
-    const y = point[1];
-    const dz = graph.getXSlope(x, y) * measure[0] + graph.getYSlope(x, y) * measure[1];
-    return { point: [x, y, graph.getHeight(x, y)], measure: [measure[0], measure[1], dz] };
   };
 }
 
@@ -131,11 +114,12 @@ export function createSolidUnderGraph(region: PlaneRegion, graph: Graph, baseZ: 
       return { point: [point[0], point[1], baseZ + w * height], measure: [height * measure[0]] };
     },
   };
+  const edge = region.boundary.map((curve) => liftBoundary(curve, graph));
   return {
     top,
-    sides: region.boundary.map((curve) => createSide(curve, graph, baseZ, shadow.isPeriodic)),
+    sides: edge.map((curve) => createSide(curve, baseZ, shadow.isPeriodic)),
     base: [createBase(region, baseZ)],
     interior,
-    edge: region.boundary.map((curve) => liftCurve(curve, graph)),
+    edge,
   };
 }

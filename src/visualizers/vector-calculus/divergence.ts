@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import { integrateAlongCurves } from '@/math/fields/curveIntegral';
+import { computeDivergence, evaluateJacobian } from '@/math/fields/denoisedDerivatives';
 import { createCircle, toNormalElement } from '@/math/fields/parametrization';
 import { integrateOverPatches } from '@/math/fields/patchIntegral';
-import { evaluateJacobian, ZERO_TOLERANCE } from '@/math/fields/pointDerivatives';
 import { createBall } from '@/math/fields/solids';
 import { AXIS_NAMES, type VectorField } from '@/math/fields/vectorField';
 import type { Integral } from '@/math/quadrature/integralResult';
-import { listIndices, sumValues } from '@/math/scalars';
+import { listIndices } from '@/math/scalars';
 import type { Vector3 } from '@/math/vector3';
 
 import type { Control } from '../model/controls';
@@ -86,7 +86,7 @@ function classifyPoint(value: number): ReadoutMessage {
   if (Number.isNaN(value)) {
     return { tone: 'warning', title: 'Singular point', detail: 'F has no derivative here.' };
   }
-  if (Math.abs(value) <= ZERO_TOLERANCE) {
+  if (value === 0) {
     return { tone: 'info', title: 'Balanced', detail: 'No source or sink here.' };
   }
   return value > 0
@@ -98,7 +98,7 @@ function getReadout(problem: ProbeProblem): Readout {
   const { state, prepared: field } = problem;
   const jacobian = evaluateJacobian(field, getPointScope(state.values));
   const axes = listIndices(field.isSpatial ? 3 : 2);
-  const value = sumValues(axes.map((axis) => jacobian[axis][axis]));
+  const value = computeDivergence(jacobian);
   const measurements = measureShrinkingProbe(
     state.values.radius,
     (radius) => integrateFlux(problem, radius),

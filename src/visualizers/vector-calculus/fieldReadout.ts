@@ -1,7 +1,7 @@
 import type { Expression } from '@/math/expression/expressionTree';
 import { formatExpression } from '@/math/expression/formatExpression';
 import { collectTerms } from '@/math/fields/collectTerms';
-import { haveSameValue } from '@/math/fields/integralArithmetic';
+import { hasFailed, haveSameValue } from '@/math/fields/integralArithmetic';
 import type { Linearization } from '@/math/fields/scalarField';
 import { formatCompact } from '@/math/formatNumber';
 import type { Integral } from '@/math/quadrature/integralResult';
@@ -11,6 +11,7 @@ import type { ReadoutFigure, ReadoutMessage, ReadoutValue } from '../model/reado
 
 const MAX_FORMULA_LENGTH = 36;
 const MAX_ESTIMATE_DIGITS = 6;
+const PLAIN_NUMBER = /^−?[\d./]+$/;
 
 /** An estimate is marked as one, and shows only the digits that its error allows. */
 export function formatFieldIntegral({ status, value, error }: Integral): ReadoutValue {
@@ -26,6 +27,14 @@ export function formatFieldIntegral({ status, value, error }: Integral): Readout
     default:
       return 'undefined';
   }
+}
+
+/**
+ * Formats the integral of a derivative of F. Its samples can miss a pole of F, as the curl of a
+ * vortex is 0 wherever it is defined, so it is withheld if the `boundary` integral failed.
+ */
+export function formatInteriorIntegral(interior: Integral, boundary: Integral): ReadoutValue {
+  return hasFailed(boundary) && !hasFailed(interior) ? '–' : formatFieldIntegral(interior);
 }
 
 /** Explains a failed integral. `location` reads like "on the path". */
@@ -66,7 +75,8 @@ export function describeDerivative(
   value: number,
 ): ReadoutFigure {
   const text = formatFormula(formula);
-  return { label: text === null || formula.kind === 'number' ? name : `${name} = ${text}`, value };
+  const showsFormula = text !== null && !PLAIN_NUMBER.test(text);
+  return { label: showsFormula ? `${name} = ${text}` : name, value };
 }
 
 /** Formats a later term of a sum, such as " − 2.0000y". */

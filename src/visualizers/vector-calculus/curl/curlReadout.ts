@@ -1,6 +1,6 @@
 import { integrateAlongCurves } from '@/math/fields/curveIntegral';
+import { computeCurl, evaluateJacobian } from '@/math/fields/denoisedDerivatives';
 import { createCircle } from '@/math/fields/parametrization';
-import { computeCurl, evaluateJacobian, ZERO_TOLERANCE } from '@/math/fields/pointDerivatives';
 import { computeInnerProduct, computeNorm } from '@/math/linear/realMatrix';
 import { normalizeVector, type Vector3 } from '@/math/vector3';
 
@@ -21,7 +21,7 @@ function classifyPoint(curl: Vector3, isSpatial: boolean): ReadoutMessage {
   if (isSpatial) {
     return { tone: 'info', title: 'curl F', detail: composeVector(curl) };
   }
-  if (Math.abs(curl[2]) <= ZERO_TOLERANCE) {
+  if (curl[2] === 0) {
     return { tone: 'info', title: 'No spin', detail: 'A tiny wheel stays still here.' };
   }
   return {

@@ -29,8 +29,6 @@ const ROUND_COLUMN_COUNT = 24;
 const FLAT_COLUMN_COUNT = 8;
 const SIDE_ROW_COUNT = 4;
 const TOP_ROW_COUNTS = { sphere: 12, cap: 8, cylinder: 6, box: 8 };
-/** Where the top meets the base, as in a cone, a side's area element is only rounding error. */
-const MIN_AREA_ELEMENT = 1e-12;
 
 /** Lists the vertices that carry an arrow: those of every second row, and fewer near a pole. */
 function listArrowIndices(isRound: boolean, rowCount: number, columnCount: number): number[] {
@@ -58,7 +56,7 @@ function sampleFace(
   const components = evaluateOnElements(getFluxIntegrand(data, field), values, elements);
   const densities = multiplyByMeasures(components, elements).map((flux, index) => {
     const area = computeNorm(areaVectors[index]);
-    return area > MIN_AREA_ELEMENT ? flux / area : 0;
+    return area > 0 ? flux / area : 0;
   });
   const arrows = listArrowIndices(isTop && patch.isPeriodic, rowCount, columnCount)
     .filter((index) => Math.abs(densities[index]) > ZERO_TOLERANCE)

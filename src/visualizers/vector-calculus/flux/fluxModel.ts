@@ -8,6 +8,7 @@ import type { ScalarField } from '@/math/fields/scalarField';
 import { createBall, createSolidUnderGraph, type Solid } from '@/math/fields/solids';
 import type { VectorField } from '@/math/fields/vectorField';
 import type { Integral } from '@/math/quadrature/integralResult';
+import { clampValue } from '@/math/scalars';
 import type { Vector3 } from '@/math/vector3';
 
 import type { State } from '../../model/state';
@@ -102,7 +103,7 @@ export function getFluxIntegrand({ theorem }: FluxData, field: VectorField): Exp
 /** Returns the `u` at a share of the distance across `patch`, just inside its border. */
 export function getInnerU({ getEvenlySpacedU }: Patch, share: number): number {
   'worklet';
-  const innerShare = BORDER_SHARE + share * (1 - 2 * BORDER_SHARE);
+  const innerShare = clampValue(share, BORDER_SHARE, 1 - BORDER_SHARE);
   return getEvenlySpacedU ? getEvenlySpacedU(innerShare) : innerShare;
 }
 

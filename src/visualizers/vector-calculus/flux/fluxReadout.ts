@@ -1,12 +1,16 @@
 import { addIntegrals } from '@/math/fields/integralArithmetic';
-import type { Element } from '@/math/fields/parametrization';
 import { ZERO_TOLERANCE } from '@/math/fields/pointDerivatives';
 import { computeInnerProduct } from '@/math/linear/realMatrix';
 import type { Integral } from '@/math/quadrature/integralResult';
 
 import type { Readout, ReadoutFigure, ReadoutMessage } from '../../model/readout';
 import { composeVector } from '../../parts/readoutValues';
-import { describeMismatch, formatFieldIntegral, formatFormula } from '../fieldReadout';
+import {
+  describeMismatch,
+  formatFieldIntegral,
+  formatFormula,
+  formatInteriorIntegral,
+} from '../fieldReadout';
 import { createSolid, samplePatch, type FluxProblem } from './fluxModel';
 import { sampleProbe } from './fluxProbe';
 
@@ -21,22 +25,9 @@ function listProbeDetails(problem: FluxProblem, vectorName: string): ReadoutFigu
   ];
 }
 
-function isDefined({ point, measure }: Element): boolean {
-  return [...point, ...measure].every(Number.isFinite);
-}
-
-function describeShapeFault({ state, prepared }: FluxProblem): ReadoutMessage | undefined {
-  const { values, data } = state;
-  if (data.shape === 'cap' && values.base >= values.z0 + values.radius) {
-    return { tone: 'warning', title: 'Nothing left', detail: 'The base is above the sphere.' };
-  }
-  const { top, edge } = createSolid(state, prepared.top);
-  const isSingularAtRim =
-    data.shape === 'cylinder' &&
-    !isDefined(edge[0](0)) &&
-    samplePatch(top, CHECK_CELL_COUNT, CHECK_CELL_COUNT).every(isDefined);
-  return isSingularAtRim
-    ? { tone: 'warning', title: 'No slope at the rim', detail: 'For part of a sphere, choose Cap.' }
+function describeEmptyCap({ state: { values, data } }: FluxProblem): ReadoutMessage | undefined {
+  return data.shape === 'cap' && values.base >= values.z0 + values.radius
+    ? { tone: 'warning', title: 'Nothing left', detail: 'The base is above the sphere.' }
     : undefined;
 }
 
@@ -84,10 +75,10 @@ function getGaussReadout(problem: FluxProblem): Readout {
   return {
     figures: [
       { label: '∬ F·n dS', value: formatFieldIntegral(flux), color: 'coral' },
-      { label: '∭ div F dV', value: formatFieldIntegral(counterpart), color: 'accent' },
+      { label: '∭ div F dV', value: formatInteriorIntegral(counterpart, flux), color: 'accent' },
       { label: 'Volume', value: formatFieldIntegral(counterpartSize) },
     ],
-    message: describeShapeFault(problem) ?? describeGauss(problem, flux),
+    message: describeEmptyCap(problem) ?? describeGauss(problem, flux),
     details: [
       {
         label: 'div F',
@@ -116,11 +107,15 @@ function getStokesReadout(problem: FluxProblem): Readout {
   const formulas = field.curl.map((component) => formatFormula(component) ?? '…');
   return {
     figures: [
-      { label: '∬ curl F·n dS', value: formatFieldIntegral(flux), color: 'teal' },
+      {
+        label: '∬ curl F·n dS',
+        value: formatInteriorIntegral(flux, integrals.counterpart),
+        color: 'teal',
+      },
       { label: '∮ F·dr', value: formatFieldIntegral(integrals.counterpart), color: 'accent' },
       { label: 'Area', value: formatFieldIntegral(area) },
     ],
-    message: describeShapeFault(problem) ?? describeStokes(problem, flux),
+    message: describeEmptyCap(problem) ?? describeStokes(problem, flux),
     details: [
       { label: 'curl F', value: `(${formulas.join(', ')})`, color: 'teal' },
       { label: 'Length of the edge', value: formatFieldIntegral(integrals.counterpartSize) },

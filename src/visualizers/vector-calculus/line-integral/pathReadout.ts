@@ -1,11 +1,8 @@
 import { ONE } from '@/math/expression/simplifyingBuilders';
 import { integrateAlongCurves, measureLength } from '@/math/fields/curveIntegral';
+import { integrateInsideLoop } from '@/math/fields/enclosedIntegral';
 import { addIntegrals } from '@/math/fields/integralArithmetic';
-import { createSegment, type Curve, type Patch } from '@/math/fields/parametrization';
-import { integrateOverPatches } from '@/math/fields/patchIntegral';
-import { createFan } from '@/math/fields/planeRegions';
-import { ZERO_TOLERANCE } from '@/math/fields/pointDerivatives';
-import { hasSelfIntersection } from '@/math/fields/polygons';
+import { createSegment } from '@/math/fields/parametrization';
 import { restrictToField } from '@/math/fields/vectorField';
 import type { Integral } from '@/math/quadrature/integralResult';
 import { sumValues } from '@/math/scalars';
@@ -17,7 +14,9 @@ import {
   describeMismatch,
   formatFormula,
   formatFieldIntegral,
+  formatInteriorIntegral,
 } from '../fieldReadout';
+import { describeLoop } from './describeLoop';
 import { createPath, getVertexName, type Path, type PathData, type PathProblem } from './pathModel';
 
 interface GreenIntegrals {
@@ -25,56 +24,52 @@ interface GreenIntegrals {
   work: Integral;
   /** The work along the straight segment from the end to the start; 0 for a closed path. */
   returnWork: Integral;
+  loopWork: Integral;
   enclosedCurl: Integral;
   signedArea: Integral;
 }
 
-function listFans({ samples }: Path, loop: Curve[]): Patch[] {
-  const centroid = [0, 1, 2].map(
+function getCentroid({ samples }: Path): Vector3 {
+  return [0, 1, 2].map(
     (axis) => sumValues(samples.map(({ point }) => point[axis])) / samples.length,
   ) as Vector3;
-  return loop.map((curve) => createFan(centroid, curve));
 }
 
 function computeIntegrals({ state, prepared }: PathProblem, path: Path): GreenIntegrals {
   const { field } = prepared;
   const returnCurves = path.isClosed ? [] : [createSegment(path.end, path.start)];
-  const fans = listFans(path, [...path.curves, ...returnCurves]);
+  const loop = [...path.curves, ...returnCurves];
+  const centroid = getCentroid(path);
   const edgeWorks = path.curves.map((curve) =>
     integrateAlongCurves(field.components, state.values, [curve]),
   );
+  const work = addIntegrals(edgeWorks);
+  const returnWork = integrateAlongCurves(field.components, state.values, returnCurves);
+  const curl = restrictToField(field.curl[2], field);
   return {
     edgeWorks,
-    work: addIntegrals(edgeWorks),
-    returnWork: integrateAlongCurves(field.components, state.values, returnCurves),
-    enclosedCurl: integrateOverPatches([restrictToField(field.curl[2], field)], state.values, fans),
-    signedArea: integrateOverPatches([ONE], {}, fans),
+    work,
+    returnWork,
+    loopWork: addIntegrals([work, returnWork]),
+    enclosedCurl: integrateInsideLoop(curl, state.values, centroid, loop),
+    signedArea: integrateInsideLoop(ONE, {}, centroid, loop),
   };
 }
 
-function describeAgreement({ isClosed, samples }: Path, signedArea: number): ReadoutMessage {
-  if (!isClosed) {
-    return { tone: 'success', title: 'Green’s theorem', detail: 'Path + back = ∬.' };
-  }
-  const outline = samples.map(({ point }) => point);
-  if (hasSelfIntersection(outline, ZERO_TOLERANCE)) {
-    return { tone: 'info', title: 'Crosses itself', detail: 'Clockwise parts count as negative.' };
-  }
-  return signedArea < -ZERO_TOLERANCE
-    ? { tone: 'info', title: 'Clockwise', detail: 'So the area counts as negative.' }
-    : { tone: 'success', title: 'Green’s theorem', detail: 'The sides agree.' };
-}
-
 function getMessage(path: Path, integrals: GreenIntegrals): ReadoutMessage {
-  const { work, returnWork, enclosedCurl, signedArea } = integrals;
-  return (
+  const { work, loopWork, enclosedCurl, signedArea } = integrals;
+  const caveat =
     describeFailure(work, 'on the path') ??
     describeMismatch(
-      { integral: addIntegrals([work, returnWork]), location: 'on the way back' },
+      { integral: loopWork, location: 'on the way back' },
       { integral: enclosedCurl, location: 'in or near the region' },
-    ) ??
-    describeAgreement(path, signedArea.value)
-  );
+    );
+  if (caveat) {
+    return caveat;
+  }
+  return path.isClosed
+    ? describeLoop(path, signedArea.value)
+    : { tone: 'success', title: 'Green’s theorem', detail: 'Path + back = ∬.' };
 }
 
 function listEdgeTables(data: PathData, edgeWorks: Integral[]): ReadoutTable[] {
@@ -97,7 +92,7 @@ export function getPathReadout(problem: PathProblem): Readout {
   const wayBack = { label: 'Straight back', value: formatFieldIntegral(integrals.returnWork) };
   const curl: ReadoutFigure = {
     label: '∬ curl F dA',
-    value: formatFieldIntegral(integrals.enclosedCurl),
+    value: formatInteriorIntegral(integrals.enclosedCurl, integrals.loopWork),
     color: 'accent',
   };
   return {

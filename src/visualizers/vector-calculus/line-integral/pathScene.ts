@@ -1,7 +1,7 @@
 import { evaluateBatch } from '@/math/expression/evaluateBatch';
 import { evaluateOnElements, multiplyByMeasures } from '@/math/fields/elementBatch';
 import { ZERO_TOLERANCE } from '@/math/fields/pointDerivatives';
-import { computeWindingNumber } from '@/math/fields/polygons';
+import { computeWindingNumber, listCrossings, type Crossing } from '@/math/fields/polygons';
 
 import type { LegendMark, Mark } from '../../model/marks';
 import type { View, ViewFit } from '../../model/view';
@@ -57,10 +57,14 @@ function buildFieldMarks({ state, prepared }: PathProblem, path: Path, view: Vie
   const curls = evaluateBatch(prepared.field.curl[2], state.values, grid);
   const swirls: Swirl[] = [];
   const arrowPoints: PlaneColumns = { x: [], y: [] };
+  let rowCrossings: Crossing[] = [];
   curls.forEach((curl, index) => {
     const x = grid.x[index];
     const y = grid.y[index];
-    if (Math.abs(curl) > ZERO_TOLERANCE && computeWindingNumber(outline, x, y) !== 0) {
+    if (y !== grid.y[index - 1]) {
+      rowCrossings = listCrossings(outline, y);
+    }
+    if (Math.abs(curl) > ZERO_TOLERANCE && computeWindingNumber(rowCrossings, x) !== 0) {
       swirls.push({ x, y, curl });
     } else {
       arrowPoints.x.push(x);

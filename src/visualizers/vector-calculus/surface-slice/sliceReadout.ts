@@ -1,34 +1,56 @@
-import { evaluatePartial, ZERO_TOLERANCE } from '@/math/fields/pointDerivatives';
-import { linearizeField, type Linearization } from '@/math/fields/scalarField';
+import type { Expression } from '@/math/expression/expressionTree';
+import { evaluateDenoisedPartial, linearizeDenoised } from '@/math/fields/denoisedDerivatives';
+import { estimateSlope } from '@/math/fields/differenceQuotients';
+import { ZERO_TOLERANCE } from '@/math/fields/pointDerivatives';
 import { computeHessianDeterminant, type Hessian } from '@/math/nonlinear/surface';
 
 import type { Readout, ReadoutMessage } from '../../model/readout';
 import { getPointScope } from '../fieldInput';
 import { describeDerivative, describeSingularity, formatSignedTerm } from '../fieldReadout';
-import type { SliceProblem } from './sliceModel';
+import { SURFACE_VARIABLES, type SliceProblem } from './sliceModel';
 
-const DETERMINANT_TOLERANCE = 1e-13;
+/** Relative to the products whose difference is the determinant. */
+const DETERMINANT_TOLERANCE = 1e-11;
 
-function evaluateSecondPartials(
-  { state, prepared }: SliceProblem,
-  { value }: Linearization,
-): Hessian {
-  if (Number.isNaN(value)) {
-    return { xx: NaN, xy: NaN, yy: NaN };
-  }
+/** Differentiates along `firstAxis` and then along `secondAxis`, which gives `formula`. */
+function evaluateSecondPartial(
+  { state, prepared: { field } }: SliceProblem,
+  formula: Expression,
+  firstAxis: number,
+  secondAxis: number,
+): number {
   const scope = getPointScope(state.values);
-  const [xPartial, yPartial] = prepared.field.partials;
-  const { xx, xy, yy } = prepared.secondPartials;
+  const firstPartial = field.partials[firstAxis];
+  const variable = SURFACE_VARIABLES[secondAxis];
+  function evaluateFirstPartial(offset: number): number {
+    const shiftedScope = { ...scope, [variable]: scope[variable] + offset };
+    return evaluateDenoisedPartial(
+      field.expression,
+      firstPartial,
+      SURFACE_VARIABLES[firstAxis],
+      shiftedScope,
+    );
+  }
+  if (Number.isNaN(evaluateFirstPartial(0))) {
+    return NaN;
+  }
+  const slope = evaluateDenoisedPartial(firstPartial, formula, variable, scope);
+  // The formulas can be 0/0 where the derivative exists, as for |x|³ at 0.
+  return Number.isNaN(slope) ? estimateSlope(evaluateFirstPartial) : slope;
+}
+
+function evaluateHessian(problem: SliceProblem): Hessian {
+  const { xx, xy, yy } = problem.prepared.secondPartials;
   return {
-    xx: evaluatePartial(xPartial, xx, 'x', scope),
-    xy: evaluatePartial(xPartial, xy, 'y', scope),
-    yy: evaluatePartial(yPartial, yy, 'y', scope),
+    xx: evaluateSecondPartial(problem, xx, 0, 0),
+    xy: evaluateSecondPartial(problem, xy, 0, 1),
+    yy: evaluateSecondPartial(problem, yy, 1, 1),
   };
 }
 
 function describeCriticalPoint(hessian: Hessian): ReadoutMessage {
   const determinant = computeHessianDeterminant(hessian);
-  const scale = Math.max(ZERO_TOLERANCE, Math.hypot(hessian.xx, hessian.xy, hessian.yy) ** 2);
+  const scale = Math.abs(hessian.xx * hessian.yy) + hessian.xy ** 2;
   if (!(Math.abs(determinant) > DETERMINANT_TOLERANCE * scale)) {
     return { tone: 'info', title: 'Critical point', detail: 'The D test is undecided.' };
   }
@@ -43,10 +65,10 @@ function describeCriticalPoint(hessian: Hessian): ReadoutMessage {
 export function getSliceReadout(problem: SliceProblem): Readout {
   const { values } = problem.state;
   const { field, secondPartials } = problem.prepared;
-  const linearization = linearizeField(field, getPointScope(values));
+  const linearization = linearizeDenoised(field, getPointScope(values));
   const { value, isDifferentiable } = linearization;
   const [xSlope, ySlope] = linearization.slopes;
-  const hessian = evaluateSecondPartials(problem, linearization);
+  const hessian = evaluateHessian(problem);
   // Scaling by the curvature keeps a nearly flat tail, as of exp(−x²), from counting as critical.
   const curvature = Math.hypot(hessian.xx, hessian.xy, hessian.yy) || 0;
   const isCritical = Math.hypot(xSlope, ySlope) <= ZERO_TOLERANCE * Math.min(1, curvature);
