@@ -58,3 +58,27 @@ test.each([
 ])('%s at (%d, %d) reads "%s"', (expr, x0, y0, expectedTitle) => {
   expect(openAt(expr, x0, y0).readout.message.title).toBe(expectedTitle);
 });
+
+test.each([
+  ['a pole that rounding misses', '1/(exp(z)+1)', Math.PI],
+  ['a branch point', 'z^1.5', 0],
+])('%s is not called analytic', (_description, expr, y0) => {
+  expect(openAt(expr, 0, y0).readout.message.title).toBe('Cannot test here');
+});
+
+test('the expansion of (z − 1)³ in x and y is analytic at 1', () => {
+  const expr = 'x^3-3xy^2-3x^2+3y^2+3x-1+i(3x^2y-y^3-6xy+3y)';
+  expect(openAt(expr, 1, 0).readout.message.title).toBe('Analytic');
+});
+
+describe('√|xy| at 0', () => {
+  const { readout } = openAt('sqrt(abs(xy))', 0, 0);
+
+  test('satisfies both equations', () => {
+    expect(readout.tables[0].rows.map((row) => row.at(-1))).toEqual(['yes', 'yes']);
+  });
+
+  test('has no derivative', () => {
+    expect(readout.message.title).toBe('No derivative');
+  });
+});

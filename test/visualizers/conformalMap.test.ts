@@ -72,3 +72,19 @@ test('the drawn image does not join the two sides of a branch cut', () => {
 test('a modulus is refused', () => {
   expect(() => openAt('z|z|', 1, 1)).toThrow('not analytic');
 });
+
+describe('a map in which z cancels', () => {
+  const { values } = openDisc('(2z+4)/(z+2)', 0, 1);
+
+  test('sends the circle to a point', () => {
+    expect(values['Image of the circle']).toBe('a single point');
+  });
+
+  test('has no turn', () => {
+    expect(values['Turn in radians']).toBeNaN();
+  });
+});
+
+test('a half turn has the principal argument π', () => {
+  expect(openAt('exp(z)', 0, -Math.PI).values['Turn in radians']).toBe(Math.PI);
+});

@@ -115,3 +115,14 @@ test.each([
 ])('%s is refused', (text, expectedMessage) => {
   expect(() => openIntegrand(text)).toThrow(expectedMessage);
 });
+
+test('an estimate shows only its reliable digits', () => {
+  const { values } = openIntegrand('(sin(pi*z^2)+cos(pi*z^2))/((z-1)^2(z-2))', { radius: 3 });
+  // The exact value is 4π(π + 1)i.
+  expect(values['∮ f(z) dz']).toBe('≈ 52.045i');
+});
+
+test('close poles have different names', () => {
+  const [{ rows }] = openIntegrand('1/((z-1)(z-1.00001))', { radius: 2 }).readout.tables;
+  expect(rows.map(([name]) => name)).toEqual(['1', '1.00001']);
+});

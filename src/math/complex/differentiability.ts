@@ -1,4 +1,5 @@
 import { dependsOn, type Expression } from '../expression/expressionTree';
+import { estimateRightSlope } from '../fields/differenceQuotients';
 import {
   addComplex,
   createComplex,
@@ -9,8 +10,8 @@ import {
   scaleComplex,
   type Complex,
 } from './complexNumber';
-import { differentiateAlong } from './directionalDerivative';
-import { hasModulusOfZ } from './inspectExpression';
+import { differentiateAlong, evaluateDenoisedComplex } from './directionalDerivative';
+import { hasModulusOfZ, listBranchArguments } from './inspectExpression';
 import { getDistance } from './planeShapes';
 
 /**
@@ -27,6 +28,8 @@ const OBLIQUE_DIRECTIONS = [1, 2, 3, 4, 5, 6].map((angle) => createFromPolar(1, 
 const DIRECTIONS = [createComplex(1), createComplex(0, 1), ...OBLIQUE_DIRECTIONS];
 const NEAR_RADIUS = 1e-4;
 const FAR_RADIUS = 0.5;
+/** Estimated limits that are further apart than this differ by more than their error. */
+const MIN_ESTIMATED_GAP = 1e-4;
 
 function areAllEqual(values: Complex[]): boolean {
   const tolerance = RELATIVE_DERIVATIVE_TOLERANCE * Math.max(...values.map(getModulus));
@@ -47,13 +50,41 @@ function isDifferentiableAround(expression: Expression, z: Complex, radius: numb
   });
 }
 
+/** Estimates the derivative where the chain rule gives ∞·0, as for √|xy| at 0. */
+function getOneSidedDerivative(expression: Expression, z: Complex, direction: Complex): Complex {
+  const { value, derivative } = differentiateAlong(expression, z, direction);
+  if (isFiniteComplex(value) && isFiniteComplex(derivative)) {
+    return derivative;
+  }
+  const evaluateOnRay = (t: number): Complex =>
+    evaluateDenoisedComplex(expression, addComplex(z, scaleComplex(direction, t)));
+  return {
+    re: estimateRightSlope((t) => evaluateOnRay(t).re),
+    im: estimateRightSlope((t) => evaluateOnRay(t).im),
+  };
+}
+
+function hasDistinctEstimates(expression: Expression, z: Complex): boolean {
+  const limits = DIRECTIONS.map((direction) =>
+    divideComplex(getOneSidedDerivative(expression, z, direction), direction),
+  );
+  const tolerance = MIN_ESTIMATED_GAP * Math.max(1, getModulus(limits[0]));
+  return limits.some((limit) => getDistance(limit, limits[0]) > tolerance);
+}
+
+function isBranchPoint(expression: Expression, z: Complex): boolean {
+  return listBranchArguments(expression).some(
+    (argument) => getModulus(evaluateDenoisedComplex(argument, z)) === 0,
+  );
+}
+
 /** Returns the two-sided derivative of u + iv along `axis`. A part that has none is NaN. */
 export function getPartialDerivative(expression: Expression, z: Complex, axis: Complex): Complex {
-  const { value, derivative: forward } = differentiateAlong(expression, z, axis);
-  if (!isFiniteComplex(value) || !isFiniteComplex(forward)) {
+  const forward = getOneSidedDerivative(expression, z, axis);
+  if (!isFiniteComplex(forward)) {
     return createComplex(NaN, NaN);
   }
-  const backward = differentiateAlong(expression, z, scaleComplex(axis, -1)).derivative;
+  const backward = getOneSidedDerivative(expression, z, scaleComplex(axis, -1));
   const tolerance = RELATIVE_DERIVATIVE_TOLERANCE * getModulus(forward);
   return {
     re: Math.abs(forward.re + backward.re) <= tolerance ? forward.re : NaN,
@@ -64,16 +95,17 @@ export function getPartialDerivative(expression: Expression, z: Complex, axis: C
 export function classifyDifferentiability(expression: Expression, z: Complex): Differentiability {
   const limits = listQuotientLimits(expression, z);
   if (limits === null) {
-    return 'singular';
+    return hasDistinctEstimates(expression, z) ? 'notDifferentiable' : 'singular';
   }
   if (!dependsOn(expression, 'x') && !dependsOn(expression, 'y') && !hasModulusOfZ(expression)) {
-    return 'analytic';
+    return isBranchPoint(expression, z) ? 'singular' : 'analytic';
   }
   if (!areAllEqual(limits)) {
     return 'notDifferentiable';
   }
-  if (!isDifferentiableAround(expression, z, NEAR_RADIUS)) {
-    return 'notAnalytic';
+  // The far points come first, since rounding error swamps f′ beside a multiple zero of it.
+  if (isDifferentiableAround(expression, z, FAR_RADIUS)) {
+    return 'analytic';
   }
-  return isDifferentiableAround(expression, z, FAR_RADIUS) ? 'analytic' : 'differentiable';
+  return isDifferentiableAround(expression, z, NEAR_RADIUS) ? 'differentiable' : 'notAnalytic';
 }

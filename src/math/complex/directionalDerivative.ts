@@ -24,8 +24,10 @@ const UNDEFINED = createComplex(NaN, NaN);
 const Z: Expression = { kind: 'variable', name: 'z' };
 const PERIODIC_FUNCTION_NAMES = ['sin', 'cos', 'sinh', 'cosh'];
 
+/** The whole sum is checked too, as exp(iπ) + 1 leaves its error in a part that does not cancel. */
 function addTerms(left: Complex, right: Complex): Complex {
-  return { re: addDenoised(left.re, right.re), im: addDenoised(left.im, right.im) };
+  const sum = { re: addDenoised(left.re, right.re), im: addDenoised(left.im, right.im) };
+  return removeNoise(getModulus(sum), getModulus(left) + getModulus(right)) === 0 ? ZERO : sum;
 }
 
 function addDuals(left: Dual, right: Dual): Dual {

@@ -28,12 +28,15 @@ export function hasModulusOfZ(expression: Expression): boolean {
   );
 }
 
-export function hasBranchCut(expression: Expression): boolean {
-  return listNodes(expression).some((node) => {
-    if (node.kind === 'call') {
-      return BRANCHED_FUNCTION_NAMES.includes(node.name) && dependsOn(node, 'z');
-    }
-    const isPowerOfZ = node.kind === 'binary' && node.operator === '^' && dependsOn(node.left, 'z');
-    return isPowerOfZ && matchIntegerPower(node) === null;
-  });
+/** Lists the arguments of logarithms and the bases of roots. Their zeros are branch points. */
+export function listBranchArguments(expression: Expression): Expression[] {
+  return listNodes(expression)
+    .flatMap((node) => {
+      if (node.kind === 'call') {
+        return BRANCHED_FUNCTION_NAMES.includes(node.name) ? [node.operand] : [];
+      }
+      const isPower = node.kind === 'binary' && node.operator === '^';
+      return isPower && matchIntegerPower(node) === null ? [node.left] : [];
+    })
+    .filter((argument) => dependsOn(argument, 'z'));
 }

@@ -2,7 +2,12 @@ import { createCall, dependsOn, type Expression } from '../expression/expression
 import { InputError } from '../InputError';
 import { createComplex, type Complex } from './complexNumber';
 import { findZeros } from './findZeros';
-import { hasBranchCut, hasModulusOfZ, listNodes, matchIntegerPower } from './inspectExpression';
+import {
+  hasModulusOfZ,
+  listBranchArguments,
+  listNodes,
+  matchIntegerPower,
+} from './inspectExpression';
 import { COINCIDENCE_DISTANCE, getDistance, type Circle } from './planeShapes';
 import { classifyComplexAccuracy, findPrincipalPart, type PrincipalPart } from './principalPart';
 import { listFactors } from './productFactors';
@@ -63,7 +68,7 @@ export function checkIsolatedSingularities(expression: Expression): void {
   if (hasModulusOfZ(expression)) {
     throw new InputError('A modulus is not analytic, so the residue theorem does not apply');
   }
-  if (hasBranchCut(expression)) {
+  if (listBranchArguments(expression).length > 0) {
     throw new InputError('Logarithms and roots of z have branch cuts. Use a function without one');
   }
   if (listDivisorFactors(expression).some((factor) => listSingularArguments(factor).length > 0)) {

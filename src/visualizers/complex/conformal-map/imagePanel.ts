@@ -51,7 +51,8 @@ function buildMarks({ state, prepared }: MapProblem, view: View): Mark[] {
   const map = bindComplexFunction(prepared.map);
   const image = map(basePoint);
   const slope = evaluateComplex(prepared.derivative, basePoint);
-  const isConformal = getModulus(slope) > 0 && !findCriticalPointAt(prepared, basePoint);
+  const isConformal =
+    !prepared.isConstant && getModulus(slope) > 0 && !findCriticalPointAt(prepared, basePoint);
   return [
     { kind: 'axes', hidesGrid: true },
     ...buildMeshMarks(getShape(state), (path) => traceImage(map, path, view)),

@@ -1,4 +1,5 @@
-import type { Complex } from '@/math/complex/complexNumber';
+import { createComplex, getModulus, type Complex } from '@/math/complex/complexNumber';
+import { differentiateAlong } from '@/math/complex/directionalDerivative';
 import { searchForZeros, type Zero } from '@/math/complex/findZeros';
 import { hasModulusOfZ } from '@/math/complex/inspectExpression';
 import { COINCIDENCE_DISTANCE, getDistance, getEnclosingCircle } from '@/math/complex/planeShapes';
@@ -15,6 +16,8 @@ import { getShape, type ShapeData } from '../shapeEditing';
 export interface PreparedMap {
   map: Expression;
   derivative: Expression;
+  /** True if z cancels, as in (2z + 4)/(z + 2). */
+  isConstant: boolean;
   /** The zeros of `derivative` that were found in and near the region. */
   criticalPoints: Zero[];
 }
@@ -26,6 +29,18 @@ export type MapPanel = Panel<ShapeData, PreparedMap>;
 export const FRAMES = splitCanvas(0.5);
 
 const SEARCH_RADIUS_FACTOR = 2.5;
+/** Arbitrary points. A derivative that is 0 at all of them is taken to be 0 everywhere. */
+const CHECK_POINTS = [
+  createComplex(0.37, 0.61),
+  createComplex(-1.93, 2.71),
+  createComplex(0.83, -4.1),
+];
+
+function isConstantMap(map: Expression): boolean {
+  return CHECK_POINTS.every(
+    (z) => getModulus(differentiateAlong(map, z, createComplex(1)).derivative) === 0,
+  );
+}
 
 export function findCriticalPointAt({ criticalPoints }: PreparedMap, z: Complex): Zero | undefined {
   'worklet';
@@ -42,5 +57,7 @@ export function prepareMap(state: MapState): PreparedMap {
   }
   const derivative = differentiateExpression(map, 'z');
   const searchDisc = getEnclosingCircle(getShape(state), SEARCH_RADIUS_FACTOR);
-  return { map, derivative, criticalPoints: searchForZeros(derivative, searchDisc) };
+  const isConstant = isConstantMap(map);
+  const criticalPoints = isConstant ? [] : searchForZeros(derivative, searchDisc);
+  return { map, derivative, isConstant, criticalPoints };
 }

@@ -4,6 +4,7 @@ import { createComplex, getArgument, getModulus, type Complex } from '@/math/com
 import { classifyDifferentiability, getPartialDerivative } from '@/math/complex/differentiability';
 import { evaluateDenoisedComplex } from '@/math/complex/directionalDerivative';
 import type { Zero } from '@/math/complex/findZeros';
+import { removeNoise } from '@/math/expression/denoisedArithmetic';
 
 import type { Readout, ReadoutFigure, ReadoutMessage, ReadoutTable } from '../../model/readout';
 import { BASE_POINT_COLOR, getBasePoint } from '../basePoint';
@@ -20,7 +21,7 @@ function getDerivativeAt(prepared: PreparedMap, z: Complex): Complex {
     : getPartialDerivative(prepared.map, z, createComplex(1));
 }
 
-function getMessage(stretch: number, criticalPoint: Zero | undefined): ReadoutMessage | undefined {
+function getMessage({ state, prepared }: MapProblem, stretch: number): ReadoutMessage | undefined {
   if (Number.isNaN(stretch)) {
     return {
       tone: 'warning',
@@ -31,6 +32,14 @@ function getMessage(stretch: number, criticalPoint: Zero | undefined): ReadoutMe
   if (stretch > 0) {
     return undefined;
   }
+  if (prepared.isConstant) {
+    return {
+      tone: 'warning',
+      title: 'Constant map',
+      detail: 'z cancels, so every point goes to w₀.',
+    };
+  }
+  const criticalPoint = findCriticalPointAt(prepared, getBasePoint(state));
   const effect = criticalPoint ? `multiplied by ${criticalPoint.multiplicity + 1}` : 'not kept';
   return {
     tone: 'warning',
@@ -41,7 +50,13 @@ function getMessage(stretch: number, criticalPoint: Zero | undefined): ReadoutMe
 
 function listCircleImageDetails({ state, prepared }: MapProblem): ReadoutFigure[] {
   const shape = getShape(state);
-  const image = shape.kind === 'circle' ? findCircleImage(prepared.map, shape) : null;
+  if (shape.kind !== 'circle') {
+    return [];
+  }
+  if (prepared.isConstant) {
+    return [{ label: 'Image of the circle', value: 'a single point', color: SHAPE_COLOR }];
+  }
+  const image = findCircleImage(prepared.map, shape);
   if (image === null) {
     return [];
   }
@@ -67,7 +82,9 @@ export function getMapReadout(problem: MapProblem): Readout {
   const basePoint = getBasePoint(state);
   const derivative = getDerivativeAt(prepared, basePoint);
   const stretch = getModulus(derivative);
-  const turn = stretch > 0 ? getArgument(derivative) : NaN;
+  // Rounding error in the imaginary part would make a half turn −180° instead of 180°.
+  const turn =
+    stretch > 0 ? getArgument({ ...derivative, im: removeNoise(derivative.im, stretch) }) : NaN;
   return {
     figures: [
       { label: 'Stretch |f′(z₀)|', value: stretch, color: BASE_POINT_COLOR },
@@ -77,7 +94,7 @@ export function getMapReadout(problem: MapProblem): Readout {
         color: BASE_POINT_COLOR,
       },
     ],
-    message: getMessage(stretch, findCriticalPointAt(prepared, basePoint)),
+    message: getMessage(problem, stretch),
     details: [
       { label: 'w₀ = f(z₀)', value: evaluateDenoisedComplex(prepared.map, basePoint) },
       { label: 'f′(z₀)', value: derivative },

@@ -1,11 +1,10 @@
 import { FULL_TURN } from '@/math/angles';
 import { addComplex, createComplex, getModulus } from '@/math/complex/complexNumber';
-import { formatCompactComplex } from '@/math/complex/formatComplex';
 import { getDistance } from '@/math/complex/planeShapes';
 import { classifyComplexAccuracy, type BoundedComplex } from '@/math/complex/principalPart';
 import { sumValues } from '@/math/scalars';
 
-import type { Readout, ReadoutMessage, ReadoutTable, ReadoutValue } from '../../model/readout';
+import type { Readout, ReadoutMessage, ReadoutTable } from '../../model/readout';
 import {
   getContribution,
   INTEGRAL_COLOR,
@@ -17,24 +16,15 @@ import {
   type PreparedResidues,
   type ResidueProblem,
 } from './residueProblem';
+import { formatBounded, listPointNames, UNKNOWN } from './residueText';
 
 const LOCATION_NAMES: Record<Location, string> = {
   inside: 'inside',
   boundary: 'on C',
   outside: 'outside',
 };
-const POINT_DIGIT_COUNT = 5;
 const AGREEMENT_TOLERANCE = 1e-9;
 const ERROR_SAFETY_FACTOR = 10;
-const UNKNOWN = 'not found';
-
-function formatBounded(bounded: BoundedComplex): ReadoutValue {
-  const accuracy = classifyComplexAccuracy(bounded);
-  if (accuracy === 'unreliable') {
-    return UNKNOWN;
-  }
-  return accuracy === 'estimate' ? ['≈ ', bounded.value] : bounded.value;
-}
 
 function sumResidues(singularities: LocatedSingularity[]): BoundedComplex {
   return {
@@ -84,7 +74,9 @@ function getMessage(prepared: PreparedResidues, isIncomplete: boolean): ReadoutM
     return {
       tone: 'info',
       title: 'Cauchy’s theorem',
-      detail: 'No pole is inside C, so the integral is 0.',
+      detail: prepared.isExhaustive
+        ? 'No pole is inside C, so the integral is 0.'
+        : 'No pole was found inside C, and the integral is 0.',
     };
   }
   const { value, error } = sumResidues(enclosed);
@@ -98,12 +90,12 @@ function getMessage(prepared: PreparedResidues, isIncomplete: boolean): ReadoutM
   return undefined;
 }
 
-function buildKindTable(singularities: LocatedSingularity[]): ReadoutTable {
+function buildKindTable(singularities: LocatedSingularity[], pointNames: string[]): ReadoutTable {
   return {
     title: 'Singular points found',
     columnLabels: ['z', 'Kind', 'Where'],
-    rows: singularities.map(({ point, kind, order, location }) => [
-      formatCompactComplex(point, POINT_DIGIT_COUNT),
+    rows: singularities.map(({ kind, order, location }, index) => [
+      pointNames[index],
       kind === 'pole' ? `pole, order ${order}` : kind,
       LOCATION_NAMES[location],
     ]),
@@ -122,6 +114,7 @@ export function getResidueReadout({ state, prepared }: ResidueProblem): Readout 
   };
   const isIncomplete = isSumIncomplete(prepared, prediction);
   const predictionValue = isIncomplete ? UNKNOWN : formatBounded(prediction);
+  const pointNames = listPointNames(singularities);
   const sign = state.data.direction === 'clockwise' ? '−' : '';
   return {
     figures: [
@@ -143,11 +136,11 @@ export function getResidueReadout({ state, prepared }: ResidueProblem): Readout 
         value: isIncomplete ? UNKNOWN : formatBounded(sum),
         color: RESIDUE_COLOR,
       },
-      ...singularities.map(({ point, residue }) => ({
-        label: `Res at ${formatCompactComplex(point, POINT_DIGIT_COUNT)}`,
+      ...singularities.map(({ residue }, index) => ({
+        label: `Res at ${pointNames[index]}`,
         value: formatBounded(residue),
       })),
     ],
-    tables: singularities.length > 0 ? [buildKindTable(singularities)] : [],
+    tables: singularities.length > 0 ? [buildKindTable(singularities, pointNames)] : [],
   };
 }
