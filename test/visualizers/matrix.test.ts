@@ -105,3 +105,13 @@ test('a singular matrix with rounded entries shows no rounding error', () => {
   const { message } = openMatrix(parseMatrix('sqrt(2) 2; 1 sqrt(2)')).readout;
   expect(formatReadoutValue(message.detail, 2)).toBe('\nEigenvalues 2.83, 0.00');
 });
+
+test('a rounded entry does not split a repeated eigenvalue of 0', () => {
+  const matrix = [
+    [Math.SQRT2, 2],
+    [-1, -Math.SQRT2],
+  ];
+  expect(openVisualizer('matrix', { data: { matrix } }).summary).toContain(
+    'Eigenvalues 0.0000, 0.0000',
+  );
+});

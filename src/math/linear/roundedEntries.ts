@@ -3,6 +3,7 @@ import Fraction from 'fraction.js';
 import { getModulus, subtractComplex, type Complex } from '../complex/complexNumber';
 import { toFraction } from '../exactFraction';
 import type { PolynomialRoot } from '../polynomial/polynomialRoots';
+import { clampValue } from '../scalars';
 import { toExactMatrix } from './exactMatrix';
 import { computeDeterminant, computeRank } from './linearSystems';
 import { computeNorm, type Matrix } from './realMatrix';
@@ -33,10 +34,25 @@ export function computeIntendedDeterminant(matrix: Matrix): Fraction {
   return isSingular ? new Fraction(0) : computeDeterminant(toExactMatrix(matrix));
 }
 
-/** Returns `eigenvalue`, or 0 if only a rounded entry keeps it from being 0. */
-export function findIntendedEigenvalue(matrix: Matrix, eigenvalue: PolynomialRoot): PolynomialRoot {
-  const isTiny = getModulus(eigenvalue) < RELATIVE_RANK_TOLERANCE * computeNorm(matrix.flat());
-  return isTiny && hasRoundedEntry(matrix) ? { ...eigenvalue, re: 0, im: 0 } : eigenvalue;
+/** Sets each of `eigenvalues` to 0 if only a rounded entry keeps it from being 0. */
+export function findIntendedEigenvalues(
+  matrix: Matrix,
+  eigenvalues: PolynomialRoot[],
+): PolynomialRoot[] {
+  if (!hasRoundedEntry(matrix) || findIntendedRank(matrix) === matrix.length) {
+    return eigenvalues;
+  }
+  // Rounding splits a repeated 0 into values of about equal modulus, far above the rank tolerance.
+  const norm = computeNorm(matrix.flat());
+  const splitRadius = 2 * Math.min(...eigenvalues.map(getModulus));
+  const tolerance = clampValue(
+    splitRadius,
+    RELATIVE_RANK_TOLERANCE * norm,
+    RELATIVE_SPLIT_TOLERANCE * norm,
+  );
+  return eigenvalues.map((eigenvalue) =>
+    getModulus(eigenvalue) < tolerance ? { ...eigenvalue, re: 0, im: 0 } : eigenvalue,
+  );
 }
 
 /** True if rounding the entries could have split one eigenvalue into two of `eigenvalues`. */

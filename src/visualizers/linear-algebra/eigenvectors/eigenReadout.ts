@@ -10,7 +10,7 @@ import { computeTrace, toExactMatrix } from '@/math/linear/exactMatrix';
 import type { Matrix } from '@/math/linear/realMatrix';
 import {
   computeIntendedDeterminant,
-  findIntendedEigenvalue,
+  findIntendedEigenvalues,
   mayHideRepeatedEigenvalue,
 } from '@/math/linear/roundedEntries';
 import { listIndices, sumValues } from '@/math/scalars';
@@ -120,13 +120,18 @@ function getMatrixMessage(
   return undefined;
 }
 
+function toIntendedEigenspaces(matrix: Matrix, eigenspaces: Eigenspace[]): Eigenspace[] {
+  const eigenvalues = findIntendedEigenvalues(
+    matrix,
+    eigenspaces.map(({ eigenvalue }) => eigenvalue),
+  );
+  return eigenspaces.map(({ basis }, index) => ({ eigenvalue: eigenvalues[index], basis }));
+}
+
 export function analyzeMatrix(matrix: Matrix): EigenAnalysis {
   const exactMatrix = toExactMatrix(matrix);
   const polynomial = computeCharacteristicPolynomial(exactMatrix);
-  const allEigenspaces = findEigenspaces(exactMatrix, polynomial).map(({ eigenvalue, basis }) => ({
-    eigenvalue: findIntendedEigenvalue(matrix, eigenvalue),
-    basis,
-  }));
+  const allEigenspaces = toIntendedEigenspaces(matrix, findEigenspaces(exactMatrix, polynomial));
   const eigenspaces = allEigenspaces.filter(({ eigenvalue }) => eigenvalue.im >= 0);
   const diagonalizability = classifyMatrix(matrix, allEigenspaces);
   const determinant = computeIntendedDeterminant(matrix);

@@ -5,7 +5,7 @@ import { invertMatrix } from '@/math/linear/linearSystems';
 import { applyMatrix, transposeMatrix, type Matrix } from '@/math/linear/realMatrix';
 import {
   computeIntendedDeterminant,
-  findIntendedEigenvalue,
+  findIntendedEigenvalues,
   findIntendedRank,
 } from '@/math/linear/roundedEntries';
 
@@ -21,7 +21,7 @@ export function buildMatrixReadout(matrix: Matrix): Readout {
   const determinant = computeIntendedDeterminant(matrix);
   const rank = findIntendedRank(matrix);
   const eigenvalues = composeEigenvalues(
-    findEigenvalues(exactMatrix).map((eigenvalue) => findIntendedEigenvalue(matrix, eigenvalue)),
+    findIntendedEigenvalues(matrix, findEigenvalues(exactMatrix)),
   );
   const inverse = countsAsSingular(determinant) ? null : invertMatrix(exactMatrix);
   // A determinant that only counts as 0 leaves the rank full.
