@@ -90,3 +90,9 @@ test('a factor that would overflow is written as an exponential', () => {
   const { values } = openFit([2001, 2002, 2003], [4, 2, 1], 'exponential');
   expect(values['Best a']).toEqual(['exp(', expect.closeTo(2003 * Math.LN2, 8), ')']);
 });
+
+test('the equation keeps more digits when x is far from 0', () => {
+  const [{ marks }] = openFit([2000, 2003], [1, 2]).pictures;
+  const { entries } = marks.find((mark) => mark.kind === 'legend');
+  expect(entries[0].text).toBe('Best: y = −665.667 + 0.333333x');
+});

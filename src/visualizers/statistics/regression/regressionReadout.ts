@@ -26,12 +26,12 @@ import {
   type RegressionState,
 } from './regressionProblem';
 
-const MIN_READABLE_FACTOR = 1e-4;
+const MIN_READABLE_VALUE = 1e-4;
 
-/** With x far from 0, as for years, exp(`intercept`) would overflow or round to 0. */
-function formatFactor(intercept: number): ReadoutValue {
-  const factor = Math.exp(intercept);
-  return factor === Infinity || factor < MIN_READABLE_FACTOR ? ['exp(', intercept, ')'] : factor;
+/** With x far from 0, as for years, exp(`exponent`) can overflow or round to 0. */
+function formatExponential(exponent: number): ReadoutValue {
+  const value = Math.exp(exponent);
+  return value === Infinity || value < MIN_READABLE_VALUE ? ['exp(', exponent, ')'] : value;
 }
 
 function listCoefficientFigures(data: RegressionData, { intercept, slope }: Line): ReadoutFigure[] {
@@ -39,7 +39,7 @@ function listCoefficientFigures(data: RegressionData, { intercept, slope }: Line
   if (!hasIntercept(data)) {
     return [slopeFigure];
   }
-  const value = data.model === 'exponential' ? formatFactor(intercept) : intercept;
+  const value = data.model === 'exponential' ? formatExponential(intercept) : intercept;
   return [{ label: 'Best a', value, color: 'teal' }, slopeFigure];
 }
 
@@ -74,7 +74,7 @@ function buildPredictionTable({ values, data }: RegressionState, bestLine: Line)
   return {
     title: 'Prediction of the best line',
     columnLabels: ['x', 'y'],
-    rows: [[values.x0, data.model === 'exponential' ? Math.exp(plottedY) : plottedY]],
+    rows: [[values.x0, data.model === 'exponential' ? formatExponential(plottedY) : plottedY]],
     showsWithControls: true,
   };
 }

@@ -1,4 +1,5 @@
 import { formatCompact } from '@/math/formatNumber';
+import { clampValue } from '@/math/scalars';
 import {
   computeCentroid,
   evaluateLine,
@@ -29,15 +30,18 @@ const AXIS_MARGIN_SHARE = 0.12;
 const LEGEND_MARGIN_SHARE = 0.14;
 /** A term that moves the line by less than this many pixels is a rounding error. */
 const NEGLIGIBLE_PX = 1e-7;
+const MIN_DIGIT_COUNT = 3;
+const MAX_EXTRA_DIGIT_COUNT = 3;
 
 export function fitRegressionView({ state }: RegressionProblem): ViewFit {
   const origin = hasIntercept(state.data) ? [] : [{ x: 0, y: 0 }];
   const points = [...listPlottedPoints(state.data), ...origin];
   // The x range is padded twice, to keep the line's handles clear of the outermost points.
-  const bounds = fitBounds(
-    fitInterval(points.map(({ x }) => x)),
-    points.map(({ y }) => y),
-  );
+  const xInterval = fitInterval(points.map(({ x }) => x));
+  // A falling line needs room above, or the legend would cover its left handle.
+  const bestLine = findBestLine(state.data);
+  const lineYs = bestLine && bestLine.slope < 0 ? [evaluateLine(bestLine, xInterval[0])] : [];
+  const bounds = fitBounds(xInterval, [...points.map(({ y }) => y), ...lineYs]);
   const padded = addVerticalMargins(bounds, TICK_MARGIN_SHARE, LEGEND_MARGIN_SHARE);
   // An x-axis that is only just in view would run through its own tick labels.
   const yMin =
@@ -53,8 +57,12 @@ function formatEquation(data: RegressionData, line: Line, view: View): string {
   if (Math.abs(line.intercept) < minHeight) {
     return `${names.y} = ${formatCompact(slope)}${names.x}`;
   }
-  const slopeTerm = `${slope < 0 ? '−' : '+'} ${formatCompact(Math.abs(slope))}${names.x}`;
-  return `${names.y} = ${formatCompact(line.intercept)} ${slopeTerm}`;
+  // With x far from 0, as for years, the leading digits of the two terms cancel.
+  const offsetRatio = Math.abs(view.xMin + view.xMax) / (2 * (view.xMax - view.xMin));
+  const digitCount =
+    MIN_DIGIT_COUNT + clampValue(Math.round(Math.log10(offsetRatio)), 0, MAX_EXTRA_DIGIT_COUNT);
+  const slopeTerm = `${slope < 0 ? '−' : '+'} ${formatCompact(Math.abs(slope), digitCount)}${names.x}`;
+  return `${names.y} = ${formatCompact(line.intercept, digitCount)} ${slopeTerm}`;
 }
 
 /** Each square is square on the screen, and lies on the side of its residual away from the line. */
