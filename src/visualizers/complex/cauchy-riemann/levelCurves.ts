@@ -22,8 +22,10 @@ const MIN_DRAGGING_CELL_PX = 18;
 /** In square pixels. A longer formula gets larger cells, so a drag frame has a bounded cost. */
 const CELL_AREA_PER_NODE = 64;
 /** In units of the spacing, from the middle level. */
-const RESTING_LEVELS = listIndices(LEVEL_COUNT).map((index) => index - Math.floor(LEVEL_COUNT / 2));
-const DRAGGING_LEVELS = RESTING_LEVELS.filter((_, index) => index % 3 === 0);
+const ALL_LEVELS = listIndices(LEVEL_COUNT).map((index) => index - Math.floor(LEVEL_COUNT / 2));
+const SPARSE_LEVELS = ALL_LEVELS.filter((_, index) => index % 3 === 0);
+/** During a drag, curves that would cross the grid's rows more often than this are thinned out. */
+const MAX_DRAGGING_CROSSING_COUNT = 330;
 
 interface ValueRange {
   median: number;
@@ -53,6 +55,18 @@ function measureRange(values: number[]): ValueRange {
     median: sorted[Math.floor(sorted.length / 2)],
     spread: sorted[sorted.length - 1 - outlierCount] - sorted[outlierCount],
   };
+}
+
+function estimateCrossingCount({ columnCount }: Grid, values: number[], spacing: number): number {
+  'worklet';
+  let crossingCount = 0;
+  for (let node = 1; node < values.length; node += 1) {
+    const levelCount = Math.abs(values[node] - values[node - 1]) / spacing;
+    if (node % columnCount > 0 && levelCount > 0) {
+      crossingCount += levelCount < LEVEL_COUNT ? levelCount : LEVEL_COUNT;
+    }
+  }
+  return crossingCount;
 }
 
 function traceLevels(
@@ -85,8 +99,12 @@ export function buildLevelCurves({ expression, nodeCount }: PreparedFunction, vi
   const spacing = getRoundStep(Math.max(uRange.spread, vRange.spread) / LEVELS_PER_SPREAD);
   const draggingCellPx = Math.max(MIN_DRAGGING_CELL_PX, Math.sqrt(CELL_AREA_PER_NODE * nodeCount));
   const grid = createViewGrid(view, draggingCellPx);
-  const levels = view.isDragging ? DRAGGING_LEVELS : RESTING_LEVELS;
   const { u, v } = sampleParts(f, grid);
+  const isCrowded =
+    view.isDragging &&
+    estimateCrossingCount(grid, u, spacing) + estimateCrossingCount(grid, v, spacing) >
+      MAX_DRAGGING_CROSSING_COUNT;
+  const levels = isCrowded ? SPARSE_LEVELS : ALL_LEVELS;
   return [
     buildContourLines(traceLevels(grid, u, uRange, spacing, levels), U_COLOR),
     buildContourLines(traceLevels(grid, v, vRange, spacing, levels), V_COLOR),

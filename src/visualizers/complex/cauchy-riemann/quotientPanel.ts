@@ -62,7 +62,6 @@ function buildLimitMarks(
   problem: QuotientProblem,
   listQuotients: QuotientLister,
   angles: number[],
-  isDragging: boolean,
 ): Mark[] {
   'worklet';
   const { differentiability } = problem.prepared;
@@ -77,8 +76,7 @@ function buildLimitMarks(
       ...buildPointLabel(derivative, 'f′(z₀)', color, 'below'),
     ];
   }
-  // The limits trace their circle twice, so half of the directions are enough during a drag.
-  const limits = listQuotients(0, isDragging ? angles.slice(0, angles.length / 2) : angles);
+  const limits = listQuotients(0, angles);
   const horizontal = limits[0];
   const vertical = limits[angles.length / 4];
   return [
@@ -104,7 +102,7 @@ function buildMarks(problem: QuotientProblem, view: View): Mark[] {
   return [
     { kind: 'axes' },
     { kind: 'curve', pieces: toPieces(loop), color: STEP_COLOR, closed: true },
-    ...buildLimitMarks(problem, listQuotients, angles, view.isDragging),
+    ...buildLimitMarks(problem, listQuotients, angles),
     {
       kind: 'points',
       coordinates: toCoordinates(current),
