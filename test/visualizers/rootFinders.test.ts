@@ -18,6 +18,7 @@ test.each([
   ['newton-raphson', 'x*exp(-x)', { x0: 2 }, 'Derivative near zero'],
   ['newton-raphson', 'x*exp(-x)', { x0: 1.001 }, 'Stalled'],
   ['newton-raphson', 'x^3-2x+2', { x0: 0 }, 'No convergence in 50 iterations'],
+  ['newton-raphson', 'x^3-15x', { x0: Math.sqrt(3) }, 'No convergence in 50 iterations'],
   ['newton-raphson', 'ln(x)', { x0: 3 }, 'Left the domain'],
   ['secant', 'exp(x)-5', { x0: 50, x1: 1 }, 'Stalled'],
   ['secant', 'x²−2', { x0: -1, x1: 1 }, 'Stalled'],
@@ -82,4 +83,9 @@ test('the secant method reports the first guess if f is undefined there', () => 
 test('a secant that is level up to rounding takes no step', () => {
   const state = { expr: 'sin(x)−2', values: { x0: 1, x1: Math.PI - 1 } };
   expect(openVisualizer('secant', state).values.Iterations).toBe('0');
+});
+
+test('Newton–Raphson names a repeated root as a cause of small steps that never pass the test', () => {
+  const state = { expr: 'x^4-5x^3+6x^2+4x-8', values: { x0: 3 } };
+  expect(openVisualizer('newton-raphson', state).readout.message.detail).toMatch(/repeated root/);
 });

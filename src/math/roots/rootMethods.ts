@@ -12,6 +12,7 @@ import {
 const MIN_DERIVATIVE = 1e-12;
 /** A flat tangent that meets the axis within this distance suggests a repeated root. */
 const NEAR_ROOT_STEP = 0.01;
+const SMALL_STEP = 1e-4;
 
 export function searchByBisection(f: RealFunction, a: number, b: number): RootSearch {
   'worklet';
@@ -41,6 +42,12 @@ export function searchByBisection(f: RealFunction, a: number, b: number): RootSe
   return { iterations, outcome: 'noConvergence', x };
 }
 
+/** Returns `previousX` if `nextX` differs from it only by rounding, which would break a 2-cycle. */
+function closeCycle(nextX: number, previousX: number): number {
+  'worklet';
+  return addDenoised(nextX, -previousX) === 0 ? previousX : nextX;
+}
+
 /** Iterates x ← x − f(x)/slope. `getSlope` receives the latest iterates and may end the search. */
 function followSlopes(
   f: RealFunction,
@@ -52,20 +59,23 @@ function followSlopes(
   let inputs = starts;
   let x = starts[starts.length - 1];
   let y = f(x);
+  let previousX = NaN;
   let stepSize = Infinity;
   while (!shouldStop(y, stepSize)) {
     if (iterations.length === MAX_ITERATIONS) {
-      return { iterations, outcome: 'noConvergence', x };
+      const outcome = Math.abs(stepSize) < SMALL_STEP ? 'slowConvergence' : 'noConvergence';
+      return { iterations, outcome, x };
     }
     const slope = getSlope(inputs);
     if (typeof slope === 'string') {
       return { iterations, outcome: slope, x };
     }
-    const nextX = x - y / slope;
+    const nextX = closeCycle(x - y / slope, previousX);
     if (!Number.isFinite(slope) || !Number.isFinite(nextX)) {
       return { iterations, outcome: 'leftDomain', x };
     }
     stepSize = nextX - x;
+    previousX = x;
     x = nextX;
     y = f(x);
     iterations.push({ inputs, x, y });

@@ -9,6 +9,7 @@ const PROBE_DISTANCE = 1.37e-5;
 export type RootOutcome =
   | 'root'
   | 'noConvergence'
+  | 'slowConvergence'
   | 'noBracket'
   | 'flatDerivative'
   | 'flatNearRoot'

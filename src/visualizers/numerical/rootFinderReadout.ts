@@ -13,6 +13,10 @@ const FAILURE_MESSAGES: Record<Exclude<RootOutcome, 'root'>, { title: string; de
     title: `No convergence in ${MAX_ITERATIONS} iterations`,
     detail: 'The steps never fell below 10⁻⁸.',
   },
+  slowConvergence: {
+    title: `No convergence in ${MAX_ITERATIONS} iterations`,
+    detail: 'The steps are small but stay above 10⁻⁸, as they can beside a repeated root.',
+  },
   flatDerivative: {
     title: 'Derivative near zero',
     detail: 'The tangent is too flat to follow, and this point is not a root.',
