@@ -37,8 +37,16 @@ function describeSupport(sequence: Sequence): string {
 function getStabilityMessage(sequence: Sequence): ReadoutMessage {
   const support = describeSupport(sequence);
   return convergesAt(sequence, 1)
-    ? { tone: 'success', title: `${support}, stable`, detail: 'ROC has |z| = 1.' }
-    : { tone: 'warning', title: `${support}, unstable`, detail: 'ROC lacks |z| = 1.' };
+    ? {
+        tone: 'success',
+        title: `${support}, stable`,
+        detail: 'Read as a system, since the ROC holds the unit circle.',
+      }
+    : {
+        tone: 'warning',
+        title: `${support}, unstable`,
+        detail: 'Read as a system, since the ROC lacks the unit circle.',
+      };
 }
 
 function formatTransformValue(sequence: Sequence, radius: number, angle: number): ReadoutValue {
