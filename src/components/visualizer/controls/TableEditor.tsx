@@ -16,6 +16,21 @@ interface TableEditorProps {
   context: ControlContext;
 }
 
+/** Outside the scrolling grid, so that a wide table keeps its row labels in view. */
+function RowLabels({ rows }: Pick<TableControl<unknown>, 'rows'>): ReactNode {
+  return (
+    <View className="gap-1">
+      {rows.map((row, rowIndex) => (
+        <View key={rowIndex} className="h-11 justify-center px-1.5">
+          <AppText variant="mathLabel" color={row.color ?? 'quiet'}>
+            {row.label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 /** Lays the table out by column, so that each column is as wide as its widest cell. */
 function TableGrid({ table: { rows, columnLabels }, context }: TableEditorProps): ReactNode {
   const columnCount = Math.max(0, ...rows.map((row) => row.cells.length));
@@ -25,17 +40,6 @@ function TableGrid({ table: { rows, columnLabels }, context }: TableEditorProps)
       keyboardShouldPersistTaps="always"
       contentContainerClassName="grow items-end gap-1"
     >
-      {rows.some((row) => row.label) && (
-        <View className="gap-1">
-          {rows.map((row, rowIndex) => (
-            <View key={rowIndex} className="h-11 justify-center px-1.5">
-              <AppText variant="mathLabel" color={row.color ?? 'quiet'}>
-                {row.label}
-              </AppText>
-            </View>
-          ))}
-        </View>
-      )}
       {listIndices(columnCount).map((columnIndex) => (
         <View key={columnIndex} className="min-w-11 grow gap-1">
           {columnLabels && (
@@ -88,7 +92,10 @@ export function TableEditor({ table, context }: TableEditorProps): ReactNode {
       </Pressable>
       {isExpanded && (
         <View className="gap-2 px-2 pb-2">
-          <TableGrid table={table} context={context} />
+          <View className="flex-row items-end gap-1">
+            {table.rows.some((row) => row.label) && <RowLabels rows={table.rows} />}
+            <TableGrid table={table} context={context} />
+          </View>
           {table.actions && (
             <ActionRow label={table.label} actions={table.actions} context={context} />
           )}
