@@ -205,3 +205,11 @@ test('10,000 random strings each give a tree or a message', () => {
   });
   fc.assert(property, { seed: 2, numRuns: 10_000 });
 });
+
+test('the number cos(π/2) is exactly 0', () => {
+  expect(parseNumber('cos(π/2)')).toBe(0);
+});
+
+test('the number tan(π/2) has no finite value', () => {
+  expect(() => parseNumber('tan(π/2)')).toThrow('no finite value');
+});

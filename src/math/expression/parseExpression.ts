@@ -5,7 +5,7 @@ import {
   rejectAmbiguousExponents,
   rejectTrailingNumerals,
 } from './ambiguityChecks';
-import { evaluateExpression } from './evaluateExpression';
+import { evaluateDenoised } from './denoisedArithmetic';
 import type { Expression } from './expressionTree';
 import { createInfixRole } from './operators';
 import { tokenizeExpression } from './tokenizeExpression';
@@ -37,7 +37,7 @@ export function parseExpression(source: string, variables: readonly string[]): E
 /** Reads a typed number such as "3/8" or "sqrt(2)/2". Throws an InputError if it is not finite. */
 export function parseNumber(source: string): number {
   const checks = [...EXPRESSION_CHECKS, rejectAmbiguousDenominators];
-  const value = evaluateExpression(parseWithChecks(source, [], checks), {});
+  const value = evaluateDenoised(parseWithChecks(source, [], checks), NaN);
   if (!Number.isFinite(value)) {
     throw new InputError('Not a number: this has no finite value');
   }
