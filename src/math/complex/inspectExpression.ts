@@ -1,17 +1,9 @@
-import { dependsOn, type Expression } from '../expression/expressionTree';
+import { dependsOn, listSubexpressions, type Expression } from '../expression/expressionTree';
 import { isRealInteger } from './complexFunctions';
 import { createComplex } from './complexNumber';
 import { evaluateComplex } from './evaluateComplex';
 
 export const BRANCHED_FUNCTION_NAMES = ['ln', 'log', 'sqrt'];
-
-/** Lists `expression` and all of its subexpressions. */
-export function listNodes(expression: Expression): Expression[] {
-  if (expression.kind === 'binary') {
-    return [expression, ...listNodes(expression.left), ...listNodes(expression.right)];
-  }
-  return 'operand' in expression ? [expression, ...listNodes(expression.operand)] : [expression];
-}
 
 /** Returns null unless `node` is a power whose exponent is an integer that does not depend on z. */
 export function matchIntegerPower(node: Expression): { base: Expression; exponent: number } | null {
@@ -23,14 +15,14 @@ export function matchIntegerPower(node: Expression): { base: Expression; exponen
 }
 
 export function hasModulusOfZ(expression: Expression): boolean {
-  return listNodes(expression).some(
+  return listSubexpressions(expression).some(
     (node) => node.kind === 'call' && node.name === 'abs' && dependsOn(node, 'z'),
   );
 }
 
 /** Lists the arguments of logarithms and the bases of roots. Their zeros are branch points. */
 export function listBranchArguments(expression: Expression): Expression[] {
-  return listNodes(expression)
+  return listSubexpressions(expression)
     .flatMap((node) => {
       if (node.kind === 'call') {
         return BRANCHED_FUNCTION_NAMES.includes(node.name) ? [node.operand] : [];

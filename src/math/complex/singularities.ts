@@ -1,13 +1,13 @@
-import { createCall, dependsOn, type Expression } from '../expression/expressionTree';
+import {
+  createCall,
+  dependsOn,
+  listSubexpressions,
+  type Expression,
+} from '../expression/expressionTree';
 import { InputError } from '../InputError';
 import { createComplex, type Complex } from './complexNumber';
 import { findZeros } from './findZeros';
-import {
-  hasModulusOfZ,
-  listBranchArguments,
-  listNodes,
-  matchIntegerPower,
-} from './inspectExpression';
+import { hasModulusOfZ, listBranchArguments, matchIntegerPower } from './inspectExpression';
 import { COINCIDENCE_DISTANCE, getDistance, type Circle } from './planeShapes';
 import { classifyComplexAccuracy, findPrincipalPart, type PrincipalPart } from './principalPart';
 import { listFactors } from './productFactors';
@@ -45,7 +45,7 @@ function canVanish(factor: Expression): boolean {
 
 /** Lists the factors at whose zeros `expression` divides by 0. */
 export function listDivisorFactors(expression: Expression): Expression[] {
-  return listNodes(expression)
+  return listSubexpressions(expression)
     .flatMap(listNodeDivisors)
     .flatMap((divisor) => listFactors(divisor).map(({ base }) => base))
     .filter(canVanish);
@@ -53,7 +53,7 @@ export function listDivisorFactors(expression: Expression): Expression[] {
 
 /** Lists the function arguments and exponents that can have poles, such as 1/z in exp(1/z). */
 function listSingularArguments(expression: Expression): Expression[] {
-  return listNodes(expression)
+  return listSubexpressions(expression)
     .flatMap((node) => {
       if (node.kind === 'call') {
         return [node.operand];

@@ -65,3 +65,15 @@ export function dependsOn(expression: Expression, variable: string): boolean {
 export function hasValue(expression: Expression, value: number): boolean {
   return expression.kind === 'number' && expression.value === value;
 }
+
+export function listOperands(expression: Expression): Expression[] {
+  if (expression.kind === 'binary') {
+    return [expression.left, expression.right];
+  }
+  return 'operand' in expression ? [expression.operand] : [];
+}
+
+/** Lists every node of `expression`, starting with itself. */
+export function listSubexpressions(expression: Expression): Expression[] {
+  return [expression, ...listOperands(expression).flatMap(listSubexpressions)];
+}

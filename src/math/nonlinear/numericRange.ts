@@ -1,20 +1,9 @@
 import { evaluateExpression } from '../expression/evaluateExpression';
-import type { Expression } from '../expression/expressionTree';
+import { listOperands, listSubexpressions, type Expression } from '../expression/expressionTree';
 import { listTurningXs } from './signChanges';
 
 /** One of these offsets lands on the side of a peak of any width that a learner can type. */
 const PEAK_OFFSETS = [1e-4, 1e-3, 0.01, 0.1, 1];
-
-function listOperands(expression: Expression): Expression[] {
-  if (expression.kind === 'binary') {
-    return [expression.left, expression.right];
-  }
-  return 'operand' in expression ? [expression.operand] : [];
-}
-
-function listNodes(expression: Expression): Expression[] {
-  return [expression, ...listOperands(expression).flatMap(listNodes)];
-}
 
 /** Whether `node` is exp(u), or a number to the power u. */
 function isExponential(node: Expression): boolean {
@@ -26,7 +15,7 @@ function isExponential(node: Expression): boolean {
 
 /** Whether a part of `expression` is defined at `x` but too large for a double. */
 export function overflowsAt(expression: Expression, x: number): boolean {
-  return listNodes(expression).some((node) => {
+  return listSubexpressions(expression).some((node) => {
     const operandValues = listOperands(node).map((operand) => evaluateExpression(operand, { x }));
     const hasRegularOperands = operandValues.every(
       (value) => Number.isFinite(value) && value !== 0,
@@ -37,14 +26,14 @@ export function overflowsAt(expression: Expression, x: number): boolean {
 
 /** Whether an exponential in `expression` is rounded to 0 at `x`. */
 export function underflowsAt(expression: Expression, x: number): boolean {
-  return listNodes(expression).some(
+  return listSubexpressions(expression).some(
     (node) => isExponential(node) && evaluateExpression(node, { x }) === 0,
   );
 }
 
 /** Adds samples beside each exponential's peak, which underflow could hide between two of `xs`. */
 export function addPeakSamples(expression: Expression, xs: number[]): number[] {
-  const peakSamples = listNodes(expression)
+  const peakSamples = listSubexpressions(expression)
     .filter(isExponential)
     .flatMap(listOperands)
     .flatMap((operand) => listTurningXs(operand, xs))

@@ -1,6 +1,5 @@
-import type { Expression } from '../expression/expressionTree';
+import { listSubexpressions, type Expression } from '../expression/expressionTree';
 import { findSignChanges } from '../nonlinear/signChanges';
-import { listSubexpressions } from '../roots/singularFactors';
 
 function listCenteredOperands(node: Expression): Expression[] {
   if (node.kind === 'binary' && node.operator === '^') {

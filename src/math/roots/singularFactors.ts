@@ -1,21 +1,5 @@
 import { evaluateExpression } from '../expression/evaluateExpression';
-import { createCall, type Expression } from '../expression/expressionTree';
-
-export function listSubexpressions(expression: Expression): Expression[] {
-  switch (expression.kind) {
-    case 'number':
-    case 'variable':
-      return [expression];
-    case 'binary':
-      return [
-        expression,
-        ...listSubexpressions(expression.left),
-        ...listSubexpressions(expression.right),
-      ];
-    default:
-      return [expression, ...listSubexpressions(expression.operand)];
-  }
-}
+import { createCall, listSubexpressions, type Expression } from '../expression/expressionTree';
 
 /** Returns NaN if `exponent` depends on x or y. */
 function evaluateExponent(exponent: Expression): number {

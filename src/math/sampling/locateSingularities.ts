@@ -1,4 +1,5 @@
 import type { RealFunction } from '../expression/evaluateExpression';
+import { createZeros } from '../numberArrays';
 import { mergeSamples, type PlotWindow, type Samples } from './samples';
 
 interface Sample {
@@ -140,8 +141,7 @@ function isSharpExtremum(slopes: number[], index: number): boolean {
 function listSlopes({ xs, ys }: Samples): number[] {
   'worklet';
   const count = xs.length - 1;
-  const slopes = ys.concat();
-  slopes.length = count;
+  const slopes = createZeros(count);
   for (let index = 0; index < count; index += 1) {
     const y = ys[index];
     const rise = ys[index + 1] - y;

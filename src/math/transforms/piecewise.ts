@@ -2,11 +2,11 @@ import type { BoundedValue } from '../boundedValue';
 import type { Complex } from '../complex/complexNumber';
 import { evaluateDenoised } from '../expression/denoisedArithmetic';
 import { bindFunction } from '../expression/evaluateExpression';
-import { createNegation, type Expression } from '../expression/expressionTree';
+import { createNegation, listSubexpressions, type Expression } from '../expression/expressionTree';
 import { findSignChanges } from '../nonlinear/signChanges';
 import { listNodes } from '../quadrature/compositeRules';
 import { integrateAdaptively } from '../quadrature/integrateAdaptively';
-import { listSingularFactors, listSubexpressions } from '../roots/singularFactors';
+import { listSingularFactors } from '../roots/singularFactors';
 import { sumValues } from '../scalars';
 
 /** A function of x on the interval (start, end). */

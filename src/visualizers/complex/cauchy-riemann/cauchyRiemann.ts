@@ -1,6 +1,6 @@
 import { classifyDifferentiability } from '@/math/complex/differentiability';
-import { listNodes } from '@/math/complex/inspectExpression';
 import { parseExpression } from '@/math/expression/parseExpression';
+import { listSubexpressions } from '@/math/expression/expressionTree';
 
 import type { Control } from '../../model/controls';
 import type { NoData, State } from '../../model/state';
@@ -27,7 +27,7 @@ function prepareProblem(state: State): PreparedFunction {
   const expression = parseExpression(state.expr, VARIABLES);
   return {
     expression,
-    nodeCount: listNodes(expression).length,
+    nodeCount: listSubexpressions(expression).length,
     differentiability: classifyDifferentiability(expression, getBasePoint(state)),
   };
 }
