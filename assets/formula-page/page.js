@@ -11,10 +11,6 @@ function sendMessage(message) {
   }
 }
 
-function measureHeight() {
-  return Math.ceil(contentElement.getBoundingClientRect().height);
-}
-
 function markScrollableBlocks() {
   const blocks = [...contentElement.querySelectorAll('.markup > *')];
   // Reading every width before the first write takes one layout, not one for each block.
@@ -30,12 +26,9 @@ function markScrollableBlocks() {
   }
 }
 
-async function reportHeight() {
-  // Measuring forces a layout, which starts the font loads that fonts.ready then waits for.
-  measureHeight();
-  await document.fonts.ready;
+function reportHeight() {
   markScrollableBlocks();
-  const height = measureHeight();
+  const height = Math.ceil(contentElement.getBoundingClientRect().height);
   // A covered screen measures 0. Reporting that would lose its scroll position.
   if (height > 0) {
     sendMessage({ type: 'height', height });
@@ -79,4 +72,7 @@ contentElement.addEventListener('change', (event) => {
 
 // Deferred, because resizing the observed element inside its callback raises a loop error.
 new ResizeObserver(() => setTimeout(reportHeight)).observe(contentElement);
-sendMessage({ type: 'ready' });
+
+// A font that loaded on first use would make the page lay its content out twice.
+const fontLoads = [...document.fonts].map((font) => font.load());
+Promise.allSettled(fontLoads).then(() => sendMessage({ type: 'ready' }));
