@@ -26,13 +26,11 @@ function TopicDetail({ topic }: { topic?: Topic }): ReactNode {
     <Screen>
       <ScreenHeader title={topic?.title ?? ''} />
       <ScreenBody>
-        {visualizers.length > 0 && (
-          <Section title="Visualizers">
-            {visualizers.map(({ id, title, description }) => (
-              <VisualizerRow key={id} visualizerId={id} title={title} subtitle={description} />
-            ))}
-          </Section>
-        )}
+        <Section title="Visualizers">
+          {visualizers.map(({ id, title, description }) => (
+            <VisualizerRow key={id} visualizerId={id} title={title} subtitle={description} />
+          ))}
+        </Section>
         <Section title="Notes">
           <View className="-mx-4">
             <FormulaPage title="Notes" html={notesHtml} />

@@ -1,6 +1,6 @@
 import { THUMBNAILS } from '@assets/generated/thumbnails';
 import type { ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { useThemeName } from '@/contexts/ThemeContext';
@@ -24,9 +24,7 @@ export function VisualizerRow({
   const themeName = useThemeName();
   const params = state ? { visualizerId, state: JSON.stringify(state) } : { visualizerId };
   const thumbnail = (
-    <View aria-hidden className="-ml-1 overflow-hidden rounded-xl bg-page">
-      <Image source={THUMBNAILS[visualizerId][themeName]} style={styles.thumbnail} />
-    </View>
+    <Image aria-hidden source={THUMBNAILS[visualizerId][themeName]} style={styles.thumbnail} />
   );
   return (
     <ListRow
@@ -40,5 +38,5 @@ export function VisualizerRow({
 
 // A bundled image takes its pixel size unless `style` overrides it.
 const styles = StyleSheet.create({
-  thumbnail: { width: 72, height: 72 },
+  thumbnail: { width: 72, height: 72, marginLeft: -4, borderRadius: 12 },
 });

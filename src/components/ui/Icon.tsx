@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { usePalette } from '@/contexts/ThemeContext';
 import type { ColorToken } from '@/theme/tokens';
@@ -12,7 +12,7 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ name, color = 'ink', size = 22 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, color = 'ink', size = 22 }: IconProps): ReactNode {
   const palette = usePalette();
   return <Ionicons aria-hidden name={name} color={palette[color]} size={size} />;
-}
+});

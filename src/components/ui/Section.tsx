@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from './AppText';
@@ -11,22 +11,32 @@ interface SectionProps {
   children?: ReactNode;
 }
 
-export function Section({ title, hint, trailing, children }: SectionProps): ReactNode {
+const SectionHeader = memo(function SectionHeader({
+  title,
+  hint,
+  trailing,
+}: Omit<SectionProps, 'children'>): ReactNode {
+  return (
+    <View className="flex-row items-center gap-3">
+      <View className="flex-1">
+        <AppText role="heading" aria-level={2} variant="strong">
+          {title}
+        </AppText>
+        {hint !== undefined && (
+          <AppText variant="caption" color="quiet">
+            {hint}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+    </View>
+  );
+});
+
+export function Section({ children, ...headerProps }: SectionProps): ReactNode {
   return (
     <View className="gap-2.5">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <AppText role="heading" aria-level={2} variant="strong">
-            {title}
-          </AppText>
-          {hint !== undefined && (
-            <AppText variant="caption" color="quiet">
-              {hint}
-            </AppText>
-          )}
-        </View>
-        {trailing}
-      </View>
+      <SectionHeader {...headerProps} />
       {children}
     </View>
   );

@@ -6,10 +6,16 @@ export function escapeHtml(text: string): string {
 
 /** An attribute whose value is false or undefined is left out. */
 export function renderOpeningTag(name: string, attributes: Attributes): string {
-  const attributeTexts = Object.entries(attributes)
-    .filter(([, value]) => value !== undefined && value !== false)
-    .map(([key, value]) => (value === true ? key : `${key}="${escapeHtml(String(value))}"`));
-  return `<${[name, ...attributeTexts].join(' ')}>`;
+  let tag = `<${name}`;
+  for (const key of Object.keys(attributes)) {
+    const value = attributes[key];
+    if (value === true) {
+      tag += ` ${key}`;
+    } else if (value !== undefined && value !== false) {
+      tag += ` ${key}="${escapeHtml(String(value))}"`;
+    }
+  }
+  return `${tag}>`;
 }
 
 /** `children` are HTML. Use renderTextElement for plain text. */
