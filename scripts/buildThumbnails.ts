@@ -17,7 +17,7 @@ import {
   type PanelPicture,
 } from '@/visualizers/model/scene';
 import type { Visualizer } from '@/visualizers/model/visualizer';
-import { VISUALIZERS } from '@/visualizers/registry';
+import { listVisualizers } from '@/visualizers/registry';
 
 const OUTPUT_DIRECTORY = 'assets/generated/thumbnails';
 const FONT_PATH = require.resolve('@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf');
@@ -57,7 +57,7 @@ function renderImage(pictures: PanelPicture[], kit: RenderKit): Uint8Array {
 
 /** Metro bundles an image only where a `require` names its file. */
 function createIndexSource(): string {
-  const entries = VISUALIZERS.map(
+  const entries = listVisualizers().map(
     ({ id }) =>
       `  '${id}': { light: require('./${id}-light.webp'), dark: require('./${id}-dark.webp') },`,
   );
@@ -73,7 +73,7 @@ async function buildThumbnails(): Promise<void> {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   for (const [themeName, palette] of Object.entries(PALETTES)) {
     const kit = createRenderKit(Skia, typeface, palette, STROKE_SCALE);
-    for (const visualizer of VISUALIZERS) {
+    for (const visualizer of listVisualizers()) {
       const image = renderImage(buildDefaultPictures(visualizer), kit);
       writeFileSync(`${OUTPUT_DIRECTORY}/${visualizer.id}-${themeName}.webp`, image);
     }

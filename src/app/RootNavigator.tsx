@@ -15,10 +15,10 @@ import { SessionScreen } from '@/screens/SessionScreen';
 import { SolutionScreen } from '@/screens/SolutionScreen';
 import { TopicDetailScreen } from '@/screens/TopicDetailScreen';
 import { TopicListScreen } from '@/screens/TopicListScreen';
+import { VisualizerScreen } from '@/screens/VisualizerScreen';
 import { createNavigationTheme } from '@/theme/libraryThemes';
 
 import { LINKING } from './linking';
-import { loadVisualizerScreen } from './loadVisualizerScreen';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
@@ -66,7 +66,7 @@ export function RootNavigator({ isRecoveringFromCrash }: RootNavigatorProps): Re
         <Stack.Screen name="AboutContent" component={AboutContentScreen} />
         {/* On recent iOS the back swipe covers the whole screen, and would steal drags. */}
         <Stack.Group screenOptions={{ gestureEnabled: false }}>
-          <Stack.Screen name="Visualizer" getComponent={loadVisualizerScreen} />
+          <Stack.Screen name="Visualizer" component={VisualizerScreen} />
           <Stack.Screen name="Session" component={SessionScreen} />
           <Stack.Screen name="Question" component={QuestionScreen} />
         </Stack.Group>

@@ -1,7 +1,7 @@
 import { catalog } from '@/services/catalog';
 import { SceneStore } from '@/visualizers/model/SceneStore';
 import { setValues } from '@/visualizers/model/state';
-import { findVisualizer, VISUALIZERS } from '@/visualizers/registry';
+import { findVisualizer, listVisualizers } from '@/visualizers/registry';
 
 function createStore(id, stateJson) {
   return new SceneStore(findVisualizer(id), catalog.visualizerById.get(id), stateJson);
@@ -16,7 +16,7 @@ test.each([
   '{"data":3}',
   '{"values":{"step":-1}}',
 ])('the address state %s gives every visualizer its defaults and a notice', (stateJson) => {
-  for (const { id } of VISUALIZERS) {
+  for (const { id } of listVisualizers()) {
     const snapshot = createStore(id, stateJson).getSnapshot();
     expect(snapshot.notice).toContain('Showing the defaults');
     expect(snapshot.state).toEqual(createStore(id).getSnapshot().state);

@@ -9,7 +9,7 @@ import {
   listViews,
   selectWorklets,
 } from '@/visualizers/model/scene';
-import { VISUALIZERS } from '@/visualizers/registry';
+import { listVisualizers } from '@/visualizers/registry';
 
 import { createCountingSkia } from './support/countingSkia';
 import {
@@ -22,48 +22,51 @@ import { copyToUiThread } from './support/workletCheck';
 
 const DRAG_PIXEL = { x: 150, y: 120 };
 
-describe.each(VISUALIZERS.map(({ id, panels }) => [id, panels]))('visualizer %s', (id, panels) => {
-  let ui;
+describe.each(listVisualizers().map(({ id, panels }) => [id, panels]))(
+  'visualizer %s',
+  (id, panels) => {
+    let ui;
 
-  beforeAll(() => {
-    const engine = {
-      buildPictures,
-      listViews,
-      interpolateView,
-      findTarget,
-      dragTarget,
-      zoomScene,
-      drawPanels,
-    };
-    ui = copyToUiThread({ ...engine, panels: panels.map(selectWorklets) });
-  });
+    beforeAll(() => {
+      const engine = {
+        buildPictures,
+        listViews,
+        interpolateView,
+        findTarget,
+        dragTarget,
+        zoomScene,
+        drawPanels,
+      };
+      ui = copyToUiThread({ ...engine, panels: panels.map(selectWorklets) });
+    });
 
-  test('draws the same picture on the UI thread', () => {
-    for (const { state } of [...listShippedStates(id), ...listExtremeStates(id)]) {
-      const opened = openVisualizer(id, state);
-      const scene = copyToUiThread(opened.scene);
-      const { canvas, kit, getCallCount } = createCountingSkia({});
+    test('draws the same picture on the UI thread', () => {
+      for (const { state } of [...listShippedStates(id), ...listExtremeStates(id)]) {
+        const opened = openVisualizer(id, state);
+        const scene = copyToUiThread(opened.scene);
+        const { canvas, kit, getCallCount } = createCountingSkia({});
 
-      const pictures = ui.buildPictures(
-        ui.panels,
-        scene,
-        ui.listViews(ui.panels, scene, PHONE_CANVAS),
-      );
-      ui.drawPanels(canvas, kit, pictures, null);
+        const pictures = ui.buildPictures(
+          ui.panels,
+          scene,
+          ui.listViews(ui.panels, scene, PHONE_CANVAS),
+        );
+        ui.drawPanels(canvas, kit, pictures, null);
 
-      expect(JSON.stringify(pictures)).toBe(JSON.stringify(opened.pictures));
-      expect(getCallCount()).toBeGreaterThan(0);
-    }
-  });
+        expect(JSON.stringify(pictures)).toBe(JSON.stringify(opened.pictures));
+        expect(getCallCount()).toBeGreaterThan(0);
+      }
+    });
 
-  test('moves each handle to the same state on the UI thread', () => {
-    const { scene } = openVisualizer(id);
-    for (const target of listHandleTargets(panels, scene, PHONE_CANVAS)) {
-      const expected = dragTarget(panels, scene, target, DRAG_PIXEL);
-      expect(ui.dragTarget(ui.panels, scene, target, DRAG_PIXEL).state).toEqual(expected.state);
-    }
-  });
-});
+    test('moves each handle to the same state on the UI thread', () => {
+      const { scene } = openVisualizer(id);
+      for (const target of listHandleTargets(panels, scene, PHONE_CANVAS)) {
+        const expected = dragTarget(panels, scene, target, DRAG_PIXEL);
+        expect(ui.dragTarget(ui.panels, scene, target, DRAG_PIXEL).state).toEqual(expected.state);
+      }
+    });
+  },
+);
 
 describe('the worklet check', () => {
   const HELPER = `function double(x) { 'worklet'; return 2 * x; }`;
