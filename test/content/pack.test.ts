@@ -38,6 +38,10 @@ describe.each(catalog.topics.map((topic) => [topic.id, topic]))('topic %s', (top
     expect(catalog.subjectById.has(topic.subjectId)).toBe(true);
   });
 
+  test('has a visualizer', () => {
+    expect(catalog.visualizersByTopicId.has(topicId)).toBe(true);
+  });
+
   test('has notes that render', () => {
     expect(topic.notes.length).toBeGreaterThan(5);
     expect(topic.notes.flatMap(findMarkupFaults)).toEqual([]);
