@@ -115,3 +115,8 @@ test('a rounded entry does not split a repeated eigenvalue of 0', () => {
     'Eigenvalues 0.0000, 0.0000',
   );
 });
+
+test('a small rounded entry beside a large one does not make a matrix singular', () => {
+  const { values } = openMatrix(parseMatrix('1e6 0; 0 sqrt(2)*1e-8'));
+  expect(values.Determinant).toBeCloseTo(Math.SQRT2 / 100, 12);
+});

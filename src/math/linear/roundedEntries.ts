@@ -6,7 +6,7 @@ import type { PolynomialRoot } from '../polynomial/polynomialRoots';
 import { clampValue } from '../scalars';
 import { toExactMatrix } from './exactMatrix';
 import { computeDeterminant, computeRank } from './linearSystems';
-import { computeNorm, type Matrix } from './realMatrix';
+import { computeNorm, scaleVector, transposeMatrix, type Matrix } from './realMatrix';
 import { decomposeSingularValues } from './singularValues';
 
 /** Only a value with all the digits of a double, such as √2, has a numerator this large. */
@@ -19,12 +19,18 @@ function hasRoundedEntry(matrix: Matrix): boolean {
   return matrix.flat().some((entry) => toFraction(entry).n >= MIN_ROUNDED_NUMERATOR);
 }
 
+function normalizeRows(matrix: Matrix): Matrix {
+  return matrix.map((row) => scaleVector(row, 1 / (computeNorm(row) || 1)));
+}
+
 /** The exact rank, unless a rounded entry such as √2 could hide a dependence between rows. */
 export function findIntendedRank(matrix: Matrix): number {
   if (!hasRoundedEntry(matrix)) {
     return computeRank(toExactMatrix(matrix));
   }
-  const { values } = decomposeSingularValues(matrix);
+  // Rounding error is relative to each entry, so a small row or column must not count as 0.
+  const equilibrated = normalizeRows(transposeMatrix(normalizeRows(matrix)));
+  const { values } = decomposeSingularValues(equilibrated);
   return values.filter((value) => value > RELATIVE_RANK_TOLERANCE * values[0]).length;
 }
 
