@@ -102,6 +102,17 @@ test.each([
   },
 );
 
+test.each(['1/3', '1/4', '2/3'])(
+  'a tilted rim with the exponent %s has an edge integral',
+  (exponent) => {
+    const { values } = openVisualizer('flux', {
+      expr: `x+(4-x^2-y^2)^(${exponent})`,
+      data: { field: ['0', 'z', '0'], shape: 'cylinder', theorem: 'stokes' },
+    });
+    expect(values['∮ F·dr']).toBeCloseTo(4 * Math.PI, 8);
+  },
+);
+
 test('the flux of the curl is withheld if a pole is on the edge', () => {
   const { values } = openVisualizer('flux', {
     values: { x0: 2 },

@@ -1,9 +1,11 @@
 import { FULL_TURN } from '../angles';
+import type { Scope } from '../expression/evaluateExpression';
 import { clampValue, interpolateValue } from '../scalars';
 import type { Vector3 } from '../vector3';
-import { EDGE_HEIGHT_TOLERANCE, liftBoundary, type Graph } from './graphEdge';
+import { bindGraph, EDGE_HEIGHT_TOLERANCE, liftBoundary, type Graph } from './graphEdge';
 import type { Curve, Patch } from './parametrization';
 import { createDisc, type PlaneRegion } from './planeRegions';
+import type { ScalarField } from './scalarField';
 
 /** The measure of every face is n dS, with n pointing outwards. */
 export interface Solid {
@@ -71,7 +73,6 @@ export function createBall(center: Vector3, radius: number, minZ: number): Solid
 }
 
 function createSide(edge: Curve, baseZ: number, isPeriodic: boolean): Patch {
-  'worklet';
   return {
     dimension: 2,
     isPeriodic,
@@ -88,11 +89,10 @@ function createSide(edge: Curve, baseZ: number, isPeriodic: boolean): Patch {
   };
 }
 
-/** The solid over `region` from z = `baseZ` to `graph`. It counts as negative below `baseZ`. */
-export function createSolidUnderGraph(region: PlaneRegion, graph: Graph, baseZ: number): Solid {
+/** The part of `graph` over the plane patch `shadow`. Its normal points upwards. */
+export function createGraphPatch(shadow: Patch, graph: Graph): Patch {
   'worklet';
-  const shadow = region.interior;
-  const top: Patch = {
+  return {
     ...shadow,
     getElement: (u, v) => {
       const { point, measure } = shadow.getElement(u, v, 0);
@@ -105,6 +105,17 @@ export function createSolidUnderGraph(region: PlaneRegion, graph: Graph, baseZ: 
       };
     },
   };
+}
+
+/** The solid over `region` from z = `baseZ` to z = `top`. It counts as negative below `baseZ`. */
+export function createSolidUnderGraph(
+  region: PlaneRegion,
+  top: ScalarField,
+  parameters: Scope,
+  baseZ: number,
+): Solid {
+  const shadow = region.interior;
+  const graph = bindGraph(top, parameters);
   const interior: Patch = {
     dimension: 3,
     isPeriodic: shadow.isPeriodic,
@@ -114,9 +125,9 @@ export function createSolidUnderGraph(region: PlaneRegion, graph: Graph, baseZ: 
       return { point: [point[0], point[1], baseZ + w * height], measure: [height * measure[0]] };
     },
   };
-  const edge = region.boundary.map((curve) => liftBoundary(curve, graph));
+  const edge = region.boundary.map((curve) => liftBoundary(curve, top.expression, parameters));
   return {
-    top,
+    top: createGraphPatch(shadow, graph),
     sides: edge.map((curve) => createSide(curve, baseZ, shadow.isPeriodic)),
     base: [createBase(region, baseZ)],
     interior,

@@ -1,11 +1,16 @@
 import { z } from 'zod';
 
-import { bindFunctionOfXY } from '@/math/expression/evaluateExpression';
 import type { Expression } from '@/math/expression/expressionTree';
+import { bindGraph } from '@/math/fields/graphEdge';
 import type { Element, Patch } from '@/math/fields/parametrization';
-import { createDisc, createRectangle } from '@/math/fields/planeRegions';
+import { createDisc, createRectangle, type PlaneRegion } from '@/math/fields/planeRegions';
 import type { ScalarField } from '@/math/fields/scalarField';
-import { createBall, createSolidUnderGraph, type Solid } from '@/math/fields/solids';
+import {
+  createBall,
+  createGraphPatch,
+  createSolidUnderGraph,
+  type Solid,
+} from '@/math/fields/solids';
 import type { VectorField } from '@/math/fields/vectorField';
 import type { Integral } from '@/math/quadrature/integralResult';
 import { clampValue } from '@/math/scalars';
@@ -76,22 +81,36 @@ export type FluxProblem = Problem<FluxData, PreparedFlux>;
 /** The normal can be zero or infinite on the border of a patch, so samples stay this far inside. */
 const BORDER_SHARE = 1e-5;
 
-export function createSolid({ values, data }: State<FluxData>, top: ScalarField): Solid {
+function isSpherical({ shape }: FluxData): boolean {
   'worklet';
-  const center: Vector3 = [values.x0, values.y0, values.z0];
-  if (data.shape === 'sphere' || data.shape === 'cap') {
-    return createBall(center, values.radius, data.shape === 'cap' ? values.base : -Infinity);
-  }
-  const region =
-    data.shape === 'box'
-      ? createRectangle(data.xRange, data.yRange)
-      : createDisc(center, values.radius);
-  const graph = {
-    getHeight: bindFunctionOfXY(top.expression, values),
-    getXSlope: bindFunctionOfXY(top.partials[0], values),
-    getYSlope: bindFunctionOfXY(top.partials[1], values),
-  };
-  return createSolidUnderGraph(region, graph, values.base);
+  return shape === 'sphere' || shape === 'cap';
+}
+
+function createSphericalSolid({ values, data }: State<FluxData>): Solid {
+  'worklet';
+  const minZ = data.shape === 'cap' ? values.base : -Infinity;
+  return createBall([values.x0, values.y0, values.z0], values.radius, minZ);
+}
+
+function createBaseRegion({ values, data }: State<FluxData>): PlaneRegion {
+  'worklet';
+  return data.shape === 'box'
+    ? createRectangle(data.xRange, data.yRange)
+    : createDisc([values.x0, values.y0, values.z0], values.radius);
+}
+
+export function createSolid(state: State<FluxData>, top: ScalarField): Solid {
+  return isSpherical(state.data)
+    ? createSphericalSolid(state)
+    : createSolidUnderGraph(createBaseRegion(state), top, state.values, state.values.base);
+}
+
+/** Creates only the `top` face of `createSolid`, which cannot run on the UI thread. */
+export function createTopFace(state: State<FluxData>, top: ScalarField): Patch {
+  'worklet';
+  return isSpherical(state.data)
+    ? createSphericalSolid(state).top
+    : createGraphPatch(createBaseRegion(state).interior, bindGraph(top, state.values));
 }
 
 /** Returns the field whose flux is measured: F for Gauss, and curl F for Stokes. */

@@ -6,7 +6,7 @@ import { normalizeVector, type Vector3 } from '@/math/vector3';
 
 import type { ColorRole, Coordinates, Handle, Mark } from '../../model/marks';
 import { projectSpacePoint, traceSpaceArrow, type SpaceCamera } from '../../parts/spaceCamera';
-import { createSolid, getFluxIntegrand, getInnerU, type FluxProblem } from './fluxModel';
+import { createTopFace, getFluxIntegrand, getInnerU, type FluxProblem } from './fluxModel';
 
 interface ProbeSample {
   point: Vector3;
@@ -20,7 +20,7 @@ const VECTOR_LENGTH_PX = 68;
 function getProbeElement({ state, prepared }: FluxProblem): Element {
   'worklet';
   // The prepared values keep the probe on the mesh while a slider is ahead of it.
-  const { top } = createSolid({ ...state, values: prepared.values }, prepared.top);
+  const top = createTopFace({ ...state, values: prepared.values }, prepared.top);
   return top.getElement(getInnerU(top, state.values.probeU), state.values.probeV, 0);
 }
 
