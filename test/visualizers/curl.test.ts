@@ -54,3 +54,8 @@ test('rounding error beside a pole is not a spin', () => {
   const spiral = ['(x-y)/(x^2+y^2)', '(x+y)/(x^2+y^2)'];
   expect(openPlaneField(spiral, { x0: 0.0001, y0: 0.0003 }).readout.message.title).toBe('No spin');
 });
+
+test('a curl that underflows is not called zero', () => {
+  const state = { data: { field: ['exp(-x^2-y^2)', '0', '0'] }, values: { x0: 30, y0: 1 } };
+  expect(openVisualizer('curl', state).readout.message.title).toBe('Too small to tell');
+});

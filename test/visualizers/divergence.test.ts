@@ -64,3 +64,8 @@ test('rounding error beside a pole is not a sink', () => {
   const { readout } = openField(INVERSE_SQUARE, { x0: 0.001, y0: 0.002, z0: 0.001 });
   expect(readout.message.title).toBe('Balanced');
 });
+
+test('a divergence that underflows is not called zero', () => {
+  const state = { data: { field: ['exp(-x^2-y^2)', '0', '0'] }, values: { x0: 30, y0: 1 } };
+  expect(openVisualizer('divergence', state).readout.message.title).toBe('Too small to tell');
+});

@@ -62,3 +62,13 @@ test('a tiny gradient is not called zero', () => {
   const { readout } = openVisualizer('gradient', { expr: 'exp(-x^2-y^2)', values: { x0: 5 } });
   expect(readout.message.title).toBe('grad f');
 });
+
+test('a gradient that underflows is not called zero', () => {
+  const state = { expr: 'exp(-x^2-y^2)', values: { x0: 30, y0: 0 } };
+  expect(openVisualizer('gradient', state).readout.message.title).toBe('Too small to tell');
+});
+
+test('a value that overflows is unknown, not undefined', () => {
+  const state = { expr: 'exp(xy)', values: { x0: 100, y0: 100 } };
+  expect(openVisualizer('gradient', state).values.f).toBe('unknown');
+});

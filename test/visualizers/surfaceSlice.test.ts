@@ -39,12 +39,23 @@ test.each([
   ['x^4+y^4', 0, 0, 'Critical point'],
   ['sqrt(abs(xy))', 0, 0, 'Not differentiable'],
   ['ln(x)+y', -1, 0, 'Outside the domain'],
+  ['ln(-x)+exp(xy)', 100, 100, 'Outside the domain'],
+  ['exp(xy)', 100, 100, 'Too large to compute'],
+  ['exp(-x^2-y^2)', 30, 0, 'Too small to tell'],
 ])('%s at (%d, %d) is named "%s"', (expr, x0, y0, expectedTitle) => {
   expect(openSurface(expr, x0, y0).readout.message.title).toBe(expectedTitle);
 });
 
 test('a nearly flat tail is not a critical point', () => {
   expect(openSurface('exp(-x^2-y^2)', 5, 5).readout.message).toBeUndefined();
+});
+
+test('curvature along y does not make a flat tail along x critical', () => {
+  expect(openSurface('exp(-x^2)+y^2', 5, 0).readout.message).toBeUndefined();
+});
+
+test('a Hessian determinant that overflows is unknown', () => {
+  expect(openSurface('exp(xy)', 20, 20).values['Hessian determinant D']).toBe('unknown');
 });
 
 test('a partial derivative can exist without a tangent plane', () => {
@@ -68,6 +79,14 @@ test.each([
 
 test('a second derivative has a value where its formula is 0/0', () => {
   expect(openSurface('abs(x)^3+x^2+y^2', 0, 0).values['Hessian determinant D']).toBeCloseTo(4, 8);
+});
+
+test.each([
+  ['(x^3+y^3)^(1/3)', 0],
+  ['(x^3+y^3)^(1/3)+x^2', 2],
+])('at the origin, %s has the second x-derivative %d', (expr, expected) => {
+  const { details } = openSurface(expr, 0, 0).readout;
+  expect(details.find(({ label }) => label.startsWith('∂²f/∂x²')).value).toBeCloseTo(expected, 8);
 });
 
 test('the D test does not depend on the scale of an axis', () => {

@@ -1,6 +1,6 @@
 import { evaluateDenoised } from '../expression/denoisedArithmetic';
 import type { Scope } from '../expression/evaluateExpression';
-import { createNumber, type Expression } from '../expression/expressionTree';
+import type { Expression } from '../expression/expressionTree';
 import { computeNorm } from '../linear/realMatrix';
 import type { Vector3 } from '../vector3';
 import { evaluatePartial, isDifferentiable, ZERO_TOLERANCE } from './pointDerivatives';
@@ -12,26 +12,9 @@ const CANCELLATION_TOLERANCE = 1e-12;
 /** The share for a sum below `ZERO_TOLERANCE`, as tiny entries can have lost most of their digits. */
 const TINY_SUM_TOLERANCE = 0.01;
 
-function substituteScope(node: Expression, scope: Scope): Expression {
-  switch (node.kind) {
-    case 'number':
-      return node;
-    case 'variable':
-      return createNumber(scope[node.name]);
-    case 'binary':
-      return {
-        ...node,
-        left: substituteScope(node.left, scope),
-        right: substituteScope(node.right, scope),
-      };
-    default:
-      return { ...node, operand: substituteScope(node.operand, scope) };
-  }
-}
-
 /** Rounding decides neither a zero nor the domain: √(1 − x² − y²) is 0 at (0.6, 0.8). */
 export function evaluateDenoisedValue(expression: Expression, scope: Scope): number {
-  return evaluateDenoised(substituteScope(expression, scope), NaN);
+  return evaluateDenoised(expression, NaN, scope);
 }
 
 /** Like `evaluatePartial`, but exactly 0 for rounding error, and not for a slope that is tiny. */

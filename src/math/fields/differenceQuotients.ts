@@ -4,6 +4,7 @@ import { roundToStep } from '../scalars';
 const STEP = 1e-5;
 /** Estimates are rounded to this, so that equal slopes compare equal. */
 const PRECISION = 1e-8;
+const MAX_SIDE_GAP = 5 * PRECISION;
 
 /**
  * Estimates the limit of (f(t) − f(0))/t as t falls to 0, for a point at which the formula of the
@@ -21,5 +22,6 @@ export function estimateRightSlope(f: RealFunction): number {
 export function estimateSlope(f: RealFunction): number {
   const rightSlope = estimateRightSlope(f);
   const leftSlope = -estimateRightSlope((t) => f(-t));
-  return Math.abs(rightSlope - leftSlope) < 2 * PRECISION ? rightSlope : NaN;
+  // An error in f(0) moves the two sides in opposite directions, so their mean is free of it.
+  return Math.abs(rightSlope - leftSlope) < MAX_SIDE_GAP ? (rightSlope + leftSlope) / 2 : NaN;
 }

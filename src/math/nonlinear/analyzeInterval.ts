@@ -3,8 +3,9 @@ import { differentiateExpression } from '../expression/differentiateExpression';
 import { evaluateBatch } from '../expression/evaluateBatch';
 import { evaluateExpression } from '../expression/evaluateExpression';
 import type { Expression } from '../expression/expressionTree';
+import { overflowsAt, underflowsAt } from '../numericRange';
 import { findDomainGap } from './findDomainGap';
-import { addPeakSamples, overflowsAt, underflowsAt } from './numericRange';
+import { addPeakSamples } from './peakSamples';
 import { findSignChanges, listScanPoints, type SignChange } from './signChanges';
 
 export interface Extremum {
@@ -70,7 +71,7 @@ function listExtrema(expression: Expression, xs: number[], turns: SignChange[]):
   const startsAtMinimum = turns.length > 0 ? !turns[0].isRising : values[0] < values[1];
   const bestValues = { min: Math.min(...values), max: Math.max(...values) };
   const isUnderflow = candidateXs.map(
-    (x, index) => values[index] === 0 && underflowsAt(expression, x),
+    (x, index) => values[index] === 0 && underflowsAt(expression, { x }),
   );
   const hasExactZero = values.some((value, index) => value === 0 && !isUnderflow[index]);
   return candidateXs.map((x, index) => {
@@ -94,7 +95,7 @@ export function analyzeInterval(
   const scanXs = addPeakSamples(expression, listScanPoints(start, end));
   const gapX = findDomainGap(expression, scanXs);
   if (gapX !== null) {
-    return { status: 'undefined', x: gapX, isOverflow: overflowsAt(expression, gapX) };
+    return { status: 'undefined', x: gapX, isOverflow: overflowsAt(expression, { x: gapX }) };
   }
   const values = evaluateBatch(expression, {}, { x: scanXs });
   if (values.every((value) => Math.abs(value - values[0]) <= NOISE_RATIO * Math.abs(value))) {

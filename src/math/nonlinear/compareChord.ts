@@ -2,7 +2,7 @@ import { bindFunction } from '../expression/evaluateExpression';
 import { createBinary, createNumber, type Expression } from '../expression/expressionTree';
 import { differentiateExpression } from '../expression/differentiateExpression';
 import { findDomainGap } from './findDomainGap';
-import { addPeakSamples } from './numericRange';
+import { addPeakSamples } from './peakSamples';
 import { findSignChanges, listScanPoints } from './signChanges';
 
 /** Where a chord lies against the graph. It is "undefined" over a gap or with equal ends. */

@@ -34,6 +34,7 @@ import {
   listSliceEntries,
   type ProbeProblem,
 } from './probeScene';
+import { describeUncertainZero, formatComputed } from './rangeReadout';
 import { buildShrinkingTable, measureShrinkingProbe } from './shrinkingTable';
 import { FLUX_COLORS } from './signedMarks';
 
@@ -96,9 +97,11 @@ function classifyPoint(value: number): ReadoutMessage {
 
 function getReadout(problem: ProbeProblem): Readout {
   const { state, prepared: field } = problem;
-  const jacobian = evaluateJacobian(field, getPointScope(state.values));
+  const scope = getPointScope(state.values);
+  const jacobian = evaluateJacobian(field, scope);
   const axes = listIndices(field.isSpatial ? 3 : 2);
   const value = computeDivergence(jacobian);
+  const uncertainZero = value === 0 ? describeUncertainZero([field.divergence], scope) : undefined;
   const measurements = measureShrinkingProbe(
     state.values.radius,
     (radius) => integrateFlux(problem, radius),
@@ -110,11 +113,11 @@ function getReadout(problem: ProbeProblem): Readout {
   const location = field.isSpatial ? 'on the sphere' : 'on the circle';
   return {
     figures: [
-      { label: 'div F', value, color: 'yellow' },
+      { label: 'div F', value: formatComputed(value, field.divergence, scope), color: 'yellow' },
       { label: fluxLabel, value: formatFieldIntegral(total) },
       { label: densityLabel, value: formatFieldIntegral(density), color: 'accent' },
     ],
-    message: describeFailure(total, location) ?? classifyPoint(value),
+    message: describeFailure(total, location) ?? uncertainZero ?? classifyPoint(value),
     details: axes.map((axis) =>
       describeDerivative(
         `∂${COMPONENT_NAMES[axis]}/∂${AXIS_NAMES[axis]}`,

@@ -8,6 +8,7 @@ import type { Integral } from '@/math/quadrature/integralResult';
 import { roundToStep } from '@/math/scalars';
 
 import type { ReadoutFigure, ReadoutMessage, ReadoutValue } from '../model/readout';
+import { UNKNOWN } from './rangeReadout';
 
 const MAX_FORMULA_LENGTH = 36;
 const MAX_ESTIMATE_DIGITS = 6;
@@ -23,7 +24,7 @@ export function formatFieldIntegral({ status, value, error }: Integral): Readout
       return `≈ ${formatCompact(rounded, MAX_ESTIMATE_DIGITS)}`;
     }
     case 'unresolved':
-      return 'unknown';
+      return UNKNOWN;
     default:
       return 'undefined';
   }

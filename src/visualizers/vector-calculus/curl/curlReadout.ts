@@ -10,6 +10,7 @@ import { composeVector } from '../../parts/readoutValues';
 import { getPointScope } from '../fieldInput';
 import { describeDerivative, describeFailure, formatFieldIntegral } from '../fieldReadout';
 import type { ProbeProblem } from '../probeScene';
+import { describeUncertainZero, formatComputed } from '../rangeReadout';
 import { buildShrinkingTable, measureShrinkingProbe } from '../shrinkingTable';
 
 const CURL_COMPONENT_NAMES = ['∂R/∂y − ∂Q/∂z', '∂P/∂z − ∂R/∂x', '∂Q/∂x − ∂P/∂y'];
@@ -54,9 +55,12 @@ function listDetails({ state, prepared }: ProbeProblem, jacobian: Vector3[]): Re
 
 export function getCurlReadout(problem: ProbeProblem): Readout {
   const { values } = problem.state;
-  const { components, isSpatial } = problem.prepared;
-  const jacobian = evaluateJacobian(problem.prepared, getPointScope(values));
+  const { components, curl: formulas, isSpatial } = problem.prepared;
+  const scope = getPointScope(values);
+  const jacobian = evaluateJacobian(problem.prepared, scope);
   const curl = computeCurl(jacobian);
+  const uncertainZero =
+    computeNorm(curl) === 0 ? describeUncertainZero(formulas, scope) : undefined;
   const center: Vector3 = [values.x0, values.y0, values.z0];
   const measurements = measureShrinkingProbe(
     values.radius,
@@ -66,11 +70,16 @@ export function getCurlReadout(problem: ProbeProblem): Readout {
   const [{ total, density }] = measurements;
   return {
     figures: [
-      { label: isSpatial ? 'curl F · k' : 'curl F', value: curl[2], color: 'yellow' },
+      {
+        label: isSpatial ? 'curl F · k' : 'curl F',
+        value: formatComputed(curl[2], formulas[2], scope),
+        color: 'yellow',
+      },
       { label: 'Circulation', value: formatFieldIntegral(total) },
       { label: 'Per area', value: formatFieldIntegral(density), color: 'accent' },
     ],
-    message: describeFailure(total, 'on the circle') ?? classifyPoint(curl, isSpatial),
+    message:
+      describeFailure(total, 'on the circle') ?? uncertainZero ?? classifyPoint(curl, isSpatial),
     details: listDetails(problem, jacobian),
     tables: [buildShrinkingTable(measurements, 'Circulation', 'Per area')],
   };

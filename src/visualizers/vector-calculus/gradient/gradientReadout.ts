@@ -6,10 +6,15 @@ import { AXIS_NAMES } from '@/math/fields/vectorField';
 import { computeInnerProduct, computeNorm } from '@/math/linear/realMatrix';
 import { normalizeVector, type Vector3 } from '@/math/vector3';
 
-import type { Readout, ReadoutMessage, ReadoutValue } from '../../model/readout';
+import type { Readout, ReadoutFigure, ReadoutMessage, ReadoutValue } from '../../model/readout';
 import { composeVector } from '../../parts/readoutValues';
 import { getPointScope } from '../fieldInput';
 import { describeDerivative, describeSingularity, formatSignedTerm } from '../fieldReadout';
+import {
+  buildRangeFailureReadout,
+  describeRangeFailure,
+  describeUncertainZero,
+} from '../rangeReadout';
 import type { GradientProblem } from './gradientScene';
 
 /** A shorter normal is scaled up, or the tangent's equation would round to 0 = 0. */
@@ -59,13 +64,22 @@ export function getGradientReadout({ state: { values }, prepared }: GradientProb
     : estimateRate(prepared.expression, scope, unit);
   const hasNormal = steepestRate > 0;
   const point: Vector3 = [values.x0, values.y0, values.z0];
+  const figures: ReadoutFigure[] = [
+    { label: 'f', value, color: 'yellow' },
+    { label: '|grad f|', value: steepestRate, color: 'coral' },
+    { label: 'Rate along u', value: rate, color: 'teal' },
+  ];
+  const rangeFailure = describeRangeFailure(prepared, linearization, scope);
+  if (rangeFailure) {
+    return buildRangeFailureReadout(figures, rangeFailure);
+  }
+  const uncertainZero = steepestRate === 0 ? describeUncertainZero(partials, scope) : undefined;
   return {
-    figures: [
-      { label: 'f', value, color: 'yellow' },
-      { label: '|grad f|', value: steepestRate, color: 'coral' },
-      { label: 'Rate along u', value: rate, color: 'teal' },
-    ],
-    message: describeSingularity(linearization) ?? describeGradient(slopes, unit, dimension),
+    figures,
+    message:
+      describeSingularity(linearization) ??
+      uncertainZero ??
+      describeGradient(slopes, unit, dimension),
     details: [
       ...AXIS_NAMES.slice(0, dimension).map((name, axis) =>
         describeDerivative(`∂f/∂${name}`, partials[axis], slopes[axis]),

@@ -1,4 +1,3 @@
-import { evaluateExpression } from '../expression/evaluateExpression';
 import { listOperands, listSubexpressions, type Expression } from '../expression/expressionTree';
 import { listTurningXs } from './signChanges';
 
@@ -11,24 +10,6 @@ function isExponential(node: Expression): boolean {
     return node.operator === '^' && node.left.kind === 'number';
   }
   return node.kind === 'call' && node.name === 'exp';
-}
-
-/** Whether a part of `expression` is defined at `x` but too large for a double. */
-export function overflowsAt(expression: Expression, x: number): boolean {
-  return listSubexpressions(expression).some((node) => {
-    const operandValues = listOperands(node).map((operand) => evaluateExpression(operand, { x }));
-    const hasRegularOperands = operandValues.every(
-      (value) => Number.isFinite(value) && value !== 0,
-    );
-    return hasRegularOperands && Math.abs(evaluateExpression(node, { x })) === Infinity;
-  });
-}
-
-/** Whether an exponential in `expression` is rounded to 0 at `x`. */
-export function underflowsAt(expression: Expression, x: number): boolean {
-  return listSubexpressions(expression).some(
-    (node) => isExponential(node) && evaluateExpression(node, { x }) === 0,
-  );
 }
 
 /** Adds samples beside each exponential's peak, which underflow could hide between two of `xs`. */
