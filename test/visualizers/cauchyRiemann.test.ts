@@ -51,6 +51,10 @@ test.each([
   ['(x-iy)exp(-|z|^2)', 0.6, 0.8, 'Differentiable, not analytic'],
   ['(x-iy)exp(-|z|^2)', 6, 0, 'No derivative'],
   ['|z|', 0, 0, 'No derivative'],
+  ['exp(z)+x', 30, 0, 'No derivative'],
+  ['exp(x+iy)', 40, 0, 'Analytic'],
+  ['exp(x+iy)+x', 40, 0, 'Too close to call'],
+  ['z+x·exp(-z)', 800, 0, 'Too close to call'],
   ['ln(z)', -1, 0, 'Cannot test here'],
   ['1/z', 0, 0, 'Cannot test here'],
   ['1/sin(pi·z)', 1, 0, 'Cannot test here'],
@@ -69,6 +73,11 @@ test.each([
 test('the expansion of (z − 1)³ in x and y is analytic at 1', () => {
   const expr = 'x^3-3xy^2-3x^2+3y^2+3x-1+i(3x^2y-y^3-6xy+3y)';
   expect(openAt(expr, 1, 0).readout.message.title).toBe('Analytic');
+});
+
+test('a large analytic term does not hide an equation that fails', () => {
+  const [{ rows }] = openAt('exp(z)+x', 30, 0).readout.tables;
+  expect(rows.map((row) => row.at(-1))).toEqual(['no', 'yes']);
 });
 
 describe('√|xy| at 0', () => {

@@ -1,5 +1,11 @@
-import { dependsOn, type Expression } from '../expression/expressionTree';
+import {
+  createBinary,
+  createNumber,
+  dependsOn,
+  type Expression,
+} from '../expression/expressionTree';
 import { estimateRightSlope } from '../fields/differenceQuotients';
+import { replaceNodes } from '../fields/replaceNodes';
 import {
   addComplex,
   createComplex,
@@ -17,9 +23,10 @@ import { getDistance } from './planeShapes';
 /**
  * "singular": the formula or its derivative has no value. "notAnalytic": f′ exists at the point but
  * not throughout a disc. "differentiable": f′ exists, and sampling cannot decide analyticity.
+ * "undecided": rounding or underflow could hide a failure of the equations.
  */
 export type Differentiability =
-  'singular' | 'notDifferentiable' | 'notAnalytic' | 'differentiable' | 'analytic';
+  'singular' | 'undecided' | 'notDifferentiable' | 'notAnalytic' | 'differentiable' | 'analytic';
 
 export const RELATIVE_DERIVATIVE_TOLERANCE = 1e-11;
 
@@ -30,6 +37,24 @@ const NEAR_RADIUS = 1e-4;
 const FAR_RADIUS = 0.5;
 /** Estimated limits that are further apart than this differ by more than their error. */
 const MIN_ESTIMATED_GAP = 1e-4;
+/** Above this modulus of f′, the relative tolerance could hide a gap in the 8th decimal place. */
+const MAX_RESOLVED_SLOPE = 1e3;
+const I: Expression = { kind: 'variable', name: 'i' };
+
+/**
+ * Replaces the variable z by the constant `z`, except inside a modulus. That subtracts the same
+ * term from the limit of Δf/Δz in every direction, so exp(z) cannot swamp the x in exp(z) + x.
+ */
+export function freezeAnalyticPart(expression: Expression, z: Complex): Expression {
+  const imaginaryTerm = createBinary('*', createNumber(z.im), I);
+  const constant = createBinary('+', createNumber(z.re), imaginaryTerm);
+  return replaceNodes(expression, (node) => {
+    if (node.kind === 'call' && node.name === 'abs') {
+      return node;
+    }
+    return node.kind === 'variable' && node.name === 'z' ? constant : null;
+  });
+}
 
 function areAllEqual(values: Complex[]): boolean {
   const tolerance = RELATIVE_DERIVATIVE_TOLERANCE * Math.max(...values.map(getModulus));
@@ -43,11 +68,25 @@ function listQuotientLimits(expression: Expression, z: Complex): Complex[] | nul
   return [duals[0].value, ...limits].every(isFiniteComplex) ? limits : null;
 }
 
+function hasDistinctLimits(expression: Expression, z: Complex): boolean {
+  const limits = listQuotientLimits(freezeAnalyticPart(expression, z), z);
+  return limits !== null && !areAllEqual(limits);
+}
+
+function listNeighbors(z: Complex, radius: number): Complex[] {
+  return OBLIQUE_DIRECTIONS.map((direction) => addComplex(z, scaleComplex(direction, radius)));
+}
+
 function isDifferentiableAround(expression: Expression, z: Complex, radius: number): boolean {
-  return OBLIQUE_DIRECTIONS.every((direction) => {
-    const limits = listQuotientLimits(expression, addComplex(z, scaleComplex(direction, radius)));
-    return limits === null || areAllEqual(limits);
-  });
+  return !listNeighbors(z, radius).some((neighbor) => hasDistinctLimits(expression, neighbor));
+}
+
+/** Whether the slope beside `z` underflows to 0, or is large enough to swamp a smaller term. */
+function hasExtremeSlope(expression: Expression, z: Complex): boolean {
+  const [neighbor] = listNeighbors(z, NEAR_RADIUS);
+  const frozen = freezeAnalyticPart(expression, neighbor);
+  const slope = getModulus(differentiateAlong(frozen, neighbor, OBLIQUE_DIRECTIONS[0]).derivative);
+  return slope === 0 || slope > MAX_RESOLVED_SLOPE;
 }
 
 /** Estimates the derivative where the chain rule gives ∞·0, as for √|xy| at 0. */
@@ -93,15 +132,21 @@ export function getPartialDerivative(expression: Expression, z: Complex, axis: C
 }
 
 export function classifyDifferentiability(expression: Expression, z: Complex): Differentiability {
-  const limits = listQuotientLimits(expression, z);
-  if (limits === null) {
+  if (listQuotientLimits(expression, z) === null) {
     return hasDistinctEstimates(expression, z) ? 'notDifferentiable' : 'singular';
   }
   if (!dependsOn(expression, 'x') && !dependsOn(expression, 'y') && !hasModulusOfZ(expression)) {
     return isBranchPoint(expression, z) ? 'singular' : 'analytic';
   }
-  if (!areAllEqual(limits)) {
+  if (hasDistinctLimits(expression, z)) {
     return 'notDifferentiable';
+  }
+  // At an extreme scale, agreement counts only if the equations also hold near the origin.
+  if (
+    hasExtremeSlope(expression, z) &&
+    !isDifferentiableAround(expression, createComplex(0), FAR_RADIUS)
+  ) {
+    return isDifferentiableAround(expression, z, NEAR_RADIUS) ? 'undecided' : 'notAnalytic';
   }
   // The far points come first, since rounding error swamps f′ beside a multiple zero of it.
   if (isDifferentiableAround(expression, z, FAR_RADIUS)) {

@@ -1,14 +1,21 @@
-import { createComplex, getModulus, isFiniteComplex } from '@/math/complex/complexNumber';
 import {
+  createComplex,
+  getModulus,
+  isFiniteComplex,
+  type Complex,
+} from '@/math/complex/complexNumber';
+import {
+  freezeAnalyticPart,
   getPartialDerivative,
   RELATIVE_DERIVATIVE_TOLERANCE,
   type Differentiability,
 } from '@/math/complex/differentiability';
 import { evaluateDenoisedComplex } from '@/math/complex/directionalDerivative';
+import type { Expression } from '@/math/expression/expressionTree';
 
 import type { Readout, ReadoutMessage, ReadoutValue } from '../../model/readout';
 import { BASE_POINT_COLOR, getBasePoint } from '../basePoint';
-import type { QuotientProblem } from './quotientProblem';
+import type { PreparedFunction, QuotientProblem } from './quotientProblem';
 
 const MESSAGES: Record<Differentiability, ReadoutMessage> = {
   analytic: {
@@ -31,6 +38,11 @@ const MESSAGES: Record<Differentiability, ReadoutMessage> = {
     title: 'No derivative',
     detail: 'The limit of Δf/Δz depends on the direction.',
   },
+  undecided: {
+    tone: 'warning',
+    title: 'Too close to call',
+    detail: 'The slopes at z₀ are too large or too small to compare.',
+  },
   singular: {
     tone: 'warning',
     title: 'Cannot test here',
@@ -38,29 +50,44 @@ const MESSAGES: Record<Differentiability, ReadoutMessage> = {
   },
 };
 
+/** Lists ∂u/∂x, ∂v/∂x, ∂u/∂y and ∂v/∂y. */
+function listPartials(expression: Expression, z: Complex): number[] {
+  const alongX = getPartialDerivative(expression, z, createComplex(1));
+  const alongY = getPartialDerivative(expression, z, createComplex(0, 1));
+  return [alongX.re, alongX.im, alongY.re, alongY.im];
+}
+
+/** Lists the "Holds" cell of each equation. */
+function listVerdicts({ expression, differentiability }: PreparedFunction, z: Complex): string[] {
+  const partials = listPartials(freezeAnalyticPart(expression, z), z);
+  const [ux, vx, uy, vy] = partials;
+  const tolerance = RELATIVE_DERIVATIVE_TOLERANCE * Math.hypot(...partials.filter(Number.isFinite));
+  return [ux - vy, uy + vx].map((gap) => {
+    if (Number.isNaN(gap) || differentiability === 'undecided') {
+      return '–';
+    }
+    return Math.abs(gap) <= tolerance ? 'yes' : 'no';
+  });
+}
+
 function buildEquationRow(
   equation: string,
   left: number,
   right: number,
-  scale: number,
+  verdict: string,
 ): ReadoutValue[] {
-  if (Number.isNaN(left - right)) {
-    return [equation, left, right, '–'];
-  }
-  const isSatisfied = Math.abs(left - right) <= RELATIVE_DERIVATIVE_TOLERANCE * scale;
-  return [equation, left, right, isSatisfied ? 'yes' : 'no'];
+  return [equation, left, right, Number.isNaN(left - right) ? '–' : verdict];
 }
 
 export function getEquationReadout({ state, prepared }: QuotientProblem): Readout {
   const { expression, differentiability } = prepared;
   const basePoint = getBasePoint(state);
   const value = evaluateDenoisedComplex(expression, basePoint);
-  const { re: ux, im: vx } = getPartialDerivative(expression, basePoint, createComplex(1));
-  const { re: uy, im: vy } = getPartialDerivative(expression, basePoint, createComplex(0, 1));
-  const scale = Math.hypot(...[ux, vx, uy, vy].filter(Number.isFinite));
+  const [ux, vx, uy, vy] = listPartials(expression, basePoint);
+  const verdicts = listVerdicts(prepared, basePoint);
   const horizontalLimit = createComplex(ux, vx);
-  const hasDerivative = !['singular', 'notDifferentiable'].includes(differentiability);
-  const missingText = differentiability === 'singular' ? '–' : 'does not exist';
+  const hasDerivative = !['singular', 'undecided', 'notDifferentiable'].includes(differentiability);
+  const missingText = differentiability === 'notDifferentiable' ? 'does not exist' : '–';
   return {
     figures: [
       { label: 'Limit along x', value: horizontalLimit, color: BASE_POINT_COLOR },
@@ -78,8 +105,8 @@ export function getEquationReadout({ state, prepared }: QuotientProblem): Readou
         title: 'Cauchy–Riemann equations at z₀',
         columnLabels: ['Equation', 'Left', 'Right', 'Holds'],
         rows: [
-          buildEquationRow('∂u/∂x = ∂v/∂y', ux, vy, scale),
-          buildEquationRow('∂u/∂y = −∂v/∂x', uy, -vx, scale),
+          buildEquationRow('∂u/∂x = ∂v/∂y', ux, vy, verdicts[0]),
+          buildEquationRow('∂u/∂y = −∂v/∂x', uy, -vx, verdicts[1]),
         ],
         showsWithControls: true,
       },

@@ -66,7 +66,7 @@ function buildLimitMarks(
   'worklet';
   const { differentiability } = problem.prepared;
   const color = BASE_POINT_COLOR;
-  if (differentiability === 'singular') {
+  if (differentiability === 'singular' || differentiability === 'undecided') {
     return [];
   }
   if (differentiability !== 'notDifferentiable') {
