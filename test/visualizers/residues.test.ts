@@ -24,6 +24,7 @@ test.each([
   ['1/((z-4)(z^7-1))', 2, 0, (-2 * PI) / (4 ** 7 - 1)],
   ['tan(z)', 5, 0, -8 * PI],
   ['1/(exp(z)-1)', 7, 0, 6 * PI],
+  ['1/(exp(z)-1)', 30, 0, 18 * PI],
   ['1/(z^2+4iz-1)', 1, PI / Math.sqrt(3), 0],
   ['1/(2iz+1)', 1, PI, 0],
   ['1/z+2/(z-0.5)', 1, 0, 6 * PI],
@@ -69,6 +70,9 @@ test.each([
   ['1/z^12', 'pole, order 12'],
   ['e^(1/z)', 'essential'],
   ['1/z^40', 'unresolved'],
+  ['exp(z)+1e-15/z', 'pole, order 1'],
+  ['sin(1/z)cos(1/z)', 'essential'],
+  ['exp(1/z)exp(-1/z)/z', 'unclassified'],
 ])('%s at 0 is classified as "%s"', (text, expectedKind) => {
   expect(openIntegrand(text).readout.tables[0].rows[0]).toEqual(['0', expectedKind, 'inside']);
 });
@@ -97,6 +101,22 @@ test('a pole on the contour gives no integral', () => {
 
 test('the sum is withheld when the contour encloses too many poles', () => {
   expect(openIntegrand('tan(5z)', { radius: 8 }).values['2πi ΣRes']).toBe('not found');
+});
+
+test.each([
+  ['1/sinh(z)', 30],
+  ['1/(z^2-1e-10i)', 1],
+  ['1/(z^3-1e-5i)', 1],
+])(
+  'the sum for %s on |z| = %d is withheld although the unlisted residues cancel',
+  (text, radius) => {
+    expect(openIntegrand(text, { radius }).values['2πi ΣRes']).toBe('not found');
+  },
+);
+
+test('a nearby pole does not raise the order of a simple pole', () => {
+  const [{ rows }] = openIntegrand('1/(z^2-1e-6i)').readout.tables;
+  expect(rows.map(([, kind]) => kind)).toEqual(['pole, order 1', 'pole, order 1']);
 });
 
 test('a searched sum is withheld when no integral can confirm it', () => {

@@ -15,6 +15,7 @@ import {
   subtractComplex,
   type Complex,
 } from './complexNumber';
+import { evaluateDenoisedComplex } from './directionalDerivative';
 import { bindComplexFunction, type ComplexFunction } from './evaluateComplex';
 import { getDistance, samplePath, type Circle } from './planeShapes';
 
@@ -63,8 +64,8 @@ function runNewton(f: DifferentiatedFunction, seed: Complex, disc: Circle): Comp
  * Locates the zero inside `circle` by the argument principle, which stays accurate at a multiple
  * zero. Returns null unless `circle` holds exactly one distinct zero.
  */
-function isolateZero(f: DifferentiatedFunction, circle: Circle): Zero | null {
-  const nodes = samplePath(circle, MOMENT_NODE_COUNT).map((z) => ({
+function isolateZero(f: DifferentiatedFunction, circle: Circle, nodeCount: number): Zero | null {
+  const nodes = samplePath(circle, nodeCount).map((z) => ({
     offset: subtractComplex(z, circle.center),
     ratio: divideComplex(f.getDerivative(z), f.getValue(z)),
   }));
@@ -73,7 +74,7 @@ function isolateZero(f: DifferentiatedFunction, circle: Circle): Zero | null {
     const terms = nodes.map(({ offset, ratio }) =>
       multiplyComplex(ratio, raiseToIntegerPower(offset, power + 1)),
     );
-    return scaleComplex(terms.reduce(addComplex), 1 / MOMENT_NODE_COUNT);
+    return scaleComplex(terms.reduce(addComplex), 1 / nodeCount);
   });
   const multiplicity = Math.round(count.re);
   const meanOffset = scaleComplex(offsetSum, 1 / multiplicity);
@@ -92,12 +93,18 @@ function isolateZero(f: DifferentiatedFunction, circle: Circle): Zero | null {
 
 function refineZero(f: DifferentiatedFunction, estimate: Complex): Zero | null {
   for (const radius of MOMENT_RADII) {
-    const zero = isolateZero(f, { kind: 'circle', center: estimate, radius });
-    if (zero) {
-      return zero;
+    const circle: Circle = { kind: 'circle', center: estimate, radius };
+    if (isolateZero(f, circle, MOMENT_NODE_COUNT)) {
+      // A zero just outside `circle` causes an aliasing error. Doubling the node count squares it.
+      return isolateZero(f, circle, 2 * MOMENT_NODE_COUNT);
     }
   }
   return null;
+}
+
+/** Whether `zero` is only the mean of distinct zeros that are too close to isolate. */
+function isCluster(expression: Expression, zero: Zero): boolean {
+  return zero.multiplicity > 1 && getModulus(evaluateDenoisedComplex(expression, zero)) > 0;
 }
 
 /** Searches `disc` for zeros of an analytic `expression`. It can miss some where there are many. */
@@ -117,16 +124,19 @@ export function searchForZeros(expression: Expression, disc: Circle): Zero[] {
       zeros.push(zero);
     }
   }
-  return zeros;
+  return zeros.filter((zero) => !isCluster(expression, zero));
 }
 
-/** Lists every zero of a rational function with real coefficients. Otherwise it searches `disc`. */
-export function findZeros(expression: Expression, disc: Circle): Zero[] {
-  if (!dependsOn(expression, 'i')) {
-    const rational = catchInputError(() => toRationalFunction(expression, 'z'));
-    if (rational.ok) {
-      return findPolynomialRoots(rational.value.numerator);
-    }
+/** Lists every zero of a rational function with real coefficients, or else returns null. */
+export function findRationalZeros(expression: Expression): Zero[] | null {
+  if (dependsOn(expression, 'i')) {
+    return null;
   }
-  return searchForZeros(expression, disc);
+  const rational = catchInputError(() => toRationalFunction(expression, 'z'));
+  return rational.ok ? findPolynomialRoots(rational.value.numerator) : null;
+}
+
+/** Searches `disc` only if `findRationalZeros` does not apply. */
+export function findZeros(expression: Expression, disc: Circle): Zero[] {
+  return findRationalZeros(expression) ?? searchForZeros(expression, disc);
 }

@@ -94,3 +94,10 @@ export function getEnclosingCircle(shape: Shape, factor: number): Circle {
   const radius = shape.kind === 'circle' ? shape.radius : Math.hypot(shape.width, shape.height) / 2;
   return { kind: 'circle', center: shape.center, radius: factor * radius };
 }
+
+/** Scales `shape` about its centre. */
+export function scaleShape(shape: Shape, factor: number): Shape {
+  return shape.kind === 'circle'
+    ? { ...shape, radius: factor * shape.radius }
+    : { ...shape, width: factor * shape.width, height: factor * shape.height };
+}

@@ -4,22 +4,23 @@ import {
   listSubexpressions,
   type Expression,
 } from '../expression/expressionTree';
+import { buildNegation, buildSum, ZERO } from '../expression/simplifyingBuilders';
 import { InputError } from '../InputError';
 import { createComplex, type Complex } from './complexNumber';
-import { findZeros } from './findZeros';
 import { hasModulusOfZ, listBranchArguments, matchIntegerPower } from './inspectExpression';
-import { COINCIDENCE_DISTANCE, getDistance, type Circle } from './planeShapes';
+import { getDistance } from './planeShapes';
 import { classifyComplexAccuracy, findPrincipalPart, type PrincipalPart } from './principalPart';
 import { listFactors } from './productFactors';
 
 export interface Singularity extends PrincipalPart {
   point: Complex;
-  /** The residue of an "unresolved" singularity is NaN. */
-  kind: 'removable' | 'pole' | 'essential' | 'unresolved';
+  /** An "unclassified" singularity has a known residue. That of an "unresolved" one is NaN. */
+  kind: 'removable' | 'pole' | 'essential' | 'unclassified' | 'unresolved';
 }
 
 const MAX_EXPANSION_RADIUS = 0.75;
 const NEIGHBOR_DISTANCE_SHARE = 0.3;
+const CHECK_RADIUS_SHARE = 0.2;
 /** A part of a residue below both of these bounds is rounding error, and is set to 0. */
 const RESIDUE_NOISE_FACTOR = 10;
 const MAX_RESIDUE_NOISE = 1e-10;
@@ -76,20 +77,32 @@ export function checkIsolatedSingularities(expression: Expression): void {
   }
 }
 
-/** Lists `knownPoints` and the points where `expression` divides by 0, without duplicates. */
-export function findSingularPoints(
-  expression: Expression,
-  knownPoints: Complex[],
-  searchDisc: Circle,
-): Complex[] {
-  const zeros = listDivisorFactors(expression).flatMap((factor) => findZeros(factor, searchDisc));
-  const points: Complex[] = [];
-  for (const { re, im } of [...knownPoints, ...zeros]) {
-    if (points.every((point) => getDistance(point, { re, im }) > COINCIDENCE_DISTANCE)) {
-      points.push({ re, im });
-    }
+function listSummands(node: Expression): Expression[] {
+  if (node.kind !== 'binary' || !['+', '-'].includes(node.operator)) {
+    return [node];
   }
-  return points;
+  const rightTerms = listSummands(node.right);
+  return [
+    ...listSummands(node.left),
+    ...(node.operator === '+' ? rightTerms : rightTerms.map(buildNegation)),
+  ];
+}
+
+function isRegularAt(term: Expression, point: Complex, radius: number): boolean {
+  if (listDivisorFactors(term).length === 0) {
+    return true;
+  }
+  const { residue, order } = findPrincipalPart(term, point, radius);
+  return order === 0 && classifyComplexAccuracy(residue) === 'accurate';
+}
+
+/** Drops the terms that are regular at `point`, as their rounding error can hide a small pole. */
+function removeRegularTerms(expression: Expression, point: Complex, radius: number): Expression {
+  const terms = listSummands(expression);
+  if (terms.length === 1) {
+    return expression;
+  }
+  return terms.filter((term) => !isRegularAt(term, point, radius)).reduce(buildSum, ZERO);
 }
 
 /** Classifies `point`, which is an element of `singularPoints`, and computes its residue. */
@@ -102,10 +115,12 @@ export function analyzeSingularity(
     .filter((other) => other !== point)
     .map((other) => NEIGHBOR_DISTANCE_SHARE * getDistance(other, point));
   const radius = Math.min(MAX_EXPANSION_RADIUS, ...neighborRadii);
-  const { residue: rawResidue, order } = findPrincipalPart(expression, point, radius);
-  const isEssential = listSingularArguments(expression).some(
+  const singularPart = removeRegularTerms(expression, point, radius);
+  const { residue: rawResidue, order } = findPrincipalPart(singularPart, point, radius);
+  const singularArgumentCount = listSingularArguments(singularPart).filter(
     (argument) => findPrincipalPart(argument, point, radius).order !== 0,
-  );
+  ).length;
+  const isEssential = singularArgumentCount > 0;
   if (classifyComplexAccuracy(rawResidue) === 'unreliable' || (order === null && !isEssential)) {
     return { point, kind: 'unresolved', order: null, residue: UNRESOLVED_RESIDUE };
   }
@@ -117,6 +132,14 @@ export function analyzeSingularity(
   const residue = { value: { re, im }, error: rawResidue.error };
   if (order === 0) {
     return { point, kind: 'removable', order, residue };
+  }
+  // Essential factors can cancel, as in exp(1/z)·exp(−1/z). A smaller circle then adds no term.
+  const mayCancel = singularArgumentCount > 1 && order !== null;
+  if (
+    mayCancel &&
+    findPrincipalPart(singularPart, point, CHECK_RADIUS_SHARE * radius).order === order
+  ) {
+    return { point, kind: 'unclassified', order: null, residue };
   }
   return { point, kind: isEssential ? 'essential' : 'pole', order, residue };
 }

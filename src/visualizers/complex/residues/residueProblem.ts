@@ -6,20 +6,15 @@ import {
   reverseIntegral,
   type ContourIntegral,
 } from '@/math/complex/contourIntegral';
-import {
-  COINCIDENCE_DISTANCE,
-  getEnclosingCircle,
-  getInteriorDepth,
-  type Shape,
-} from '@/math/complex/planeShapes';
+import { COINCIDENCE_DISTANCE, getInteriorDepth, type Shape } from '@/math/complex/planeShapes';
 import { combinePoles, type PoleFactor } from '@/math/complex/poleFactors';
 import {
   analyzeSingularity,
   checkIsolatedSingularities,
-  findSingularPoints,
   listDivisorFactors,
   type Singularity,
 } from '@/math/complex/singularities';
+import { findSingularPoints } from '@/math/complex/singularPoints';
 import type { Expression } from '@/math/expression/expressionTree';
 import { parseExpression } from '@/math/expression/parseExpression';
 
@@ -49,6 +44,8 @@ export interface PreparedResidues {
   singularities: LocatedSingularity[];
   /** True if the contour encloses more singularities than are listed. */
   isTruncated: boolean;
+  /** False if the search may have missed a singularity inside the contour. */
+  isSearchComplete: boolean;
   /** True if `data.poles` holds every singularity, so that no search could have missed one. */
   isExhaustive: boolean;
   isContourSingular: boolean;
@@ -63,9 +60,6 @@ export const FRAMES = splitCanvas(0.64);
 export const INTEGRAL_COLOR: ColorRole = 'yellow';
 export const RESIDUE_COLOR: ColorRole = 'teal';
 export const MAX_SINGULARITY_COUNT = 16;
-
-/** The search reaches past the contour, to show the singularities that it could enclose next. */
-const SEARCH_RADIUS_FACTOR = 2.5;
 
 export function locatePoint(shape: Shape, point: Complex): Location {
   'worklet';
@@ -96,11 +90,7 @@ export function prepareResidues(state: ResidueState): PreparedResidues {
   checkIsolatedSingularities(cofactor);
   const integrand = combinePoles({ cofactor, poles });
   const shape = getShape(state);
-  const points = findSingularPoints(
-    cofactor,
-    poles,
-    getEnclosingCircle(shape, SEARCH_RADIUS_FACTOR),
-  );
+  const { points, isComplete } = findSingularPoints(cofactor, poles, shape, MAX_SINGULARITY_COUNT);
   points.sort((first, second) => getInteriorDepth(shape, second) - getInteriorDepth(shape, first));
   const singularities = points.slice(0, MAX_SINGULARITY_COUNT).map((point) => ({
     ...analyzeSingularity(integrand, point, points),
@@ -116,6 +106,7 @@ export function prepareResidues(state: ResidueState): PreparedResidues {
     integrand,
     singularities,
     isTruncated: omittedPoints.some((point) => locatePoint(shape, point) !== 'outside'),
+    isSearchComplete: isComplete,
     isExhaustive: listDivisorFactors(cofactor).length === 0,
     isContourSingular,
     integral: direction === 'clockwise' ? reverseIntegral(integral) : integral,

@@ -35,7 +35,7 @@ function sumResidues(singularities: LocatedSingularity[]): BoundedComplex {
 
 /** The two sides of the theorem are computed independently, so a gap reveals a missed residue. */
 function isSumIncomplete(
-  { integral, isTruncated, isExhaustive }: PreparedResidues,
+  { integral, isTruncated, isSearchComplete, isExhaustive }: PreparedResidues,
   prediction: BoundedComplex,
 ): boolean {
   const tolerance =
@@ -44,7 +44,11 @@ function isSumIncomplete(
   const hasGap = getDistance(integral.value, prediction.value) > tolerance;
   const isUnchecked = !isExhaustive && classifyComplexAccuracy(integral) === 'unreliable';
   return (
-    isTruncated || hasGap || isUnchecked || classifyComplexAccuracy(prediction) === 'unreliable'
+    isTruncated ||
+    !isSearchComplete ||
+    hasGap ||
+    isUnchecked ||
+    classifyComplexAccuracy(prediction) === 'unreliable'
   );
 }
 
@@ -90,9 +94,13 @@ function getMessage(prepared: PreparedResidues, isIncomplete: boolean): ReadoutM
   return undefined;
 }
 
-function buildKindTable(singularities: LocatedSingularity[], pointNames: string[]): ReadoutTable {
+function buildKindTable(
+  { singularities, isTruncated, isSearchComplete }: PreparedResidues,
+  pointNames: string[],
+): ReadoutTable {
+  const isPartial = isTruncated || !isSearchComplete;
   return {
-    title: 'Singular points found',
+    title: isPartial ? 'Some of the singular points' : 'Singular points found',
     columnLabels: ['z', 'Kind', 'Where'],
     rows: singularities.map(({ kind, order, location }, index) => [
       pointNames[index],
@@ -141,6 +149,6 @@ export function getResidueReadout({ state, prepared }: ResidueProblem): Readout 
         value: formatBounded(residue),
       })),
     ],
-    tables: singularities.length > 0 ? [buildKindTable(singularities, pointNames)] : [],
+    tables: singularities.length > 0 ? [buildKindTable(prepared, pointNames)] : [],
   };
 }
