@@ -22,6 +22,8 @@ const SETTLED_DISTANCE_RATIO = 4;
 const BISECTION_STEPS = 36;
 /** Relative changes of distance that are too small to move a graph, but not its rounding error. */
 const NOISE_PROBE_OFFSETS = [1e-8, 2e-8, 3e-8, 5e-8, 7e-8, 11e-8];
+/** A probe that moves y by this share of its distance from the limit shows rounding noise. */
+const NOISE_SHARE = 0.1;
 
 function isRoundingNoise(branch: Branch, band: Band, distance: number): boolean {
   'worklet';
@@ -32,7 +34,7 @@ function isRoundingNoise(branch: Branch, band: Band, distance: number): boolean 
   const y = f(getApproachX(branch, distance));
   return NOISE_PROBE_OFFSETS.some((offset) => {
     const probeY = f(getApproachX(branch, distance * (1 + offset)));
-    return Math.abs(probeY - y) > Math.abs(y - band.limit) / 10;
+    return Math.abs(probeY - y) > NOISE_SHARE * Math.abs(y - band.limit);
   });
 }
 

@@ -2,7 +2,7 @@ import { differentiateExpression } from '../expression/differentiateExpression';
 import { bindFunctionOfXY, type FunctionOfXY } from '../expression/evaluateExpression';
 import { dependsOn, type Expression } from '../expression/expressionTree';
 import { buildPower, buildProduct, buildSum, TWO } from '../expression/simplifyingBuilders';
-import { listRadicandFactors, listSingularFactors } from '../roots/singularFactors';
+import { listRadicandFactors, listSingularFactors } from '../expression/singularFactors';
 import type { SlopeFunction } from './explicitSteps';
 
 /**

@@ -2,11 +2,12 @@ import type { BoundedValue } from '../boundedValue';
 import type { Complex } from '../complex/complexNumber';
 import { evaluateDenoised } from '../expression/denoisedArithmetic';
 import { bindFunction } from '../expression/evaluateExpression';
-import { createNegation, listSubexpressions, type Expression } from '../expression/expressionTree';
+import { createNegation, type Expression } from '../expression/expressionTree';
+import { listAbsOperands, listSingularFactors } from '../expression/singularFactors';
+import { substituteVariable, X_VARIABLE } from '../expression/substituteVariable';
 import { findSignChanges } from '../nonlinear/signChanges';
 import { listNodes } from '../quadrature/compositeRules';
 import { integrateAdaptively } from '../quadrature/integrateAdaptively';
-import { listSingularFactors } from '../roots/singularFactors';
 import { sumValues } from '../scalars';
 
 /** A function of x on the interval (start, end). */
@@ -21,8 +22,6 @@ export interface BoundedComplex extends Complex {
   error: number;
 }
 
-export const X_VARIABLE: Expression = { kind: 'variable', name: 'x' };
-
 const SCAN_INTERVAL_COUNT = 400;
 /** Breakpoints closer than this share of a piece's width coincide. */
 const BREAKPOINT_TOLERANCE = 1e-9;
@@ -32,30 +31,9 @@ const PANELS_PER_CYCLE = 2;
 const MAX_CYCLE_COUNT = 200;
 const MAX_SPLIT_COUNT = 120;
 
-/** Replaces the variable of a single-variable expression. */
-export function substituteVariable(expression: Expression, replacement: Expression): Expression {
-  switch (expression.kind) {
-    case 'number':
-      return expression;
-    case 'variable':
-      return replacement;
-    case 'binary':
-      return {
-        ...expression,
-        left: substituteVariable(expression.left, replacement),
-        right: substituteVariable(expression.right, replacement),
-      };
-    default:
-      return { ...expression, operand: substituteVariable(expression.operand, replacement) };
-  }
-}
-
 /** Lists the expressions whose zeros can be poles, jumps or corners. */
 function listBreakpointSources(expression: Expression): Expression[] {
-  const absOperands = listSubexpressions(expression).flatMap((node) =>
-    node.kind === 'call' && node.name === 'abs' ? [node.operand] : [],
-  );
-  return [...listSingularFactors(expression), ...absOperands];
+  return [...listSingularFactors(expression), ...listAbsOperands(expression)];
 }
 
 /** Splits a piece at the jumps and corners inside its formula, as in abs(x)/x. */

@@ -1,3 +1,5 @@
+import { createZeros } from '@/math/numberArrays';
+
 import type { ColorRole, CurveMark, RectsMark, TextMark } from '../model/marks';
 import { traceBlock, type Grid, type GridCell } from './gridLayout';
 
@@ -38,7 +40,7 @@ export function buildCellTiles(grid: Grid, cells: GridCell[], style: TileStyle):
   'worklet';
   const { rowEdges, columnEdges } = grid;
   const inset = style.inset ?? TILE_INSET_PX;
-  const coordinates = new Array<number>(4 * cells.length);
+  const coordinates = createZeros(4 * cells.length);
   for (let index = 0; index < cells.length; index += 1) {
     const { row, column } = cells[index];
     coordinates[4 * index] = columnEdges[column] + inset;

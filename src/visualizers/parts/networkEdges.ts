@@ -1,3 +1,4 @@
+import { createZeros } from '@/math/numberArrays';
 import { listIndices } from '@/math/scalars';
 
 import type { ArrowsMark, Coordinates, CurveMark, Mark } from '../model/marks';
@@ -27,7 +28,7 @@ function traceLoop(route: EdgeRoute, vertexRadius: number): Coordinates {
   'worklet';
   const { x, y } = getRoutePoint(route, 1);
   const radius = LOOP_RADIUS_SHARE * vertexRadius;
-  const line: Coordinates = new Array<number>(UNIT_LOOP.length);
+  const line = createZeros(UNIT_LOOP.length);
   for (let index = 0; index < UNIT_LOOP.length; index += 2) {
     line[index] = x + radius * UNIT_LOOP[index];
     line[index + 1] = y + radius * UNIT_LOOP[index + 1];
@@ -43,7 +44,7 @@ function traceRoute(route: EdgeRoute, endFraction: number): Coordinates {
     const end = getRoutePoint(route, endFraction);
     return [start.x, start.y, end.x, end.y];
   }
-  const line: Coordinates = new Array<number>(2 * segmentCount + 2);
+  const line = createZeros(2 * segmentCount + 2);
   for (let index = 0; index <= segmentCount; index += 1) {
     const point = getRoutePoint(route, (endFraction * index) / segmentCount);
     line[2 * index] = point.x;

@@ -1,16 +1,11 @@
 import { z } from 'zod';
 
 import { parseExpression } from '@/math/expression/parseExpression';
+import { substituteVariable, X_VARIABLE } from '@/math/expression/substituteVariable';
 import { formatCompact } from '@/math/formatNumber';
 import { InputError } from '@/math/InputError';
 import { removeItemAt } from '@/math/removeItemAt';
-import {
-  integratePiecewise,
-  splitAtBreakpoints,
-  substituteVariable,
-  X_VARIABLE,
-  type Piece,
-} from '@/math/transforms/piecewise';
+import { integratePiecewise, splitAtBreakpoints, type Piece } from '@/math/transforms/piecewise';
 import { formatSubscript } from '@/math/unicodeScripts';
 
 import type { Action, Control, TableControl, TableRow } from '../model/controls';

@@ -59,9 +59,10 @@ function formatEquation(data: RegressionData, line: Line, view: View): string {
   }
   // With x far from 0, as for years, the leading digits of the two terms cancel.
   const offsetRatio = Math.abs(view.xMin + view.xMax) / (2 * (view.xMax - view.xMin));
-  const digitCount =
-    MIN_DIGIT_COUNT + clampValue(Math.round(Math.log10(offsetRatio)), 0, MAX_EXTRA_DIGIT_COUNT);
-  const slopeTerm = `${slope < 0 ? '−' : '+'} ${formatCompact(Math.abs(slope), digitCount)}${names.x}`;
+  const cancelledDigitCount = Math.round(Math.log10(offsetRatio));
+  const digitCount = MIN_DIGIT_COUNT + clampValue(cancelledDigitCount, 0, MAX_EXTRA_DIGIT_COUNT);
+  const slopeSign = slope < 0 ? '−' : '+';
+  const slopeTerm = `${slopeSign} ${formatCompact(Math.abs(slope), digitCount)}${names.x}`;
   return `${names.y} = ${formatCompact(line.intercept, digitCount)} ${slopeTerm}`;
 }
 

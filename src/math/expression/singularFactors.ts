@@ -1,5 +1,5 @@
-import { evaluateExpression } from '../expression/evaluateExpression';
-import { createCall, listSubexpressions, type Expression } from '../expression/expressionTree';
+import { evaluateExpression } from './evaluateExpression';
+import { createCall, listSubexpressions, type Expression } from './expressionTree';
 
 /** Returns NaN if `exponent` depends on x or y. */
 function evaluateExponent(exponent: Expression): number {
@@ -79,4 +79,16 @@ export function listSingularFactors(expression: Expression): Expression[] {
 /** Lists the factors under a root, at whose zeros a function of x and y can be infinitely steep. */
 export function listRadicandFactors(expression: Expression): Expression[] {
   return listSubexpressions(expression).flatMap(listRadicands).flatMap(listFactors);
+}
+
+export function listAbsOperands(expression: Expression): Expression[] {
+  return listSubexpressions(expression).flatMap((node) =>
+    node.kind === 'call' && node.name === 'abs' ? [node.operand] : [],
+  );
+}
+
+export function listPowerBases(expression: Expression): Expression[] {
+  return listSubexpressions(expression).flatMap((node) =>
+    node.kind === 'binary' && node.operator === '^' ? [node.left] : [],
+  );
 }
