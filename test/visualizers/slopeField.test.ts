@@ -131,3 +131,40 @@ test('two equilibria within one search interval are both listed', () => {
 test('a gap in the domain is not an equilibrium', () => {
   expect(openField('y^2/y', 0, 1, 1).scene.prepared.equilibria).toEqual([]);
 });
+
+test('three equilibria within one search interval are all listed', () => {
+  const { equilibria } = openField('y^3-0.0001y', 0, 0.5, 1).scene.prepared;
+  expect(equilibria.map(({ y }) => y)).toEqual([0.01, 0, -0.01]);
+});
+
+test.each([
+  ['sqrt(y)', 0, 'repels'],
+  ['sqrt(2-y)', 2, 'attracts'],
+  ['-y^(3/2)', 0, 'attracts'],
+  ['|y|', 0, 'semi-stable'],
+])('y′ = %s has an equilibrium at the domain edge or corner y = %d', (expr, y, behavior) => {
+  expect(openField(expr, 0, 1, 1).scene.prepared.equilibria).toEqual([{ y, behavior }]);
+});
+
+test.each([
+  ['-sqrt(y)', 0],
+  ['sqrt(1-y^2)', 1],
+])('y′ = %s keeps the constant value %d that it cannot leave', (expr, expected) => {
+  expect(openField(expr, 0, 0.5, 4).values['y(x)']).toBeCloseTo(expected, 8);
+});
+
+test.each([
+  ['sqrt(|y|)', -0.1],
+  ['(x-2)sqrt(y)', 0.1],
+])('y′ = %s has no known value after a constant solution that it can leave', (expr, y0) => {
+  expect(openField(expr, 0, y0, 4).values['y(x)']).toBe('–');
+});
+
+test.each([false, true])(
+  'the reading point follows a levelled curve (isDragging: %s)',
+  (isDragging) => {
+    const { visualizer, scene, pictures } = openField('sqrt(1-y^2)', 0, 0, 3);
+    const handles = visualizer.panels[0].listHandles(scene, { ...pictures[0].view, isDragging });
+    expect(handles.find(({ id }) => id === 'x').y).toBeCloseTo(1, 6);
+  },
+);

@@ -1,19 +1,23 @@
 import type { InitialValueProblem } from './initialValueProblem';
 import { solveAdaptively, type AdaptiveSolution } from './solveAdaptively';
-import { classifyCollapse, hasBranches, isBranchPoint } from './uniqueness';
+import { classifyCollapse, hasBranches, isBranchPoint, mustStayLevel } from './uniqueness';
 
 export interface SolutionValue {
-  /** "levelsOff" means that y reached a constant solution, as for y′ = −√y. */
+  /**
+   * "staysLevel" means that y reached a constant solution and cannot leave it, as for y′ = −√y.
+   * With "levelsOff" it could leave again, as for y′ = √|y|.
+   */
   status:
     | 'accurate'
     | 'estimate'
     | 'undefinedStart'
     | 'singular'
+    | 'staysLevel'
     | 'levelsOff'
     | 'notUnique'
     | 'overflow'
     | 'unreliable';
-  /** NaN unless `status` is "accurate" or "estimate". */
+  /** NaN unless `status` is "accurate", "estimate" or "staysLevel". */
   y: number;
   /** Where the integration stopped. */
   lastX: number;
@@ -63,6 +67,17 @@ function compareRuns(coarse: AdaptiveSolution, fine: AdaptiveSolution): Solution
   return { status: 'unreliable', y: NaN, lastX };
 }
 
+function describeCollapse(
+  problem: InitialValueProblem,
+  solution: AdaptiveSolution,
+  xEnd: number,
+): SolutionValue {
+  const status = classifyCollapse(problem, solution, xEnd);
+  return status === 'levelsOff' && mustStayLevel(problem, solution, xEnd)
+    ? { status: 'staysLevel', y: solution.y, lastX: solution.x }
+    : { status, y: NaN, lastX: solution.x };
+}
+
 /** Finds y(`x`), tightening the tolerance until two runs agree. */
 export function evaluateSolution(problem: InitialValueProblem, x: number): SolutionValue {
   const { f, x0, y0 } = problem;
@@ -76,7 +91,7 @@ export function evaluateSolution(problem: InitialValueProblem, x: number): Solut
   }
   // Rounding can hold y just short of a branch point until the attempts run out.
   if (coarse.outcome === 'attemptLimit' && isBranchPoint(problem, coarse.x, coarse.y)) {
-    return { status: classifyCollapse(problem, coarse, x), y: NaN, lastX: coarse.x };
+    return describeCollapse(problem, coarse, x);
   }
   for (const tolerance of TOLERANCES.slice(1)) {
     if (coarse.outcome === 'attemptLimit') {
@@ -85,7 +100,7 @@ export function evaluateSolution(problem: InitialValueProblem, x: number): Solut
     const fine = solveToTolerance(problem, x, tolerance);
     const value = compareRuns(coarse, fine);
     if (value.status === 'singular') {
-      return { ...value, status: classifyCollapse(problem, fine, x) };
+      return describeCollapse(problem, fine, x);
     }
     if (value.status === 'estimate') {
       best = value;

@@ -1,3 +1,4 @@
+import { listNodes } from '../quadrature/compositeRules';
 import { listIndices } from '../scalars';
 import type { SlopeFunction } from './explicitSteps';
 import type { InitialValueProblem } from './initialValueProblem';
@@ -11,6 +12,8 @@ const NEAR_OFFSET = 1e-12;
 const FAR_OFFSET = 1e-6;
 /** A solution that leaves a branch curve at once is clear of it after this share of its length. */
 const START_SHARE = 0.05;
+/** A prime, so that the probes do not repeat with a periodic slope. */
+const PROBE_INTERVAL_COUNT = 211;
 
 export function isBranchPoint(
   { branchEvents }: InitialValueProblem,
@@ -64,4 +67,18 @@ export function classifyCollapse(
     return 'levelsOff';
   }
   return isBranchPoint(problem, x, y) ? 'notUnique' : 'singular';
+}
+
+/** Whether a solution that has levelled off must stay level, as no slope beside it leads away. */
+export function mustStayLevel(
+  { f }: InitialValueProblem,
+  { x, y }: AdaptiveSolution,
+  xEnd: number,
+): boolean {
+  const offset = FAR_OFFSET * Math.max(1, Math.abs(y));
+  const leadsAway = (probeX: number): boolean =>
+    [offset, -offset].some((side) => (xEnd - x) * side * f(probeX, y + side) > 0);
+  return listNodes(x, xEnd, PROBE_INTERVAL_COUNT).every(
+    (probeX) => Math.abs(f(probeX, y)) < LEVEL_SLOPE && !leadsAway(probeX),
+  );
 }

@@ -31,6 +31,12 @@ export function getSolutionMessage({ status, lastX }: SolutionValue): ReadoutMes
         title: 'Solution ends',
         detail: `Near x = ${endText} its slope becomes infinite or undefined.`,
       };
+    case 'staysLevel':
+      return {
+        tone: 'info',
+        title: 'Levels off',
+        detail: `Near x = ${endText} its slope reaches 0, and y stays constant.`,
+      };
     case 'levelsOff':
       return {
         tone: 'info',

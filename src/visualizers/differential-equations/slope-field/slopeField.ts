@@ -1,5 +1,3 @@
-import { differentiateExpression } from '@/math/expression/differentiateExpression';
-import { bindFunction } from '@/math/expression/evaluateExpression';
 import { dependsOn } from '@/math/expression/expressionTree';
 import { parseExpression } from '@/math/expression/parseExpression';
 import { formatCompact } from '@/math/formatNumber';
@@ -49,10 +47,8 @@ function prepareProblem({ expr, values }: State): PreparedField {
   if (dependsOn(expression, 'x')) {
     return { ...equation, equilibria: [] };
   }
-  const f = bindFunction(expression, {}, 'y');
-  const derivative = bindFunction(differentiateExpression(expression, 'y'), {}, 'y');
   const radius = getRoundStep(Math.max(MIN_SEARCH_RADIUS, 2 * Math.abs(values.y0)));
-  return { ...equation, equilibria: findEquilibria(f, derivative, radius) };
+  return { ...equation, equilibria: findEquilibria(expression, radius) };
 }
 
 function listControls({ state }: FieldProblem): Control<NoData>[] {

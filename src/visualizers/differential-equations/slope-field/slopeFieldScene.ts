@@ -27,6 +27,7 @@ const SEGMENT_HALF_LENGTH_PX = 7;
 const TICK_ROW_OFFSET_PX = 12;
 const LABEL_INSET_PX = 6;
 const MAX_LABELLED_EQUILIBRIA = 4;
+const ARRIVAL_TOLERANCE_PX = 0.5;
 const FIT_MARGIN = 0.5;
 /** An equilibrium beyond both limits is left out of the view, as it would flatten the solution. */
 const MIN_FIT_RADIUS = 20;
@@ -94,12 +95,26 @@ function buildEquilibriumMarks(equilibria: Equilibrium[], view: View): Mark[] {
   ];
 }
 
+/** Continues a solution along an equilibrium that it has reached and cannot leave. */
+function traceCurve(problem: FieldProblem, xEnd: number, view: View): Coordinates {
+  'worklet';
+  const curve = traceSolution(bindInitialValueProblem(problem), xEnd, view);
+  const lastX = curve[curve.length - 2];
+  const lastY = curve[curve.length - 1];
+  const absorbingBehavior = xEnd > lastX ? 'attracts' : 'repels';
+  const equilibrium = problem.prepared.equilibria.find(
+    ({ y, behavior }) =>
+      behavior === absorbingBehavior && Math.abs(y - lastY) * view.yScale < ARRIVAL_TOLERANCE_PX,
+  );
+  return equilibrium && lastX !== xEnd ? curve.concat([xEnd, equilibrium.y]) : curve;
+}
+
 export function buildMarks(problem: FieldProblem, view: View): Mark[] {
   'worklet';
   const { x0, y0, x } = problem.state.values;
   const equation = bindInitialValueProblem(problem);
   const pieces = [Math.min(view.xMin, x0), Math.max(view.xMax, x0)].flatMap((xEnd) =>
-    limitPolyline(traceSolution(equation, xEnd, view), view),
+    limitPolyline(traceCurve(problem, xEnd, view), view),
   );
   const side = equation.f(x0, y0) > 0 ? 'aboveLeft' : 'aboveRight';
   return [
@@ -115,7 +130,7 @@ export function buildMarks(problem: FieldProblem, view: View): Mark[] {
 export function listHandles(problem: FieldProblem, view: View): Handle[] {
   'worklet';
   const { x0, y0, x } = problem.state.values;
-  const curve = traceSolution(bindInitialValueProblem(problem), x, view);
+  const curve = traceCurve(problem, x, view);
   const y = x === x0 ? y0 : interpolatePolyline(curve, x);
   return [
     { id: 'start', label: 'Initial point', x: x0, y: y0, color: 'yellow' },
