@@ -124,3 +124,17 @@ test('a small eigenvalue survives beside a huge one', () => {
   const { values } = openDescent('exp(x)+y^2', { x0: 50, step: 0 }, { method: 'newton' });
   expect(values['Eigenvalues of H at p₁'][0]).toBeCloseTo(2, 10);
 });
+
+test.each([
+  ['(x-y)^2', ['one of a curve']],
+  ['(x^2+y^2-1)^2', ['max', 'one of a curve']],
+  ['(y-x^2)^2', ['one of a curve']],
+])('%s lists each curve of stationary points once', (expr, expected) => {
+  const { rows } = openDescent(expr).readout.tables[0];
+  expect(rows.map(([name]) => name)).toEqual(expected);
+});
+
+test.each(['x^4+y^4', '(x-y)^2+x^6'])('the flat minimum of %s is one isolated point', (expr) => {
+  const { rows } = openDescent(expr).readout.tables[0];
+  expect(rows.map(([name]) => name)).toEqual(['undecided']);
+});

@@ -117,3 +117,11 @@ test('a candidate is found in a domain that is 0.003 wide', () => {
 test('the candidates on a tiny circle stay distinct', () => {
   expect(listCandidates('xy', 'x^2+y^2', 1e-10)).toHaveLength(4);
 });
+
+test.each([
+  ['y', 'xy'],
+  ['x^2y', 'xy'],
+  ['y', 'x^2y'],
+])('%s has no candidate along an asymptote of %s = 1', (expr, constraint) => {
+  expect(listCandidates(expr, constraint, 1)).toEqual([]);
+});

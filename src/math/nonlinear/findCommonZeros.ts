@@ -70,8 +70,13 @@ export function refineCommonZero(surfaces: BoundSurface[], seed: PlanePoint): Pl
   let point = seed;
   for (let iteration = 0; iteration < MAX_ITERATIONS; iteration += 1) {
     const next = takeNewtonStep(surfaces, point);
-    if (!(measureLength(next) <= MAX_COORDINATE)) {
+    const radius = measureLength(next);
+    if (!Number.isFinite(radius)) {
       break;
+    }
+    // Two curves with a common asymptote come within any tolerance of each other, but never meet.
+    if (radius > MAX_COORDINATE) {
+      return null;
     }
     const stepLength = measureDistance(next, point);
     point = next;

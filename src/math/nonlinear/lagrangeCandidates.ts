@@ -35,6 +35,17 @@ export function getSlopeSign(f: BoundSurface, g: BoundSurface, point: PlanePoint
   return Math.abs(slope) <= noise ? 0 : Math.sign(slope);
 }
 
+/** Moves along g = `level` by a signed `share` of the distance from the origin to `point`. */
+function moveAlongLevel(
+  g: BoundSurface,
+  level: number,
+  point: PlanePoint,
+  share: number,
+): PlanePoint | null {
+  const distance = share * (measureLength(point) || 1);
+  return projectOntoLevel(g, level, offsetPoint(point, getLevelTangent(g, point), distance));
+}
+
 /** The first-derivative test along the curve, which also settles flat extrema. */
 function classifyCandidate(
   f: BoundSurface,
@@ -42,11 +53,9 @@ function classifyCandidate(
   level: number,
   point: PlanePoint,
 ): CandidateKind {
-  const tangent = getLevelTangent(g, point);
-  const scale = measureLength(point) || 1;
   for (const share of PROBE_SHARES) {
     const [signBefore, signAfter] = [-share, share].map((signedShare) => {
-      const probe = projectOntoLevel(g, level, offsetPoint(point, tangent, signedShare * scale));
+      const probe = moveAlongLevel(g, level, point, signedShare);
       return probe ? getSlopeSign(f, g, probe) : NaN;
     });
     if (signBefore * signAfter < 0) {
@@ -77,6 +86,25 @@ export function describeCandidate(
   return { ...point, value, multiplier, kind: classifyCandidate(f, g, level, point) };
 }
 
+/** Far along an asymptote the gradients are parallel within rounding, although f still changes. */
+function isOnAsymptote(
+  f: BoundSurface,
+  g: BoundSurface,
+  level: number,
+  candidate: Candidate,
+): boolean {
+  if (candidate.kind !== 'constant') {
+    return false;
+  }
+  const probe = moveAlongLevel(g, level, candidate, PROBE_SHARES[0]);
+  if (!probe) {
+    return true;
+  }
+  const { x, y } = probe;
+  const scale = Math.abs(candidate.value) + Math.abs(x * f.dx(x, y)) + Math.abs(y * f.dy(x, y));
+  return Math.abs(f.value(x, y) - candidate.value) > NOISE_RATIO * scale;
+}
+
 /** Solves ∇f = λ∇g on g = `level` from `seeds`. The nearest to the origin is first. */
 export function findCandidates(
   f: Surface,
@@ -90,5 +118,6 @@ export function findCandidates(
   const boundG = bindSurface(g);
   return findCommonZeros([createSurface(crossProduct), constraint], seeds)
     .filter(({ x, y }) => Number.isFinite(boundF.value(x, y)))
-    .map((point) => describeCandidate(boundF, boundG, level, point));
+    .map((point) => describeCandidate(boundF, boundG, level, point))
+    .filter((candidate) => !isOnAsymptote(boundF, boundG, level, candidate));
 }

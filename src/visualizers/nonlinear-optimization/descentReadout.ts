@@ -65,8 +65,8 @@ function buildHessianTable({ stationaryPoints, hasUnlistedPoints }: PreparedSurf
   return {
     title: `Hessian test at ${scope} stationary points found`,
     columnLabels: ['Point', 'x', 'y', 'f', 'D'],
-    rows: stationaryPoints.map(({ x, y, value, hessian, kind }) => [
-      STATIONARY_STYLES[kind].text,
+    rows: stationaryPoints.map(({ x, y, value, hessian, kind, isOnCurve }) => [
+      isOnCurve ? 'one of a curve' : STATIONARY_STYLES[kind].text,
       x,
       y,
       value,

@@ -94,8 +94,9 @@ function buildPathMarks(iterates: Iterate[], view: View): Mark[] {
 
 function buildStationaryMarks(points: StationaryPoint[], startX: number): Mark[] {
   'worklet';
-  return points.flatMap(({ x, y, kind }, index): Mark[] => {
-    const { text, color } = STATIONARY_STYLES[kind];
+  return points.flatMap(({ x, y, kind, isOnCurve }, index): Mark[] => {
+    const { color } = STATIONARY_STYLES[kind];
+    const text = isOnCurve ? 'stationary along a curve' : STATIONARY_STYLES[kind].text;
     const dot: Mark = { kind: 'points', coordinates: [x, y], color, radius: 5, repelsLabels: true };
     const isFirstOfKind = points.findIndex((point) => point.kind === kind) === index;
     const isLabelled = isFirstOfKind || points.length <= MAX_LABEL_COUNT;
