@@ -1,4 +1,6 @@
+import { isUnderDial } from '@/visualizers/linear-programming/chooseHandleFraction';
 import { dragTarget, listHandleTargets } from '@/visualizers/model/pointer';
+import { setAtPath } from '@/visualizers/model/state';
 import { projectPoint } from '@/visualizers/model/view';
 
 import { solveWithHighs } from '../support/linearProgram';
@@ -150,10 +152,24 @@ test('dragging one line leaves the other handles in place', () => {
   expect(findHandleTarget({ ...opened, scene }, '1').pixel).toEqual(pixel);
 });
 
-test('an edit after a drag lays the handles out again', () => {
-  const opened = openVisualizer('feasible-region');
-  const { data } = dragHandle(opened, '2', { x: 3, y: 3 }).scene.state;
-  const { constraints } = opened.scene.state.data;
-  const edited = openVisualizer('feasible-region', { data: { ...data, constraints } });
-  expect(edited.pictures[0].handles).toEqual(opened.pictures[0].handles);
+test('changing a limit after a drag leaves the other handles in place', () => {
+  const dragged = dragHandle(openVisualizer('feasible-region'), '1', { x: 1, y: 6 });
+  const state = setAtPath(dragged.scene.state, ['data', 'constraints', 0, 'limit'], 3);
+  const edited = { ...dragged, scene: { ...dragged.scene, state } };
+  expect(findHandleTarget(edited, '1').pixel).toEqual(findHandleTarget(dragged, '1').pixel);
+});
+
+test('changing a coefficient after a drag lays the handles out again', () => {
+  const { state } = dragHandle(openVisualizer('feasible-region'), '2', { x: 3, y: 3 }).scene;
+  const { data } = setAtPath(state, ['data', 'constraints', 2, 'coefficients', 0], 2);
+  const edited = openVisualizer('feasible-region', { data });
+  const expected = openVisualizer('feasible-region', { data: { constraints: data.constraints } });
+  expect(edited.pictures[0].handles).toEqual(expected.pictures[0].handles);
+});
+
+test('a held handle moves clear of the dial when the view changes', () => {
+  const { state } = dragHandle(openVisualizer('feasible-region'), '0', { x: 4, y: 8 }).scene;
+  const [{ handles, view }] = openVisualizer('feasible-region', state, SMALL_CANVAS).pictures;
+  const { x, y } = handles.find(({ id }) => id === '1');
+  expect(isUnderDial([x, y], view)).toBe(false);
 });

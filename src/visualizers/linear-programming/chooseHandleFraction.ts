@@ -2,6 +2,7 @@ import { getEdgePoint, type Edge, type Vector2 } from '@/math/optimize/halfPlane
 import { interpolateValue } from '@/math/scalars';
 
 import type { View } from '../model/view';
+import { measurePixels } from './measurePixels';
 
 /** What a handle keeps away from. */
 export interface Surroundings {
@@ -20,12 +21,7 @@ const FRAME_CLEARANCE_PX = 20;
 /** The square at the top right that the objective's dial occupies. */
 const RESERVED_CORNER_PX = 102;
 
-export function measurePixels(start: number[], end: number[], view: View): number {
-  'worklet';
-  return Math.hypot((end[0] - start[0]) * view.xScale, (end[1] - start[1]) * view.yScale);
-}
-
-function isUnderDial(point: Vector2, view: View): boolean {
+export function isUnderDial(point: Vector2, view: View): boolean {
   'worklet';
   const rightGap = (view.xMax - point[0]) * view.xScale;
   const topGap = (view.yMax - point[1]) * view.yScale;

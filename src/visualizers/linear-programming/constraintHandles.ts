@@ -1,5 +1,5 @@
 import { computeInnerProduct } from '@/math/linear/realMatrix';
-import type { Vector2 } from '@/math/optimize/halfPlanes';
+import type { Edge, Vector2 } from '@/math/optimize/halfPlanes';
 import type { Constraint, LinearProgram } from '@/math/optimize/linearProgram';
 import { solvePlanarProgram } from '@/math/optimize/solvePlanarProgram';
 import { clampValue, roundToStep } from '@/math/scalars';
@@ -14,6 +14,7 @@ import { snapValue } from '../parts/snapping';
 import {
   chooseHandleFraction,
   getPointAtFraction,
+  isUnderDial,
   type Surroundings,
 } from './chooseHandleFraction';
 import type { DraggableProgram } from './programSchema';
@@ -28,6 +29,11 @@ interface HandlePosition {
 const MIDDLE_FRACTION = 0.5;
 const FRACTION_STEP = 0.001;
 
+function serializeCoefficients(constraints: Constraint[]): string {
+  'worklet';
+  return JSON.stringify(constraints.map(({ coefficients }) => coefficients));
+}
+
 /** Omits the lines that are out of view. */
 function listHandlePositions(
   program: DraggableProgram,
@@ -37,16 +43,26 @@ function listHandlePositions(
   'worklet';
   const { constraints, lastDrag } = program;
   const heldFractions =
-    lastDrag && lastDrag.constraintsJson === JSON.stringify(constraints) ? lastDrag.fractions : [];
+    lastDrag?.coefficientsJson === serializeCoefficients(constraints) ? lastDrag.fractions : [];
   const { corners } = solvePlanarProgram(program);
   const surroundings: Surroundings = { corners, handlePoints: [], hasDial };
+
+  /** The dial displaces every held handle but the dragged one, which must follow the pointer. */
+  function findHeldFraction(constraintIndex: number, edge: Edge): number | undefined {
+    const fraction = heldFractions[constraintIndex];
+    if (fraction === undefined || constraintIndex === lastDrag?.draggedIndex) {
+      return fraction;
+    }
+    return hasDial && isUnderDial(getPointAtFraction(edge, fraction), view) ? undefined : fraction;
+  }
+
   return constraints.flatMap(({ coefficients, limit }, constraintIndex) => {
     const edge = clipLineToView(coefficients, limit, view);
     if (!edge) {
       return [];
     }
     const fraction =
-      heldFractions[constraintIndex] ?? chooseHandleFraction(edge, surroundings, view);
+      findHeldFraction(constraintIndex, edge) ?? chooseHandleFraction(edge, surroundings, view);
     const point = getPointAtFraction(edge, fraction);
     surroundings.handlePoints.push(point);
     return [{ constraintIndex, fraction, point }];
@@ -114,7 +130,8 @@ export function dragConstraintHandle<Data extends DraggableProgram>(
   const index = Number(move.handleId);
   fractions[index] = findNearestFraction(constraints[index], move, view);
   return setAtPath(moved, ['data', 'lastDrag'], {
-    constraintsJson: JSON.stringify(constraints),
+    coefficientsJson: serializeCoefficients(constraints),
+    draggedIndex: index,
     fractions,
   });
 }

@@ -5,11 +5,11 @@ import type { Handle } from '../model/marks';
 import type { State } from '../model/state';
 import type { View } from '../model/view';
 import type { HandleMove, Problem } from '../model/visualizer';
+import { dragConstraintHandle, listConstraintHandles } from './constraintHandles';
 import { PLANE_VARIABLE_NAMES } from './formatProgram';
 import { getObjectiveHandle, OBJECTIVE_HANDLE_ID, turnObjective } from './objectiveDial';
 import { listLimitSliders, listObjectiveSliders } from './programSliders';
 import { buildProgramTable } from './programTable';
-import { dragConstraintHandle, listConstraintHandles } from './constraintHandles';
 
 type PlaneProblem = Problem<LinearProgram, unknown>;
 

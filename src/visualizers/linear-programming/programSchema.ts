@@ -11,9 +11,10 @@ const constraintSchema = z.strictObject({
   limit: z.number(),
 });
 
-/** Where a drag left each line's handle. It applies until the constraints are edited otherwise. */
+/** Where a drag left each line's handle. It applies until a line is added, removed or turned. */
 const lastDragSchema = z.strictObject({
-  constraintsJson: z.string(),
+  coefficientsJson: z.string(),
+  draggedIndex: z.number(),
   fractions: z.array(z.number().min(0).max(1)),
 });
 

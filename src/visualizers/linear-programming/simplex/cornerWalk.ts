@@ -4,8 +4,8 @@ import { formatIndexedName } from '@/math/unicodeScripts';
 
 import type { Coordinates, Handle, Mark } from '../../model/marks';
 import type { View } from '../../model/view';
-import { measurePixels } from '../chooseHandleFraction';
 import { listConstraintHandles } from '../constraintHandles';
+import { measurePixels } from '../measurePixels';
 import {
   buildLineLabels,
   buildRegionShapes,
