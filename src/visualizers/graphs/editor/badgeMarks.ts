@@ -1,7 +1,7 @@
 import { clampValue } from '@/math/scalars';
 
-import type { Mark } from '../../model/marks';
-import type { View } from '../../model/view';
+import type { Mark, Point } from '../../model/marks';
+import type { Bounds, View } from '../../model/view';
 import type { Network } from '../../parts/network';
 import { TOOLBAR_HEIGHT_PX } from './graphLayout';
 import type { Badge } from './presentation';
@@ -45,12 +45,31 @@ function listEdgeAngles({ vertices, edges }: Network): number[][] {
   return anglesByVertex;
 }
 
+/** Returns the other coordinate of a point on the unit circle, with the sign of `direction`. */
+function getOtherCoordinate(coordinate: number, direction: number): number {
+  'worklet';
+  return (direction < 0 ? -1 : 1) * Math.sqrt(Math.max(0, 1 - coordinate ** 2));
+}
+
+/** Where `bounds` clamp the badge, it moves along the ellipse with the semi-axes `reach`. */
+function placeBadge(vertex: Point, angle: number, reach: Point, bounds: Bounds): Point {
+  'worklet';
+  const y = clampValue(vertex.y + reach.y * Math.sin(angle), bounds.yMin, bounds.yMax);
+  const idealX = vertex.x + reach.x * getOtherCoordinate((y - vertex.y) / reach.y, Math.cos(angle));
+  const x = clampValue(idealX, bounds.xMin, bounds.xMax);
+  if (x === idealX) {
+    return { x, y };
+  }
+  const idealY = vertex.y + reach.y * getOtherCoordinate((x - vertex.x) / reach.x, Math.sin(angle));
+  return { x, y: clampValue(idealY, bounds.yMin, bounds.yMax) };
+}
+
 /** Draws each badge on the side of its vertex that is clearest of edges. */
 export function buildBadgeMarks(network: Network, badges: Badge[], view: View): Mark[] {
   'worklet';
   const anglesByVertex = listEdgeAngles(network);
-  const minY = FRAME_MARGIN_PX + HALF_HEIGHT_PX;
-  const maxY = view.height - TOOLBAR_HEIGHT_PX - HALF_HEIGHT_PX;
+  const yMin = FRAME_MARGIN_PX + HALF_HEIGHT_PX;
+  const yMax = view.height - TOOLBAR_HEIGHT_PX - HALF_HEIGHT_PX;
   const yReach = network.vertexRadius + HALF_HEIGHT_PX - OVERLAP_PX;
   return badges.flatMap(({ text, isHighlighted }, index): Mark[] => {
     const vertex = network.vertices[index];
@@ -58,11 +77,8 @@ export function buildBadgeMarks(network: Network, badges: Badge[], view: View): 
     const halfWidth = Math.max(HALF_HEIGHT_PX, (text.length * CHARACTER_WIDTH_PX) / 2 + PADDING_PX);
     const xReach = network.vertexRadius + halfWidth - OVERLAP_PX;
     const xMargin = FRAME_MARGIN_PX + halfWidth;
-    // Where y is clamped, the badge moves sideways along the ellipse of these two reaches.
-    const y = clampValue(vertex.y + yReach * Math.sin(angle), minY, maxY);
-    const xShare = Math.sqrt(Math.max(0, 1 - ((y - vertex.y) / yReach) ** 2));
-    const xOffset = (Math.cos(angle) < 0 ? -xReach : xReach) * xShare;
-    const x = clampValue(vertex.x + xOffset, xMargin, view.width - xMargin);
+    const bounds = { xMin: xMargin, xMax: view.width - xMargin, yMin, yMax };
+    const { x, y } = placeBadge(vertex, angle, { x: xReach, y: yReach }, bounds);
     return [
       {
         kind: 'rects',

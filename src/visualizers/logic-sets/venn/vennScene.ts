@@ -23,10 +23,12 @@ const NAME_SIZE_PX = 16;
 const TITLE_SIZE_PX = 19;
 const CORNER_INSET_PX = 22;
 const MAX_REGION_TEXT_PX = 19;
+/** The count outside every set is centred near the frame's corner. */
+const OUTSIDE_TEXT_WIDTH_PX = 46;
 /** As shares of the radius. */
 const REGION_TEXT_HEIGHT = 0.4;
 const OVERLAP_TEXT_WIDTH = 0.5;
-const OUTER_TEXT_WIDTH = 0.66;
+const SINGLE_SET_TEXT_WIDTH = 0.66;
 
 function buildOutlineMarks(layout: VennLayout): Mark[] {
   'worklet';
@@ -51,6 +53,14 @@ function buildOutlineMarks(layout: VennLayout): Mark[] {
   return marks;
 }
 
+function getMaxTextWidth({ radius }: VennLayout, region: string): number {
+  'worklet';
+  if (region === '') {
+    return OUTSIDE_TEXT_WIDTH_PX;
+  }
+  return radius * (region.length > 1 ? OVERLAP_TEXT_WIDTH : SINGLE_SET_TEXT_WIDTH);
+}
+
 function buildRegionText(
   layout: VennLayout,
   region: string,
@@ -59,7 +69,7 @@ function buildRegionText(
 ): TextMark {
   'worklet';
   const size = Math.min(MAX_REGION_TEXT_PX, layout.radius * REGION_TEXT_HEIGHT);
-  const maxWidth = layout.radius * (region.length > 1 ? OVERLAP_TEXT_WIDTH : OUTER_TEXT_WIDTH);
+  const maxWidth = getMaxTextWidth(layout, region);
   return { kind: 'text', ...getRegionAnchor(layout, region), text, color, size, maxWidth };
 }
 
