@@ -40,12 +40,12 @@ function getStabilityMessage(sequence: Sequence): ReadoutMessage {
     ? {
         tone: 'success',
         title: `${support}, stable`,
-        detail: 'Read as a system, since the ROC holds the unit circle.',
+        detail: 'Read as a system: its ROC holds the unit circle.',
       }
     : {
         tone: 'warning',
         title: `${support}, unstable`,
-        detail: 'Read as a system, since the ROC lacks the unit circle.',
+        detail: 'Read as a system: its ROC lacks the unit circle.',
       };
 }
 
