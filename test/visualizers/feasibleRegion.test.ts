@@ -173,3 +173,8 @@ test('a held handle moves clear of the dial when the view changes', () => {
   const { x, y } = handles.find(({ id }) => id === '1');
   expect(isUnderDial([x, y], view)).toBe(false);
 });
+
+test('a state with an invalid lastDrag still opens', () => {
+  const opened = openVisualizer('feasible-region', { data: { lastDrag: { fractions: [2] } } });
+  expect(opened.summary).toBe(openVisualizer('feasible-region').summary);
+});

@@ -28,7 +28,7 @@ type ProgramSchema = z.ZodObject<
     objective: z.ZodType<number[]>;
     constraints: z.ZodType<Constraint[]>;
     free: z.ZodOptional<z.ZodType<boolean[]>>;
-    lastDrag: z.ZodOptional<typeof lastDragSchema>;
+    lastDrag: z.ZodCatch<z.ZodOptional<typeof lastDragSchema>>;
   },
   z.core.$strict
 >;
@@ -46,7 +46,8 @@ export function createProgramSchema(maxVariables: number): ProgramSchema {
         .min(1, 'Keep at least one constraint')
         .max(MAX_CONSTRAINTS, `Use at most ${MAX_CONSTRAINTS} constraints`),
       free: z.array(z.boolean()).optional(),
-      lastDrag: lastDragSchema.optional(),
+      // It affects only the layout, so an invalid value is dropped and the preset still opens.
+      lastDrag: lastDragSchema.optional().catch(undefined),
     })
     .refine(
       ({ objective, constraints }) =>
