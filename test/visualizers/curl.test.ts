@@ -59,3 +59,8 @@ test('a curl that underflows is not called zero', () => {
   const state = { data: { field: ['exp(-x^2-y^2)', '0', '0'] }, values: { x0: 30, y0: 1 } };
   expect(openVisualizer('curl', state).readout.message.title).toBe('Too small to tell');
 });
+
+test('a huge partial derivative outside the curl does not hide it', () => {
+  const { readout } = openPlaneField(['exp(x^2)', 'x'], { x0: 6, y0: 1 });
+  expect(readout.figures[0].value).toBe(1);
+});

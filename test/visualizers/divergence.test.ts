@@ -69,3 +69,7 @@ test('a divergence that underflows is not called zero', () => {
   const state = { data: { field: ['exp(-x^2-y^2)', '0', '0'] }, values: { x0: 30, y0: 1 } };
   expect(openVisualizer('divergence', state).readout.message.title).toBe('Too small to tell');
 });
+
+test('a huge partial derivative outside the divergence does not hide it', () => {
+  expect(openField(['x+exp(y^2)', 'y', '0'], { x0: 1, y0: 6 }).values['div F']).toBe(2);
+});

@@ -146,3 +146,12 @@ test('close poles have different names', () => {
   const [{ rows }] = openIntegrand('1/((z-1)(z-1.00001))', { radius: 2 }).readout.tables;
   expect(rows.map(([name]) => name)).toEqual(['1', '1.00001']);
 });
+
+test('large arcs that cancel leave no rounding noise in the integral', () => {
+  const { values } = openIntegrand('sin(pi·z)/(z^2(z-2))', {
+    centerRe: 3.2,
+    centerIm: -4.7,
+    radius: 3,
+  });
+  expect(values[INTEGRAL]).toBe('≈ 0');
+});

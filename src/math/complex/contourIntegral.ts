@@ -3,6 +3,7 @@ import { integrateAdaptively } from '../quadrature/integrateAdaptively';
 import {
   addComplex,
   createComplex,
+  getModulus,
   isFiniteComplex,
   multiplyComplex,
   scaleComplex,
@@ -27,6 +28,8 @@ export interface ContourIntegral extends BoundedComplex {
 /** A multiple of the four sides of a rectangle. */
 const ARC_COUNT = 48;
 const ARC_OPTIONS = { initialPanelCount: 1, maxSplitCount: 24 };
+/** Each arc leaves this share of its size in the total, however well the arcs cancel. */
+const RELATIVE_ROUNDING_ERROR = 1e-14;
 
 export const FAILED_INTEGRAL: ContourIntegral = {
   value: createComplex(NaN, NaN),
@@ -63,7 +66,7 @@ export function integrateAroundShape(expression: Expression, shape: Shape): Cont
         return FAILED_INTEGRAL;
       }
       value = addComplex(value, arc.value);
-      error += arc.error;
+      error += arc.error + RELATIVE_ROUNDING_ERROR * getModulus(arc.value);
       partialSums.push(value);
     }
   }

@@ -7,7 +7,7 @@ import { evaluatePartial, isDifferentiable, ZERO_TOLERANCE } from './pointDeriva
 import type { Linearization, ScalarField } from './scalarField';
 import { AXIS_NAMES, type VectorField } from './vectorField';
 
-/** A sum of a Jacobian's entries below this share of its norm is the error of terms that cancel. */
+/** A sum below this share of the norm of its terms is only their rounding error. */
 const CANCELLATION_TOLERANCE = 1e-12;
 /** The share for a sum below `ZERO_TOLERANCE`, as tiny entries can have lost most of their digits. */
 const TINY_SUM_TOLERANCE = 0.01;
@@ -68,20 +68,20 @@ export function evaluateJacobian(field: VectorField, scope: Scope): Vector3[] {
   );
 }
 
-function removeCancellationError(sum: number, jacobian: Vector3[]): number {
-  const scale = computeNorm(jacobian.flat().filter(Number.isFinite));
+function sumWithoutCancellationError(terms: number[]): number {
+  const sum = terms.reduce((total, term) => total + term, 0);
   const tolerance = Math.abs(sum) < ZERO_TOLERANCE ? TINY_SUM_TOLERANCE : CANCELLATION_TOLERANCE;
-  return Math.abs(sum) <= tolerance * scale ? 0 : sum;
+  return Math.abs(sum) <= tolerance * computeNorm(terms) ? 0 : sum;
 }
 
 export function computeDivergence(jacobian: Vector3[]): number {
-  return removeCancellationError(jacobian[0][0] + jacobian[1][1] + jacobian[2][2], jacobian);
+  return sumWithoutCancellationError([jacobian[0][0], jacobian[1][1], jacobian[2][2]]);
 }
 
 export function computeCurl(jacobian: Vector3[]): Vector3 {
   return [
-    removeCancellationError(jacobian[2][1] - jacobian[1][2], jacobian),
-    removeCancellationError(jacobian[0][2] - jacobian[2][0], jacobian),
-    removeCancellationError(jacobian[1][0] - jacobian[0][1], jacobian),
+    sumWithoutCancellationError([jacobian[2][1], -jacobian[1][2]]),
+    sumWithoutCancellationError([jacobian[0][2], -jacobian[2][0]]),
+    sumWithoutCancellationError([jacobian[1][0], -jacobian[0][1]]),
   ];
 }
