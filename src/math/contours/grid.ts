@@ -1,4 +1,4 @@
-import { createZeros } from '../numberArrays';
+import { createZeros } from '../filledArrays';
 
 interface GridBounds {
   xMin: number;

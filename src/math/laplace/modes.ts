@@ -1,6 +1,6 @@
 import type { BoundedValue } from '../boundedValue';
 import type { Complex } from '../complex/complexNumber';
-import { createZeros } from '../numberArrays';
+import { createZeros } from '../filledArrays';
 import { computeFactorial, sumValues } from '../scalars';
 import { expandPartialFractions } from './partialFractions';
 

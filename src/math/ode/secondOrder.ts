@@ -8,7 +8,7 @@ import {
   sampleModes,
   type Mode,
 } from '../laplace/modes';
-import { createZeros } from '../numberArrays';
+import { createZeros } from '../filledArrays';
 import { integrateAdaptively } from '../quadrature/integrateAdaptively';
 
 /** The left side of a·y″ + b·y′ + c·y = g(t), with y(0) = y0 and y′(0) = v0. `a` is positive. */

@@ -2,7 +2,7 @@ import type { BoundedValue } from '../boundedValue';
 import { evaluateBatch } from '../expression/evaluateBatch';
 import { bindFunction } from '../expression/evaluateExpression';
 import type { Expression } from '../expression/expressionTree';
-import { createZeros } from '../numberArrays';
+import { createZeros } from '../filledArrays';
 import { evaluateValueAt } from '../pointEvaluation';
 import { integrateAdaptively } from '../quadrature/integrateAdaptively';
 import { sumValues } from '../scalars';

@@ -1,6 +1,6 @@
 import type { BoundedValue } from '../boundedValue';
 import type { RealFunction } from '../expression/evaluateExpression';
-import { createZeros } from '../numberArrays';
+import { createZeros } from '../filledArrays';
 import { integrateAdaptively } from '../quadrature/integrateAdaptively';
 import { interpolateValue, listIndices, sumValues } from '../scalars';
 

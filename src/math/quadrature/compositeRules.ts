@@ -1,6 +1,6 @@
 import { addDenoised } from '../expression/denoisedArithmetic';
 import type { RealFunction } from '../expression/evaluateExpression';
-import { createZeros } from '../numberArrays';
+import { createZeros } from '../filledArrays';
 import { interpolateValue, listIndices, sumValues } from '../scalars';
 
 /** A closed Newton–Cotes rule: factor·h·Σ weights[i]·fᵢ over one group of subintervals. */

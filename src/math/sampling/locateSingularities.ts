@@ -1,5 +1,5 @@
 import type { RealFunction } from '../expression/evaluateExpression';
-import { createZeros } from '../numberArrays';
+import { createZeros } from '../filledArrays';
 import { mergeSamples, type PlotWindow, type Samples } from './samples';
 
 interface Sample {

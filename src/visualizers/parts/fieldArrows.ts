@@ -1,7 +1,7 @@
 import { evaluateBatch } from '@/math/expression/evaluateBatch';
 import type { Scope } from '@/math/expression/evaluateExpression';
 import type { Expression } from '@/math/expression/expressionTree';
-import { createZeros } from '@/math/numberArrays';
+import { createZeros } from '@/math/filledArrays';
 
 import type { ArrowsMark, Coordinates } from '../model/marks';
 import type { View } from '../model/view';

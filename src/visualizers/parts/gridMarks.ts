@@ -1,4 +1,4 @@
-import { createZeros } from '@/math/numberArrays';
+import { createZeros } from '@/math/filledArrays';
 
 import type { ColorRole, CurveMark, RectsMark, TextMark } from '../model/marks';
 import { traceBlock, type Grid, type GridCell } from './gridLayout';

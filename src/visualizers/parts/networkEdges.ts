@@ -1,4 +1,4 @@
-import { createZeros } from '@/math/numberArrays';
+import { createZeros } from '@/math/filledArrays';
 import { listIndices } from '@/math/scalars';
 
 import type { ArrowsMark, Coordinates, CurveMark, Mark } from '../model/marks';

@@ -1,4 +1,4 @@
-import { createZeros } from '@/math/numberArrays';
+import { createZeros } from '@/math/filledArrays';
 import { interpolateValue } from '@/math/scalars';
 
 import type { Coordinates } from '../model/marks';

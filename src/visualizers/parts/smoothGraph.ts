@@ -1,5 +1,5 @@
 import type { RealFunction } from '@/math/expression/evaluateExpression';
-import { createZeros } from '@/math/numberArrays';
+import { createZeros } from '@/math/filledArrays';
 
 import type { Coordinates } from '../model/marks';
 import type { View } from '../model/view';

@@ -1,5 +1,5 @@
 import { computeInnerProduct } from '@/math/linear/realMatrix';
-import { createZeros } from '@/math/numberArrays';
+import { createZeros } from '@/math/filledArrays';
 import { clampValue } from '@/math/scalars';
 import type { Vector3 } from '@/math/vector3';
 

@@ -1,4 +1,4 @@
-import { createZeros } from '@/math/numberArrays';
+import { createZeros } from '@/math/filledArrays';
 
 import type { Coordinates } from '../model/marks';
 import type { MeshSide, ProjectedMesh } from './spaceMesh';

@@ -1,5 +1,6 @@
 import type { PathCommand, PathVerb, SkCanvas, SkPaint } from '@shopify/react-native-skia';
 
+import { createFilledArray } from '@/math/filledArrays';
 import type { ArrowsMark, Coordinates } from '@/visualizers/model/marks';
 import type { Projection } from '@/visualizers/model/view';
 
@@ -34,8 +35,8 @@ export function listPathCommands(
 ): PathCommand[] {
   'worklet';
   const { xFactor, xOffset, yFactor, yOffset } = projection;
-  const commands: PathCommand[] = [];
-  // On Hermes, assigning by index takes about half the time of push().
+  const pointCount = pieces.reduce((count, piece) => count + piece.length / 2, 0);
+  const commands = createFilledArray<PathCommand>(pointCount, []);
   let commandCount = 0;
   for (let pieceIndex = 0; pieceIndex < pieces.length; pieceIndex += 1) {
     const piece = pieces[pieceIndex];

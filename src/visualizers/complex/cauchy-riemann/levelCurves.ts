@@ -1,7 +1,7 @@
 import { bindComplexFunction, type ComplexFunction } from '@/math/complex/evaluateComplex';
 import { createGrid, type Grid } from '@/math/contours/grid';
 import { traceContours, type Contour } from '@/math/contours/traceContours';
-import { createZeros } from '@/math/numberArrays';
+import { createZeros } from '@/math/filledArrays';
 import { getRoundStep, listIndices } from '@/math/scalars';
 
 import type { ColorRole, Mark } from '../../model/marks';

@@ -1,5 +1,5 @@
 import { getModulus } from '@/math/complex/complexNumber';
-import { createZeros } from '@/math/numberArrays';
+import { createZeros } from '@/math/filledArrays';
 
 import type { Handle, LegendMark, Mark } from '../../model/marks';
 import type { View, ViewFit } from '../../model/view';
