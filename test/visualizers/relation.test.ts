@@ -6,6 +6,10 @@ import { tapHandle } from './support/canvasInput';
 import { findControl, typeText } from './support/controlInput';
 import { openQuestion, openShippedState, openVisualizer } from './support/openVisualizer';
 
+function typeSet(text) {
+  return typeText(openVisualizer('relation'), 'Set', text);
+}
+
 function openPairs(size, pairs, closure = 'none') {
   const pairsText = pairs.map((pair) => `(${pair})`).join();
   return openVisualizer('relation', {
@@ -132,16 +136,20 @@ test.each([
   ['{−3,−1,1,…,5}', '-3 -1 1 3 5'],
   ['9,6,…,0', '9 6 3 0'],
   ['1, 4…6', '1 4 5 6'],
-])('the set %s holds %s', (elements, expected) => {
-  expect(openRule(elements, 'x<y').scene.prepared.names.join(' ')).toBe(expected);
+])('the typed set %s holds %s', (elements, expected) => {
+  expect(typeSet(elements).scene.prepared.names.join(' ')).toBe(expected);
 });
 
 test.each(['1,2,4,…,16', '2,4,…,9', '2,2,…,2'])(
   'the uneven progression %s is refused',
   (elements) => {
-    expect(() => openRule(elements, 'x<y')).toThrow('Use equal steps');
+    expect(() => typeSet(elements)).toThrow('Use equal steps');
   },
 );
+
+test('dots in a stored set step by 1', () => {
+  expect(openRule('1,2,4,…,7', 'x<y').scene.prepared.names.join(' ')).toBe('1 2 4 5 6 7');
+});
 
 test('a button of the matrix control toggles its own pair', () => {
   const { rows } = findControl(openRule('1..12', 'x>12'), 'Matrix');

@@ -25,7 +25,7 @@ export function parseElementName(text: string): string {
 }
 
 /** Writes out a match of PROGRESSION_PATTERN. Throws an InputError unless its steps are equal. */
-function expandProgression(text: string): string {
+function listProgressionTerms(text: string): string {
   const terms = text.replace(ELLIPSIS_PATTERN, ',').split(',').map(Number);
   const [first, second] = terms;
   const getTerm = (index: number): number => first + index * (second - first);
@@ -37,6 +37,11 @@ function expandProgression(text: string): string {
   return listIndices(stepCount + 1)
     .map(getTerm)
     .join(',');
+}
+
+/** Writes out "2, 4, …, 12" as it is typed, because in a stored set dots always step by 1. */
+export function expandProgressions(source: string): string {
+  return source.replace(/−/g, '-').replace(PROGRESSION_PATTERN, listProgressionTerms);
 }
 
 function expandRange(item: string): string[] {
@@ -56,7 +61,6 @@ function expandRange(item: string): string[] {
 export function parseElements(source: string, maxCount: number): string[] {
   const items = source
     .replace(/−/g, '-')
-    .replace(PROGRESSION_PATTERN, expandProgression)
     .replace(ELLIPSIS_PATTERN, '…')
     .split(/[\s,;{}]+/)
     .filter((item) => item !== '');

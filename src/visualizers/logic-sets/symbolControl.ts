@@ -12,13 +12,15 @@ interface SymbolControlOptions extends SymbolSyntax {
   label: string;
   color?: ColorRole;
   path: StatePath;
+  /** Rewrites typed text before it is read or stored. It may throw an InputError. */
+  normalize?: (text: string) => string;
 }
 
 export const INTEGER_LIST_KEY_ROWS = ['789,', '456…', '1230'];
 
 export function buildSymbolControl<Data>(
   state: State<Data>,
-  { label, color, path, keyRows, interpret }: SymbolControlOptions,
+  { label, color, path, keyRows, interpret, normalize = (text) => text }: SymbolControlOptions,
 ): TextControl<Data> {
   return {
     kind: 'text',
@@ -26,7 +28,7 @@ export function buildSymbolControl<Data>(
     color,
     text: getAtPath(state, path) as string,
     keypad: { kind: 'symbols', rows: keyRows.map((row) => [...row]) },
-    interpret,
-    apply: (text) => setAtPath(state, path, text),
+    interpret: (text) => interpret(normalize(text)),
+    apply: (text) => setAtPath(state, path, normalize(text)),
   };
 }

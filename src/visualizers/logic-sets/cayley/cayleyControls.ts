@@ -1,5 +1,6 @@
 import { MAX_GROUP_ORDER } from '@/math/groups/operationTables';
 import { InputError } from '@/math/InputError';
+import { expandProgressions } from '@/math/relations/parseElements';
 import { formatSubscript } from '@/math/unicodeScripts';
 
 import type { ChoiceControl, Control } from '../../model/controls';
@@ -82,6 +83,7 @@ function listDefinitionControls(state: CayleyState): Control<CayleyData>[] {
           label: 'Set',
           path: ['data', 'elements'],
           keyRows: INTEGER_LIST_KEY_ROWS,
+          normalize: expandProgressions,
           interpret: (text) => formatSet(parseResidues(text)),
         }),
         buildExpressionControl(state, { label: 'a * b', variables: OPERATION_VARIABLES }),

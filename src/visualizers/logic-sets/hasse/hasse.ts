@@ -1,3 +1,4 @@
+import { expandProgressions } from '@/math/relations/parseElements';
 import { parseChains } from '@/math/relations/posets';
 
 import type { Control } from '../../model/controls';
@@ -52,6 +53,7 @@ function buildSourceControl(state: HasseState): Control<HasseData> {
         label: 'Numbers',
         path: ['data', 'numbers'],
         keyRows: INTEGER_LIST_KEY_ROWS,
+        normalize: expandProgressions,
         interpret: (text) => formatSet(parsePositiveIntegers(text)),
       });
     case 'chains':

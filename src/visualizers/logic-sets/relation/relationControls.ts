@@ -1,5 +1,5 @@
 import { formatExpression } from '@/math/expression/formatExpression';
-import { parseElements } from '@/math/relations/parseElements';
+import { expandProgressions, parseElements } from '@/math/relations/parseElements';
 import { parsePairs, parseRule } from '@/math/relations/parseRelation';
 import { listRelatedPairs, type Pair } from '@/math/relations/relationMatrix';
 
@@ -102,11 +102,12 @@ export function listRelationControls(problem: RelationProblem): Control<Relation
     label: 'Set',
     path: ['data', 'elements'],
     keyRows: ['789abc', '456def', '1230−…,'],
+    normalize: expandProgressions,
     interpret: (text) => formatSet(parseElements(text, MAX_ELEMENT_COUNT)),
   });
   return [
     buildDefinitionControl(state),
-    { ...elementsControl, apply: (text) => setElements(state, text) },
+    { ...elementsControl, apply: (text) => setElements(state, expandProgressions(text)) },
     buildMatrixTable(problem),
     buildChoiceControl(state, 'source', 'How R is given', { pairs: 'List of pairs', rule: 'Rule' }),
     buildChoiceControl(setData(state, { selectedProperty: null }), 'closure', 'Closure', {
