@@ -1,12 +1,12 @@
 /**
- * Creates an array for a loop to overwrite. On Hermes, concat() is a block copy, and overwriting an
- * element takes a quarter of the time of appending one or of filling a hole.
+ * Repeats `seed`, which it may reuse, into an array for a loop to overwrite. On Hermes, concat() is
+ * a block copy, and overwriting an element takes a quarter of the time of appending one.
  */
-export function createFilledArray<Item>(length: number, item: Item): Item[] {
+export function createFilledArray<Item>(length: number, seed: [Item, ...Item[]]): Item[] {
   'worklet';
-  let items = [item, item, item, item];
+  let items: Item[] = seed;
   while (items.length < length) {
-    items = items.concat(items, items, items);
+    items = items.concat(items, items);
   }
   items.length = length;
   return items;
@@ -14,5 +14,5 @@ export function createFilledArray<Item>(length: number, item: Item): Item[] {
 
 export function createZeros(length: number): number[] {
   'worklet';
-  return createFilledArray(length, 0);
+  return createFilledArray(length, [0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0]);
 }

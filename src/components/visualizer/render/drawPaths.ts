@@ -36,7 +36,7 @@ export function listPathCommands(
   'worklet';
   const { xFactor, xOffset, yFactor, yOffset } = projection;
   const pointCount = pieces.reduce((count, piece) => count + piece.length / 2, 0);
-  const commands = createFilledArray<PathCommand>(pointCount, []);
+  const commands = createFilledArray<PathCommand>(pointCount, [[CLOSE]]);
   let commandCount = 0;
   for (let pieceIndex = 0; pieceIndex < pieces.length; pieceIndex += 1) {
     const piece = pieces[pieceIndex];
