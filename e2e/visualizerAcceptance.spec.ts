@@ -19,6 +19,7 @@ test('acceptance 2: dragging b from 1 to 3 redraws the curve and the readout thr
   for (const b of [1.5, 2, 3]) {
     await page.mouse.move(getThumbX(b), thumbY, { steps: 5 });
     await expect(page.getByTestId('readout')).toContainText((2 * Math.sin(b * 0.8)).toFixed(4));
+    await expect(page.getByRole('button', { name: `Edit b: ${b}`, exact: true })).toBeVisible();
     images.add(await captureCanvas(page));
   }
 

@@ -10,6 +10,7 @@ import type { AnyState } from '@/visualizers/model/visualizer';
 
 import type { ControlContext } from './controls/controlContext';
 import { ControlList } from './controls/ControlList';
+import { DragMemo } from './DragMemo';
 import { PromptCard } from './PromptCard';
 import { ReadoutDetails } from './readout/ReadoutDetails';
 import { ReadoutTableView } from './readout/ReadoutTableView';
@@ -39,7 +40,9 @@ export function VisualizerTabs({ controls, readout, context }: VisualizerTabsPro
 
   return (
     <View className="gap-2">
-      <SegmentedControl label="Section" options={options} selected={tab} onSelect={setTab} />
+      <DragMemo isDragging={context.isDragging} contentKey={tab}>
+        <SegmentedControl label="Section" options={options} selected={tab} onSelect={setTab} />
+      </DragMemo>
       {tab === 'controls' && (
         <>
           <ControlList controls={controls} context={context} />

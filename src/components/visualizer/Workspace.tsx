@@ -16,6 +16,7 @@ import { CanvasCard } from './canvas/CanvasCard';
 import type { ControlContext } from './controls/controlContext';
 import { FieldEditor } from './controls/FieldEditor';
 import { StepPlayer } from './controls/StepPlayer';
+import { DragMemo } from './DragMemo';
 import { Headline } from './readout/Headline';
 import { MessageLine } from './readout/MessageLine';
 import { useEditedField } from './useEditedField';
@@ -46,6 +47,7 @@ export function Workspace({ store, area }: { store: SceneStore; area: Size }): R
     state: scene.state,
     store,
     live,
+    isDragging: scene.isDragging,
     usesDegrees,
     editedLabel: field?.label ?? null,
     startEditing: selectField,
@@ -92,11 +94,13 @@ export function Workspace({ store, area }: { store: SceneStore; area: Size }): R
               />
             )}
             <VisualizerTabs controls={controls} readout={readout} context={context} />
-            <Button
-              variant="secondary"
-              label="Practice this topic"
-              onPress={() => navigation.navigate('PracticeSetup', { topicId: info.topicId })}
-            />
+            <DragMemo isDragging={scene.isDragging}>
+              <Button
+                variant="secondary"
+                label="Practice this topic"
+                onPress={() => navigation.navigate('PracticeSetup', { topicId: info.topicId })}
+              />
+            </DragMemo>
           </View>
         </ScrollView>
         {field && (

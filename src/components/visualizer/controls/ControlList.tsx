@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { clampValue } from '@/math/scalars';
-import type { ResolvedControl } from '@/visualizers/model/fields';
+import { listFields, type ResolvedControl } from '@/visualizers/model/fields';
 
 import { AppText } from '../../ui/AppText';
+import { DragMemo } from '../DragMemo';
 import { ActionRow } from './ActionRow';
 import { ChoiceRow } from './ChoiceRow';
 import type { ControlContext } from './controlContext';
@@ -17,6 +18,13 @@ const CHARACTER_WIDTH_PX = 7.5;
 const LABEL_PADDING_PX = 8;
 const MIN_LABEL_WIDTH_PX = 24;
 const MAX_LABEL_WIDTH_PX = 104;
+
+function getContentKey(control: ResolvedControl, context: ControlContext): string {
+  const fieldTexts = listFields(control, context.state, context.usesDegrees).map(
+    ({ text }) => text,
+  );
+  return JSON.stringify([control, fieldTexts, context.editedLabel]);
+}
 
 export function ControlList({
   controls,
@@ -36,26 +44,19 @@ export function ControlList({
     MAX_LABEL_WIDTH_PX,
   );
 
-  function renderControl(control: ResolvedControl, index: number): ReactNode {
+  function renderControl(control: ResolvedControl): ReactNode {
     switch (control.kind) {
       case 'slider':
-        return (
-          <SliderRow
-            key={control.path.join('/')}
-            slider={control}
-            labelWidth={labelWidth}
-            context={context}
-          />
-        );
+        return <SliderRow slider={control} labelWidth={labelWidth} context={context} />;
       case 'text':
-        return <TextRow key={index} control={control} context={context} />;
+        return <TextRow control={control} context={context} />;
       case 'choice':
-        return <ChoiceRow key={index} control={control} context={context} />;
+        return <ChoiceRow control={control} context={context} />;
       case 'table':
-        return <TableEditor key={index} table={control} context={context} />;
+        return <TableEditor table={control} context={context} />;
       case 'actions':
         return (
-          <View key={index} className="gap-1">
+          <View className="gap-1">
             <AppText aria-hidden variant="caption" color="quiet" className="px-1">
               {control.label}
             </AppText>
@@ -65,5 +66,17 @@ export function ControlList({
     }
   }
 
-  return <View className="gap-2">{controls.map(renderControl)}</View>;
+  return (
+    <View className="gap-2">
+      {controls.map((control, index) => (
+        <DragMemo
+          key={control.kind === 'slider' ? control.path.join('/') : index}
+          isDragging={context.isDragging}
+          contentKey={getContentKey(control, context)}
+        >
+          {renderControl(control)}
+        </DragMemo>
+      ))}
+    </View>
+  );
 }

@@ -10,6 +10,7 @@ export interface ControlContext {
   state: AnyState;
   store: SceneStore;
   live: LiveScene;
+  isDragging: boolean;
   usesDegrees: boolean;
   /** The label of the field that the keypad is editing. */
   editedLabel: string | null;
