@@ -42,6 +42,5 @@ export const visualizerInfoSchema = z.strictObject({
 });
 
 export type StateOverride = z.infer<typeof stateOverrideSchema>;
-export type ParamDef = z.infer<typeof paramDefSchema>;
 export type Prompt = z.infer<typeof promptSchema>;
 export type VisualizerInfo = z.infer<typeof visualizerInfoSchema>;
